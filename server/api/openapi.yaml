@@ -1,0 +1,652 @@
+# Code generated from domains/*.yaml by go generate. DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Dialpost API
+  version: 1.0.0
+  description: >-
+    The contract between the Dialpost app and its server. An operation's tags name the live-update topics that make its result stale.
+security:
+  - bearerAuth: []
+paths:
+  /healthz:
+    get:
+      operationId: getLiveness
+      summary: Report that the process is running
+      security: []
+      responses:
+        '204': {description: The process is running}
+        default: {$ref: '#/components/responses/Problem'}
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Report whether PostgreSQL, Redis and the object store answer
+      security: []
+      responses:
+        '204': {description: Every dependency answers}
+        default: {$ref: '#/components/responses/Problem'}
+  /service:
+    get:
+      operationId: getServiceInfo
+      summary: Get the facts that the app shows before sign-in
+      tags: [auth]
+      security: []
+      responses:
+        '200':
+          description: The service's facts
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ServiceInfo'}
+        default: {$ref: '#/components/responses/Problem'}
+  /events:
+    get:
+      operationId: streamEvents
+      summary: Open the WebSocket of live updates
+      description: >-
+        Each text message is an `Event`. A client that cannot set headers offers the subprotocols `dialpost` and `bearer.<token>`. The server closes with code 4401 when the session ends.
+      responses:
+        '101': {description: The WebSocket is open}
+        default: {$ref: '#/components/responses/Problem'}
+  /auth/code/send:
+    post:
+      operationId: sendCode
+      summary: Send a sign-in code by SMS
+      description: 'Problem codes: `invalidPhone`, `resendTooSoon`, `tooManyCodes`, `signInLocked`, `smsUnavailable`.'
+      tags: [auth]
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [phone]
+              properties:
+                phone: {type: string, maxLength: 64}
+      responses:
+        '200':
+          description: The code was sent
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CodeDelivery'}
+        default: {$ref: '#/components/responses/Problem'}
+  /auth/code/verify:
+    post:
+      operationId: verifyCode
+      summary: Exchange a sign-in code for a session
+      description: >-
+        Problem codes: `invalidPhone`, `invalidCode` (not six digits), `wrongCode` (with `attemptsLeft`), `codeExpired`, `codeLocked` (with the wait before a resend) and `signInLocked` (the daily limit).
+      tags: [auth]
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [phone, code]
+              properties:
+                phone: {type: string, maxLength: 64}
+                code: {type: string, maxLength: 32}
+                deviceName: {$ref: '#/components/schemas/DeviceName'}
+      responses:
+        '200':
+          description: The new session
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SignIn'}
+        default: {$ref: '#/components/responses/Problem'}
+  /auth/carrier-token:
+    post:
+      operationId: verifyCarrierToken
+      summary: Exchange the carrier's single-use number-verification token for a session
+      description: >-
+        The number comes from the carrier. When `phone` is given and the SIM has another number, the answer is `carrierNumberMismatch`. Other problem codes: `carrierTokenRejected`, `carrierUnavailable`.
+      tags: [auth]
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [token]
+              properties:
+                token: {type: string, minLength: 1, maxLength: 4096}
+                phone: {type: string, maxLength: 64, description: The number that the user typed.}
+                deviceName: {$ref: '#/components/schemas/DeviceName'}
+      responses:
+        '200':
+          description: The new session
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SignIn'}
+        default: {$ref: '#/components/responses/Problem'}
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: End the current session
+      tags: [auth]
+      responses:
+        '204': {description: The session has ended}
+        default: {$ref: '#/components/responses/Problem'}
+  /sessions:
+    get:
+      operationId: listSessions
+      summary: List the signed-in devices, most recently used first
+      tags: [sessions]
+      responses:
+        '200':
+          description: The sessions
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/Session'}}
+        default: {$ref: '#/components/responses/Problem'}
+  /sessions/{id}:
+    delete:
+      operationId: revokeSession
+      summary: Sign a device out
+      tags: [sessions]
+      parameters:
+        - {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '204': {description: The session has ended}
+        default: {$ref: '#/components/responses/Problem'}
+  /me:
+    get:
+      operationId: getMe
+      summary: Get the signed-in user
+      tags: [me]
+      responses:
+        '200':
+          description: The user
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Problem'}
+    patch:
+      operationId: updateMe
+      summary: Change the user's settings
+      tags: [me]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                smsAlert: {type: boolean}
+                pushAlert: {type: boolean}
+      responses:
+        '200':
+          description: The user
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Problem'}
+  /accounts:
+    get:
+      operationId: listAccounts
+      summary: List the user's mail accounts, the home account first
+      tags: [accounts, folders]
+      responses:
+        '200':
+          description: Every account.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AccountList'}
+        default: {$ref: '#/components/responses/Problem'}
+  /accounts/{id}/identity:
+    put:
+      operationId: updateAccountIdentity
+      summary: Set the display name and signature of an account's outgoing mail
+      tags: [accounts]
+      parameters:
+        - {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AccountIdentity'}
+      responses:
+        '200':
+          description: The updated account.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Account'}
+        default: {$ref: '#/components/responses/Problem'}
+  /accounts/{id}/folders:
+    get:
+      operationId: listFolders
+      summary: List an account's folders, in the order of their roles and then by name
+      tags: [folders]
+      parameters:
+        - {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: Every folder.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/FolderList'}
+        default: {$ref: '#/components/responses/Problem'}
+  /folders/{id}/mails:
+    get:
+      operationId: listFolderMails
+      summary: List a folder's mail, newest first
+      tags: [mails]
+      parameters:
+        - {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MailPage'}
+        default: {$ref: '#/components/responses/Problem'}
+    delete:
+      operationId: emptyFolder
+      summary: Permanently delete all mail in a Trash or Spam folder
+      description: Any other folder is refused with `folderNotEmptiable`.
+      tags: [mails]
+      parameters:
+        - {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '204': {description: The folder is empty.}
+        default: {$ref: '#/components/responses/Problem'}
+  /inbox/mails:
+    get:
+      operationId: listInboxMails
+      summary: List the Inbox mail of all accounts, newest first
+      tags: [mails]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MailPage'}
+        default: {$ref: '#/components/responses/Problem'}
+  /mails:
+    get:
+      operationId: searchMails
+      summary: Search mail in every folder, newest first
+      description: >-
+        A mail matches when it has every word of `q` and passes every filter. A blank `q` applies the filters alone. When only the body matches, `snippet` is an excerpt around the match.
+      tags: [mails]
+      parameters:
+        - {name: q, in: query, allowEmptyValue: true, schema: {type: string, maxLength: 256}}
+        - {name: accountId, in: query, schema: {type: string, format: uuid}}
+        - {name: unread, in: query, schema: {type: boolean}}
+        - {name: starred, in: query, schema: {type: boolean}}
+        - {name: hasAttachments, in: query, schema: {type: boolean}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MailPage'}
+        default: {$ref: '#/components/responses/Problem'}
+  /mails/{id}:
+    get:
+      operationId: getMail
+      summary: Get one mail with its body, without marking it as read
+      tags: [mails]
+      parameters:
+        - {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: The mail.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Mail'}
+        default: {$ref: '#/components/responses/Problem'}
+  /mails/{id}/conversation:
+    get:
+      operationId: getConversation
+      summary: List the mails of a mail's conversation, itself included, oldest first
+      description: At most 100 mails. Other mails in Drafts, Trash and Spam are left out.
+      tags: [mails]
+      parameters:
+        - {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: The conversation, in one page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MailPage'}
+        default: {$ref: '#/components/responses/Problem'}
+  /mail-triage:
+    post:
+      operationId: triageMails
+      summary: Apply one action to several mails
+      description: >-
+        Repeating a request changes nothing more. IDs that no longer exist are skipped; if none exists the result is 404, except for `deleteForever`. An account without the target folder gives `folderMissing`.
+      tags: [mails]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/TriageRequest'}
+      responses:
+        '204': {description: The action is applied.}
+        default: {$ref: '#/components/responses/Problem'}
+  /attachments/{id}:
+    get:
+      operationId: downloadAttachment
+      summary: Download an attachment, with Range support
+      tags: [mails]
+      parameters:
+        - {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: The content.
+          content:
+            application/octet-stream:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/Problem'}
+  /correspondents:
+    get:
+      operationId: suggestCorrespondents
+      summary: Suggest up to 10 past correspondents by name or address, people written to first
+      tags: [mails]
+      parameters:
+        - {name: q, in: query, allowEmptyValue: true, schema: {type: string, maxLength: 256}}
+      responses:
+        '200':
+          description: The suggestions.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CorrespondentList'}
+        default: {$ref: '#/components/responses/Problem'}
+  /mails/{id}/share:
+    post:
+      operationId: shareMail
+      summary: Get a public link to a mail, valid for 7 days from now
+      description: A mail has one active link. Sharing it again returns the same URL with a renewed expiry.
+      tags: [links]
+      parameters:
+        - {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: The link.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ShareLink'}
+        default: {$ref: '#/components/responses/Problem'}
+    delete:
+      operationId: revokeMailShare
+      summary: Revoke a mail's link, if it has one
+      tags: [links]
+      parameters:
+        - {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '204': {description: The mail has no active link.}
+        default: {$ref: '#/components/responses/Problem'}
+  /links:
+    get:
+      operationId: listShareLinks
+      summary: List the user's active links to mails and files, the latest expiry first
+      tags: [links]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ShareLinkPage'}
+        default: {$ref: '#/components/responses/Problem'}
+  /links/{id}:
+    delete:
+      operationId: revokeShareLink
+      summary: Revoke a link
+      tags: [links]
+      parameters:
+        - {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '204': {description: The link is revoked.}
+        default: {$ref: '#/components/responses/Problem'}
+components:
+  securitySchemes:
+    bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}
+  parameters:
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema: {type: string, maxLength: 4096}
+    Limit:
+      name: limit
+      in: query
+      schema: {type: integer, minimum: 1, maximum: 200, default: 50}
+  responses:
+    Problem:
+      description: An error, as RFC 9457 problem details
+      content:
+        application/problem+json:
+          schema: {$ref: '#/components/schemas/Problem'}
+  schemas:
+    Problem:
+      type: object
+      required: [status, title, code, detail]
+      properties:
+        status: {type: integer}
+        title: {type: string}
+        code: {type: string, description: A stable identifier that clients map to words.}
+        detail: {type: string, description: A technical explanation for developers.}
+        retryAfterSeconds: {type: integer, description: The wait before a retry can succeed.}
+        attemptsLeft: {type: integer, description: The wrong guesses left before a lock.}
+    ServiceInfo:
+      type: object
+      required: [homeDomain]
+      properties:
+        homeDomain: {type: string}
+    Event:
+      type: object
+      required: [topic]
+      properties:
+        topic: {$ref: '#/components/schemas/EventTopic'}
+        id: {type: string, format: uuid, description: The resource that changed.}
+        action: {$ref: '#/components/schemas/EventAction'}
+    EventTopic:
+      type: string
+      description: The tag of the stale operations. `all` follows each connection and any gap in delivery.
+      enum: [all, me, sessions, accounts, folders, mails, outbox, links, files, groups, vault, backup, notes, bills, support]
+    EventAction:
+      type: string
+      description: Marks an event that deserves an alert.
+      enum: [received, signedIn]
+    DeviceName: {type: string, maxLength: 100}
+    CodeDelivery:
+      type: object
+      required: [expiresInSeconds, resendAfterSeconds]
+      properties:
+        expiresInSeconds: {type: integer}
+        resendAfterSeconds: {type: integer}
+    SignIn:
+      type: object
+      required: [token, user, previousAccountDetached]
+      properties:
+        token: {type: string}
+        user: {$ref: '#/components/schemas/User'}
+        previousAccountDetached:
+          type: boolean
+          description: The number may have a new owner, so this sign-in started a new, empty account.
+    Session:
+      type: object
+      required: [id, deviceName, createdAt, lastUsedAt, isCurrent]
+      properties:
+        id: {type: string, format: uuid}
+        deviceName: {type: string}
+        createdAt: {type: string, format: date-time}
+        lastUsedAt: {type: string, format: date-time}
+        isCurrent: {type: boolean}
+    AiBetaStatus: {type: string, enum: [none, pending, active]}
+    User:
+      type: object
+      required: [id, phone, homeAddress, isCarrierCustomer, aiBeta, storageUsedBytes, storageQuotaBytes, smsAlert, pushAlert, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        phone: {type: string, description: In E.164 form.}
+        homeAddress: {type: string}
+        isCarrierCustomer: {type: boolean}
+        aiBeta: {$ref: '#/components/schemas/AiBetaStatus'}
+        storageUsedBytes: {type: integer, format: int64}
+        storageQuotaBytes: {type: integer, format: int64}
+        smsAlert: {type: boolean}
+        pushAlert: {type: boolean}
+        createdAt: {type: string, format: date-time}
+    AccountKind:
+      type: string
+      enum: [home, imap]
+    AccountStatus:
+      type: string
+      enum: [ok, authFailed, unreachable]
+    Account:
+      type: object
+      required: [id, kind, address, displayName, signature, status, unreadCount]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/AccountKind'}
+        address: {type: string}
+        displayName: {type: string}
+        signature: {type: string, description: Plain text.}
+        status: {$ref: '#/components/schemas/AccountStatus'}
+        unreadCount: {type: integer, description: Unread mail in the Inbox.}
+        lastSyncAt: {type: string, format: date-time}
+        importProgress: {$ref: '#/components/schemas/ImportProgress'}
+    ImportProgress:
+      type: object
+      description: Present while an IMAP account's existing mail is being imported.
+      required: [importedCount, totalCount]
+      properties:
+        importedCount: {type: integer}
+        totalCount: {type: integer}
+    AccountList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Account'}}
+    AccountIdentity:
+      type: object
+      required: [displayName, signature]
+      properties:
+        displayName: {type: string, maxLength: 100}
+        signature: {type: string, maxLength: 2000}
+    FolderRole:
+      type: string
+      enum: [inbox, sent, drafts, trash, spam, archive, custom]
+    Folder:
+      type: object
+      required: [id, accountId, role, name, unreadCount]
+      properties:
+        id: {type: string, format: uuid}
+        accountId: {type: string, format: uuid}
+        role: {$ref: '#/components/schemas/FolderRole'}
+        name: {type: string, description: Clients show it for custom folders and translate the other roles.}
+        unreadCount: {type: integer}
+    FolderList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Folder'}}
+    MailAddress:
+      type: object
+      required: [address, name]
+      properties:
+        address: {type: string, maxLength: 320}
+        name: {type: string, maxLength: 256, description: Empty when the address has no display name.}
+    MailSummary:
+      type: object
+      required: [id, accountId, folderId, folder, from, fromName, to, subject, snippet, receivedAt, read, starred, draft, hasAttachments]
+      properties:
+        id: {type: string, format: uuid}
+        accountId: {type: string, format: uuid}
+        folderId: {type: string, format: uuid}
+        folder: {$ref: '#/components/schemas/FolderRole'}
+        from: {type: string, description: The sender's address.}
+        fromName: {type: string}
+        to: {type: array, items: {$ref: '#/components/schemas/MailAddress'}}
+        subject: {type: string}
+        snippet: {type: string}
+        receivedAt: {type: string, format: date-time}
+        read: {type: boolean}
+        starred: {type: boolean}
+        draft: {type: boolean, description: The mail was written in the composer and is not sent.}
+        hasAttachments: {type: boolean}
+    MailPage:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/MailSummary'}}
+        nextCursor: {type: string}
+    Mail:
+      allOf:
+        - $ref: '#/components/schemas/MailSummary'
+        - type: object
+          required: [cc, bcc, replyTo, bodyHtml, hasRemoteImages, hasOwnColors, attachments]
+          properties:
+            cc: {type: array, items: {$ref: '#/components/schemas/MailAddress'}}
+            bcc: {type: array, items: {$ref: '#/components/schemas/MailAddress'}}
+            replyTo: {type: array, items: {$ref: '#/components/schemas/MailAddress'}}
+            bodyHtml:
+              type: string
+              description: >-
+                A sanitised fragment whose inline images are data URLs. Remote images keep their URLs, and the client's content security policy blocks them until the user allows them.
+            hasRemoteImages: {type: boolean}
+            hasOwnColors: {type: boolean, description: The mail sets colours and stays on a light background in dark mode.}
+            attachments: {type: array, items: {$ref: '#/components/schemas/Attachment'}}
+    Attachment:
+      type: object
+      required: [id, name, mime, sizeBytes]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        mime: {type: string}
+        sizeBytes: {type: integer, format: int64}
+    TriageAction:
+      type: string
+      description: >-
+        `restore` returns mail in Trash to the folder that it came from. `move` needs `folderId`. `deleteForever` applies only to mail in Trash, Spam or Drafts.
+      enum: [markRead, markUnread, star, unstar, archive, trash, spam, notSpam, restore, move, deleteForever]
+    TriageRequest:
+      type: object
+      required: [mailIds, action]
+      properties:
+        mailIds: {type: array, minItems: 1, maxItems: 1000, items: {type: string, format: uuid}}
+        action: {$ref: '#/components/schemas/TriageAction'}
+        folderId: {type: string, format: uuid}
+    CorrespondentList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/MailAddress'}}
+    ShareLinkKind:
+      type: string
+      enum: [mail, file]
+    ShareLink:
+      type: object
+      required: [id, kind, targetId, title, url, expiresAt]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/ShareLinkKind'}
+        targetId: {type: string, format: uuid, description: The ID of the mail or file.}
+        title: {type: string, description: The mail's subject or the file's name.}
+        url: {type: string}
+        expiresAt: {type: string, format: date-time}
+    ShareLinkPage:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ShareLink'}}
+        nextCursor: {type: string}
