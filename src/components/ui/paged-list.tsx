@@ -1,0 +1,133 @@
+import { FlashList } from '@shopify/flash-list'
+import { type ReactElement, type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator, RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
+
+import type { ListState } from '@/lib/list-state'
+import { spacing } from '@/theme/tokens'
+import { useTheme } from '@/theme/use-theme'
+
+import { Banner } from './banner'
+import { Card } from './card'
+import { floatingButtonClearance } from './floating-button'
+import { Separator } from './separator'
+import { SkeletonRows, type SkeletonRowsProps } from './skeleton-rows'
+import { ErrorState } from './states'
+
+interface PagedListProps<Item> {
+  items: readonly Item[]
+  state: ListState
+  renderItem: (item: Item, index: number) => ReactElement
+  getKey: (item: Item) => string
+  /** Distinguishes row layouts, so that a row is recycled only as its own kind. */
+  getItemType?: (item: Item) => string
+  empty: ReactNode
+  /** Stays above the rows, inside the card. */
+  header?: ReactNode
+  numColumns?: number
+  /** The left margin of separators; `null` removes them. A grid has none. */
+  separatorInset?: number | null
+  skeleton?: SkeletonRowsProps
+  testID?: string
+}
+
+/** A card of recycled rows with its loading, empty, error and refresh states. */
+export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation()
+  const { state, header } = props
+  const retryAction = { label: t('retry'), onPress: () => void state.onRefresh?.() }
+  return (
+    <>
+      {state.hasRefreshError && <Banner action={retryAction} message={t('states.refreshFailed')} />}
+      <Card isFilling>
+        {header}
+        {state.status === 'ready' && <Rows {...props} />}
+        {state.status === 'loading' && <SkeletonRows {...props.skeleton} />}
+        {state.status === 'offline' && <ErrorState isOffline />}
+        {state.status === 'error' && <ErrorState onRetry={retryAction.onPress} />}
+      </Card>
+    </>
+  )
+}
+
+function useRefreshControl({
+  onRefresh,
+  isPaused,
+}: ListState): ReactElement<RefreshControl['props']> | undefined {
+  const { colors } = useTheme()
+  const [isRefreshing, setIsRefreshing] = useState(false)
+  if (!onRefresh) return undefined
+
+  const refreshRows = (): void => {
+    setIsRefreshing(true)
+    void onRefresh().finally(() => setIsRefreshing(false))
+  }
+  return (
+    <RefreshControl
+      onRefresh={refreshRows}
+      refreshing={isRefreshing && !isPaused}
+      tintColor={colors.textTertiary}
+    />
+  )
+}
+
+function Rows<Item>({
+  items,
+  state,
+  renderItem,
+  getKey,
+  getItemType,
+  empty,
+  numColumns = 1,
+  separatorInset = 68,
+  testID,
+}: PagedListProps<Item>): ReactElement {
+  const { colors } = useTheme()
+  const refreshControl = useRefreshControl(state)
+  const scrollProps = {
+    keyboardDismissMode: 'on-drag',
+    keyboardShouldPersistTaps: 'handled',
+    refreshControl,
+    testID,
+  } as const
+
+  if (items.length === 0) {
+    return (
+      <ScrollView {...scrollProps} contentContainerStyle={styles.empty}>
+        {empty}
+      </ScrollView>
+    )
+  }
+  return (
+    <FlashList
+      {...scrollProps}
+      data={items}
+      getItemType={getItemType}
+      key={numColumns}
+      keyExtractor={getKey}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {state.isLoadingMore && <ActivityIndicator color={colors.textTertiary} />}
+        </View>
+      }
+      // At the top, a row inserted first scrolls into view; elsewhere the visible rows stay still.
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xxl }}
+      numColumns={numColumns}
+      onEndReached={state.onEndReached}
+      onEndReachedThreshold={1}
+      onStartReached={state.onStartReached}
+      onStartReachedThreshold={1}
+      renderItem={({ item, index }) => (
+        <>
+          {renderItem(item, index)}
+          {numColumns === 1 && separatorInset !== null && <Separator inset={separatorInset} />}
+        </>
+      )}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
+  footer: { height: floatingButtonClearance, justifyContent: 'center' },
+})

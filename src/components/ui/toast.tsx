@@ -1,0 +1,73 @@
+import { type ReactElement, useEffect } from 'react'
+import { AccessibilityInfo, View } from 'react-native'
+import { KeyboardStickyView } from 'react-native-keyboard-controller'
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { floatingShadow, radius, spacing } from '@/theme/tokens'
+import { createThemedStyles } from '@/theme/use-theme'
+
+import { Button } from './button'
+import { Text } from './text'
+import { hideToast, type ToastOptions } from './toast-store'
+
+/** Clears the tab bar or a screen's footer. */
+const bottomOffset = 66
+
+export function Toast({ toast }: { toast: ToastOptions }): ReactElement {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const { message, action } = toast
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message)
+    const timer = setTimeout(hideToast, toast.durationMs ?? (toast.action ? 6000 : 4000))
+    return () => clearTimeout(timer)
+  }, [toast])
+
+  function runAction(): void {
+    hideToast()
+    action?.onPress()
+  }
+
+  return (
+    <View style={[styles.anchor, { bottom: insets.bottom + bottomOffset }]}>
+      <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.column}>
+        <Animated.View
+          entering={FadeInDown.duration(180)}
+          exiting={FadeOut.duration(120)}
+          style={styles.toast}
+        >
+          <Text color="onPrimary" style={styles.message} variant="label" weight="regular">
+            {message}
+          </Text>
+          {action && (
+            <Button color="onPrimary" label={action.label} onPress={runAction} variant="plain" />
+          )}
+        </Animated.View>
+      </KeyboardStickyView>
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  anchor: {
+    alignItems: 'center',
+    left: spacing.lg,
+    pointerEvents: 'box-none',
+    position: 'absolute',
+    right: spacing.lg,
+  },
+  column: { maxWidth: 480, width: '100%' },
+  toast: {
+    alignItems: 'center',
+    backgroundColor: colors.textPrimary,
+    borderRadius: radius.lg,
+    boxShadow: floatingShadow,
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
+  message: { flex: 1, paddingVertical: 14 },
+}))

@@ -1,0 +1,13 @@
+import { GeistMono_400Regular } from '@expo-google-fonts/geist-mono/400Regular'
+import { Geist_400Regular } from '@expo-google-fonts/geist/400Regular'
+import { Geist_500Medium } from '@expo-google-fonts/geist/500Medium'
+import { Geist_600SemiBold } from '@expo-google-fonts/geist/600SemiBold'
+
+import { fontFamilies } from './tokens'
+
+export const fontSources = {
+  [fontFamilies.regular]: Geist_400Regular,
+  [fontFamilies.medium]: Geist_500Medium,
+  [fontFamilies.semibold]: Geist_600SemiBold,
+  [fontFamilies.mono]: GeistMono_400Regular,
+}
