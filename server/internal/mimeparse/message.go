@@ -62,7 +62,7 @@ func Parse(raw []byte) *Message {
 		References: parseMessageIDs(getField("References")),
 	}
 	message.Body, message.Attachments = extractContent(root, charset)
-	message.Snippet = buildSnippet(message.Body.Text)
+	message.Snippet = BuildSnippet(message.Body.Text)
 	return message
 }
 

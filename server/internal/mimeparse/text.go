@@ -35,8 +35,8 @@ func truncate(text string, maxLength int) string {
 // fillerRemover removes the invisible characters with which newsletters pad their preview text.
 var fillerRemover = strings.NewReplacer("\u200B", "", "\u200C", "", "\u034F", "", "\u00AD", "", "\uFEFF", "", " \u200D", "")
 
-// buildSnippet returns the start of text without quoted lines and rules, unless there is nothing else.
-func buildSnippet(text string) string {
+// BuildSnippet returns the start of text without quoted lines and rules, unless there is nothing else.
+func BuildSnippet(text string) string {
 	const maxLineLength = 4000
 	var snippet strings.Builder
 	for line := range strings.Lines(text) {
