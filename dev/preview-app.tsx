@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react'
-import { Text } from 'react-native'
+
+import { DialpostApp } from '@/root/DialpostApp'
+
+import { getDevServerUrls } from './dev-server-urls'
+import { previewServices } from './preview/services'
+
+const { apiUrl } = getDevServerUrls(location.hostname)
 
 export default function PreviewApp(): ReactElement {
-  return <Text>Dialpost</Text>
+  return <DialpostApp apiUrl={apiUrl} services={previewServices} />
 }

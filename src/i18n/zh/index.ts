@@ -1,1 +1,3 @@
 export { common } from './common'
+export { app } from './app'
+export { signIn } from './sign-in'

@@ -1,0 +1,18 @@
+import { Stack } from 'expo-router'
+import type { ReactElement } from 'react'
+
+import { BackgroundWorkers } from '@/root/BackgroundWorkers'
+
+// A deep link opens above the tabs, so that Back has somewhere to go.
+export const unstable_settings = { anchor: '(tabs)' }
+
+export default function SignedInLayout(): ReactElement {
+  return (
+    <>
+      <BackgroundWorkers />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+    </>
+  )
+}

@@ -1,0 +1,1 @@
+export { NotFoundContainer as default } from '@/root/NotFoundContainer'

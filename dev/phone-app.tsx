@@ -1,0 +1,23 @@
+import Constants from 'expo-constants'
+import type { ReactElement } from 'react'
+
+import { nativeServices } from '@/device/native/services'
+import type { DeviceServices } from '@/device/services'
+import { DialpostApp } from '@/root/DialpostApp'
+
+import { getDevServerUrls } from './dev-server-urls'
+import { insertTestSim, standInCarrier } from './stand-ins/carrier'
+
+// The dev server runs on the computer that serves this bundle.
+const { apiUrl } = getDevServerUrls(new URL(`http://${Constants.expoConfig?.hostUri}`).hostname)
+
+const services: DeviceServices = {
+  ...nativeServices,
+  carrier: standInCarrier,
+}
+
+insertTestSim()
+
+export default function PhoneApp(): ReactElement {
+  return <DialpostApp apiUrl={apiUrl} services={services} />
+}

@@ -1,0 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+
+import type { SecureStorage } from '@/device/secure-storage'
+
+export const standInSecureStorage: SecureStorage = {
+  getItem: (key) => AsyncStorage.getItem(`secure/${key}`),
+  setItem: (key, value) => AsyncStorage.setItem(`secure/${key}`, value),
+  removeItem: (key) => AsyncStorage.removeItem(`secure/${key}`),
+}

@@ -1,0 +1,65 @@
+import { focusManager, onlineManager } from '@tanstack/react-query'
+
+import { getBackoffDelayMs } from '@/lib/backoff'
+import { coalesceByKey } from '@/lib/coalesce'
+
+import { openAuthorizedWebSocket } from './client'
+import type { Event as LiveEvent } from './generated'
+import { invalidateTopic } from './query-client'
+
+const REFETCH_INTERVAL_MS = 250
+
+const listeners = new Set<(event: LiveEvent) => void>()
+
+/** Calls `listener` with each event from the server. Returns a function that removes it. */
+export function subscribeToLiveEvents(listener: (event: LiveEvent) => void): () => void {
+  listeners.add(listener)
+  return () => listeners.delete(listener)
+}
+
+/** Keeps the event socket open and the queries fresh until the returned function is called. */
+export function startLiveEvents(): () => void {
+  const scheduleInvalidation = coalesceByKey(invalidateTopic, REFETCH_INTERVAL_MS)
+  let socket: WebSocket | undefined
+  let failureCount = 0
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined
+
+  function disconnect(): void {
+    clearTimeout(reconnectTimer)
+    if (!socket) return
+    socket.onmessage = null
+    socket.onclose = null
+    socket.close()
+    socket = undefined
+  }
+
+  function reconnect(): void {
+    disconnect()
+    if (!onlineManager.isOnline()) return
+    socket = openAuthorizedWebSocket('/events')
+    socket.onmessage = (message) => {
+      const event = JSON.parse(String(message.data)) as LiveEvent
+      failureCount = 0
+      scheduleInvalidation(event.topic)
+      listeners.forEach((listener) => listener(event))
+    }
+    socket.onclose = () => {
+      failureCount += 1
+      // A refused handshake carries no status, so a request finds out whether the session ended.
+      scheduleInvalidation('me')
+      reconnectTimer = setTimeout(reconnect, getBackoffDelayMs(failureCount))
+    }
+  }
+
+  const unsubscribeFromNetwork = onlineManager.subscribe(reconnect)
+  // The system may have dropped the connection of a suspended app without a close event.
+  const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
+    if (isFocused) reconnect()
+  })
+  reconnect()
+  return () => {
+    unsubscribeFromNetwork()
+    unsubscribeFromFocus()
+    disconnect()
+  }
+}

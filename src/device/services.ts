@@ -1,0 +1,30 @@
+import { createContext, use } from 'react'
+
+import type { AppLifecycle } from './app-lifecycle'
+import type { Carrier } from './carrier'
+import type { Clipboard } from './clipboard'
+import type { Haptics } from './haptics'
+import type { Links } from './links'
+import type { Network } from './network'
+import type { SecureStorage } from './secure-storage'
+
+/** Every device capability that the app uses. The entry point supplies the implementations. */
+export interface DeviceServices {
+  appLifecycle: AppLifecycle
+  carrier: Carrier
+  clipboard: Clipboard
+  /** The model name that identifies this device in the list of sessions. */
+  deviceName: string
+  haptics: Haptics
+  links: Links
+  network: Network
+  secureStorage: SecureStorage
+}
+
+export const ServicesContext = createContext<DeviceServices | null>(null)
+
+export function useServices(): DeviceServices {
+  const services = use(ServicesContext)
+  if (!services) throw new Error('useServices requires a ServicesContext provider')
+  return services
+}

@@ -1,0 +1,103 @@
+import AtSign from 'lucide-react-native/icons/at-sign'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { Banner } from '@/components/ui/banner'
+import { BrandMark } from '@/components/ui/brand-mark'
+import { Button } from '@/components/ui/button'
+import { Icon } from '@/components/ui/icon'
+import { Screen } from '@/components/ui/screen'
+import { Text } from '@/components/ui/text'
+import { TextField } from '@/components/ui/text-field'
+import { COUNTRY_PREFIX } from '@/lib/phone-number'
+import { fontFamilies, spacing } from '@/theme/tokens'
+
+import { FailureBanner } from './FailureBanner'
+import type { SignInFailure } from './sign-in-model'
+import { columnStyles } from './sign-in-styles'
+
+interface SignInViewProps {
+  phoneText: string
+  homeAddress?: string
+  failure?: SignInFailure
+  hasSessionExpired: boolean
+  isSubmitting: boolean
+  onChangePhone: (text: string) => void
+  onSubmit: () => void
+}
+
+export function SignInView(props: SignInViewProps): ReactElement {
+  const { failure, hasSessionExpired, isSubmitting, onSubmit } = props
+  const { t } = useTranslation('signIn')
+  const footer = (
+    <View style={columnStyles.footer}>
+      <Button isLoading={isSubmitting} label={t('oneTap')} onPress={onSubmit} />
+      <Text align="center" color="textTertiary" variant="caption">
+        {t('oneTapHint')}
+      </Text>
+    </View>
+  )
+  return (
+    <Screen footer={footer} isScrollable>
+      <View style={[columnStyles.content, styles.content]}>
+        <BrandMark />
+        <View style={columnStyles.heading}>
+          <Text role="heading" variant="largeTitle">
+            {t('title')}
+          </Text>
+          <Text color="textSecondary" variant="label" weight="regular">
+            {t('subtitle')}
+          </Text>
+        </View>
+        <PhoneField {...props} />
+        <FailureBanner failure={failure} onRetry={onSubmit} />
+        {hasSessionExpired && !failure && <Banner message={t('sessionExpired')} tone="info" />}
+      </View>
+    </Screen>
+  )
+}
+
+function PhoneField(props: SignInViewProps): ReactElement {
+  const { phoneText, homeAddress, failure, isSubmitting, onChangePhone, onSubmit } = props
+  const { t } = useTranslation('signIn')
+  return (
+    <View style={styles.phoneField}>
+      <TextField
+        autoComplete="tel"
+        error={failure?.kind === 'input' ? failure.message : undefined}
+        inputMode="tel"
+        isLabelHidden
+        label={t('phoneLabel')}
+        onChangeText={onChangePhone}
+        onSubmitEditing={onSubmit}
+        placeholder={t('phoneLabel')}
+        prefix={
+          <Text color="textTertiary" style={styles.digits}>
+            {COUNTRY_PREFIX}
+          </Text>
+        }
+        readOnly={isSubmitting}
+        style={[styles.digits, styles.input]}
+        value={phoneText}
+      />
+      {!!homeAddress && (
+        <View style={styles.address}>
+          <Icon color="textTertiary" icon={AtSign} size={14} />
+          <Text color="textTertiary" style={styles.addressText} variant="mono">
+            {homeAddress}
+          </Text>
+        </View>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xl },
+  phoneField: { gap: spacing.md },
+  digits: { fontFamily: fontFamilies.mono, fontSize: 18 },
+  input: { minHeight: 54 },
+  address: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.xs },
+  addressText: { flexShrink: 1 },
+})

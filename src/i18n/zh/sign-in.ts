@@ -1,0 +1,30 @@
+import type { Translation } from '../translation'
+
+export const signIn: Translation<'signIn'> = {
+  title: '手机号\n就是你的邮箱',
+  subtitle: '邮件、文件、笔记，一处搞定，无需密码。',
+  phoneLabel: '手机号',
+  oneTap: '一键登录',
+  oneTapHint: '运营商无法验证号码时，我们会发送短信验证码。',
+  sessionExpired: '登录已失效，请重新登录。',
+  codeTitle: '输入验证码',
+  codeSent: '6 位验证码已发送至',
+  codeLabel: '验证码',
+  verifying: '正在登录',
+  resend: '重新获取验证码',
+  resendTimer: '{{time}} 后可重新获取',
+  resent: '新的验证码已发送',
+  wrongCode_other: '验证码错误，还可尝试 {{count}} 次。',
+  newMailbox: '此号码可能已更换机主，已为你创建新邮箱。如果原邮箱属于你，请在“我的”中联系客服。',
+  errors: {
+    missingPhone: '请输入手机号，我们会发送短信验证码。',
+    invalidPhone: '请输入以 1 开头的 11 位手机号。',
+    invalidCode: '请输入短信中的 6 位数字。',
+    codeExpired: '验证码已过期，请重新获取。',
+    codeLocked: '验证码输错 5 次，登录已锁定。请重新获取验证码。',
+    signInLocked: '验证码输错次数过多，登录已锁定。请稍后再试。',
+    resendTooSoon: '验证码已发送，请查收。',
+    tooManyCodes: '获取验证码的次数过多，请稍后再试。',
+    smsUnavailable: '暂时无法发送验证码。',
+  },
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react'
+
+import { SyncWorker } from './SyncWorker'
+
+/** The components that render nothing and run for as long as a user is signed in. */
+export function BackgroundWorkers(): ReactElement {
+  return (
+    <>
+      <SyncWorker />
+    </>
+  )
+}

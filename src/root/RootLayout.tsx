@@ -1,0 +1,32 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router'
+import { type ReactElement, useEffect } from 'react'
+
+import { AppFrame } from '@/components/common/app-frame'
+import { resetOverlays } from '@/components/ui/overlay-store'
+import { useSessionStore } from '@/session/session-store'
+import { useTheme } from '@/theme/use-theme'
+
+export function RootLayout(): ReactElement {
+  const { colors, isDark } = useTheme()
+  const isSignedIn = useSessionStore(({ session }) => session !== null)
+  const baseTheme = isDark ? DarkTheme : DefaultTheme
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.chrome } }
+
+  // An open sheet would keep showing the user's data above Sign-in.
+  useEffect(() => (isSignedIn ? resetOverlays : undefined), [isSignedIn])
+
+  return (
+    <ThemeProvider value={theme}>
+      <AppFrame>
+        <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+          <Stack.Protected guard={isSignedIn}>
+            <Stack.Screen name="(signed-in)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isSignedIn}>
+            <Stack.Screen name="sign-in" />
+          </Stack.Protected>
+        </Stack>
+      </AppFrame>
+    </ThemeProvider>
+  )
+}
