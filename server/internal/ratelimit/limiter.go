@@ -4,6 +4,7 @@ package ratelimit
 import (
 	"context"
 	"fmt"
+	"net/netip"
 	"time"
 
 	"github.com/jonboulle/clockwork"
@@ -60,4 +61,14 @@ func (l *Limiter) TakeMany(ctx context.Context, rule Rule, subject string, reque
 // DeleteExpired removes the counters whose window has ended.
 func (l *Limiter) DeleteExpired(ctx context.Context) error {
 	return l.DB.WithContext(ctx).Exec("DELETE FROM rate_limits WHERE window_ends_at <= ?", l.Clock.Now()).Error
+}
+
+// GetNetwork returns the subject for a limit per IP address: the address itself, or its /64 in
+// IPv6, where one client controls the whole prefix.
+func GetNetwork(address netip.Addr) string {
+	address = address.Unmap()
+	if address.Is6() {
+		return netip.PrefixFrom(address, 64).Masked().String()
+	}
+	return address.String()
 }

@@ -1,0 +1,70 @@
+// Package httpapi serves the contract in api/openapi.yaml. Its handlers convert between the generated
+// types and the services, which hold the rules and the authorisation.
+package httpapi
+
+import (
+	"context"
+	"fmt"
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+
+	"dialpost.example/server/internal/apperror"
+	"dialpost.example/server/internal/auth"
+	"dialpost.example/server/internal/event"
+	"dialpost.example/server/internal/httpapi/generated"
+	"dialpost.example/server/internal/user"
+)
+
+// Server implements every operation of the contract.
+type Server struct {
+	generated.StrictServerInterface
+
+	HomeDomain string
+	// TrustedProxies are the addresses whose X-Forwarded-For header is believed.
+	TrustedProxies []string
+	// CheckReadiness returns an error when a dependency does not answer.
+	CheckReadiness func(ctx context.Context) error
+	// Stopping ends when the instance starts to shut down, which closes its WebSockets.
+	Stopping context.Context
+
+	Events *event.Bus
+	Auth   *auth.Service
+	Users  *user.Service
+}
+
+func init() {
+	gin.SetMode(gin.ReleaseMode)
+}
+
+// NewHandler returns the API's routes. middleware runs before everything else.
+func (s *Server) NewHandler(middleware ...gin.HandlerFunc) (http.Handler, error) {
+	operations, err := loadOperations()
+	if err != nil {
+		return nil, fmt.Errorf("load OpenAPI document: %w", err)
+	}
+	router := gin.New()
+	router.ContextWithFallback = true
+	if err := router.SetTrustedProxies(s.TrustedProxies); err != nil {
+		return nil, fmt.Errorf("set trusted proxies: %w", err)
+	}
+	router.Use(middleware...)
+	router.Use(observeRequest, recoverPanic, setDefaultHeaders, disconnectStalledClient)
+	router.NoRoute(func(c *gin.Context) { writeProblem(c, apperror.NewNotFound("route")) })
+
+	handlers := generated.NewStrictHandlerWithOptions(s, nil, generated.StrictGinServerOptions{
+		RequestErrorHandlerFunc:  func(c *gin.Context, _ error) { writeProblem(c, errMalformedRequest) },
+		HandlerErrorFunc:         writeProblem,
+		ResponseErrorHandlerFunc: writeProblem,
+	})
+	generated.RegisterHandlersWithOptions(router.Group("", s.enforceContract(operations)), handlers, generated.GinServerOptions{
+		ErrorHandler: func(c *gin.Context, _ error, _ int) { writeProblem(c, errMalformedRequest) },
+	})
+	return router, nil
+}
+
+// setDefaultHeaders keeps private responses out of caches, and stops browsers from guessing their type.
+func setDefaultHeaders(c *gin.Context) {
+	c.Header("Cache-Control", "no-store")
+	c.Header("X-Content-Type-Options", "nosniff")
+}
