@@ -62,7 +62,7 @@ func (s *Server) enforceContract(operations map[string]operation) gin.HandlerFun
 	return func(c *gin.Context) {
 		operation := operations[c.Request.Method+" "+c.FullPath()]
 		if !operation.isPublic {
-			session, err := s.Auth.Authenticate(c, getBearerToken(c.Request))
+			session, err := s.Auth.Authenticate(c.Request.Context(), getBearerToken(c.Request))
 			if err != nil {
 				writeProblem(c, err)
 				return
@@ -101,11 +101,11 @@ func validateRequest(c *gin.Context, operation operation) error {
 	for _, parameter := range c.Params {
 		pathParameters[parameter.Key] = parameter.Value
 	}
-	err := openapi3filter.ValidateRequest(c, &openapi3filter.RequestValidationInput{
+	err := openapi3filter.ValidateRequest(c.Request.Context(), &openapi3filter.RequestValidationInput{
 		Request:    c.Request,
 		PathParams: pathParameters,
 		Route:      operation.route,
-		Options:    &openapi3filter.Options{ExcludeRequestBody: !operation.hasJSONBody},
+		Options:    &openapi3filter.Options{ExcludeRequestBody: !operation.hasJSONBody, KeepValidatedValue: true},
 	})
 	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return tooLarge

@@ -6,6 +6,7 @@ import (
 	"context"
 	"fmt"
 	"net/http"
+	"time"
 
 	"github.com/gin-gonic/gin"
 
@@ -23,6 +24,8 @@ type Server struct {
 	HomeDomain string
 	// TrustedProxies are the addresses whose X-Forwarded-For header is believed.
 	TrustedProxies []string
+	// StallTimeout is how long a client may send or accept nothing in the middle of a request.
+	StallTimeout time.Duration
 	// CheckReadiness returns an error when a dependency does not answer.
 	CheckReadiness func(ctx context.Context) error
 	// Stopping ends when the instance starts to shut down, which closes its WebSockets.
@@ -49,10 +52,10 @@ func (s *Server) NewHandler(middleware ...gin.HandlerFunc) (http.Handler, error)
 		return nil, fmt.Errorf("set trusted proxies: %w", err)
 	}
 	router.Use(middleware...)
-	router.Use(observeRequest, recoverPanic, setDefaultHeaders, disconnectStalledClient)
+	router.Use(observeRequest, recoverPanic, setDefaultHeaders, s.disconnectStalledClient)
 	router.NoRoute(func(c *gin.Context) { writeProblem(c, apperror.NewNotFound("route")) })
 
-	handlers := generated.NewStrictHandlerWithOptions(s, nil, generated.StrictGinServerOptions{
+	handlers := generated.NewStrictHandlerWithOptions(s, []generated.StrictMiddlewareFunc{copyContext}, generated.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  func(c *gin.Context, _ error) { writeProblem(c, errMalformedRequest) },
 		HandlerErrorFunc:         writeProblem,
 		ResponseErrorHandlerFunc: writeProblem,
