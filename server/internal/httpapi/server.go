@@ -6,24 +6,24 @@ import (
 	"context"
 	"fmt"
 	"net/http"
+	"net/netip"
 	"time"
 
 	"github.com/gin-gonic/gin"
 
 	"dialpost.example/server/internal/apperror"
-	"dialpost.example/server/internal/auth"
 	"dialpost.example/server/internal/event"
 	"dialpost.example/server/internal/httpapi/generated"
-	"dialpost.example/server/internal/user"
 )
 
 // Server implements every operation of the contract.
 type Server struct {
 	generated.StrictServerInterface
+	Services
 
 	HomeDomain string
 	// TrustedProxies are the addresses whose X-Forwarded-For header is believed.
-	TrustedProxies []string
+	TrustedProxies []netip.Prefix
 	// StallTimeout is how long a client may send or accept nothing in the middle of a request.
 	StallTimeout time.Duration
 	// CheckReadiness returns an error when a dependency does not answer.
@@ -32,8 +32,6 @@ type Server struct {
 	Stopping context.Context
 
 	Events *event.Bus
-	Auth   *auth.Service
-	Users  *user.Service
 }
 
 func init() {
@@ -48,7 +46,7 @@ func (s *Server) NewHandler(middleware ...gin.HandlerFunc) (http.Handler, error)
 	}
 	router := gin.New()
 	router.ContextWithFallback = true
-	if err := router.SetTrustedProxies(s.TrustedProxies); err != nil {
+	if err := router.SetTrustedProxies(convertAll(s.TrustedProxies, netip.Prefix.String)); err != nil {
 		return nil, fmt.Errorf("set trusted proxies: %w", err)
 	}
 	router.Use(middleware...)

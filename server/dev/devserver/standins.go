@@ -1,0 +1,72 @@
+package devserver
+
+import (
+	"fmt"
+
+	"github.com/alicebob/miniredis/v2"
+
+	"dialpost.example/server/dev/standin"
+	"dialpost.example/server/internal/app"
+)
+
+// StandIns are the outside systems of one dev server.
+type StandIns struct {
+	Clock   *standin.Clock
+	Redis   *miniredis.Miniredis
+	S3      *standin.S3
+	SMS     *standin.SMS
+	Carrier *standin.Carrier
+}
+
+// StartStandIns starts every stand-in on a free loopback port. Objects are kept in dataDirectory.
+func StartStandIns(dataDirectory string) (*StandIns, error) {
+	s := &StandIns{
+		Clock:   standin.NewClock(),
+		SMS:     standin.StartSMS(),
+		Carrier: standin.StartCarrier(),
+	}
+	var err error
+	if s.Redis, err = miniredis.Run(); err != nil {
+		return nil, fmt.Errorf("start Redis stand-in: %w", err)
+	}
+	if s.S3, err = standin.StartS3(dataDirectory); err != nil {
+		return nil, fmt.Errorf("start S3 stand-in: %w", err)
+	}
+	return s, nil
+}
+
+// Close stops every stand-in.
+func (s *StandIns) Close() {
+	s.Redis.Close()
+	s.S3.Close()
+	s.SMS.Close()
+	s.Carrier.Close()
+}
+
+// GetSettings returns the settings that point a server at the stand-ins, with secrets for development.
+func (s *StandIns) GetSettings() map[string]string {
+	return map[string]string{
+		"HOME_DOMAIN":                 HomeDomain,
+		"PUBLIC_URL":                  "http://" + HomeDomain,
+		"TRUSTED_PROXIES":             "127.0.0.1/32",
+		"HTTP_ADDR":                   freeLoopbackAddress,
+		"LMTP_ADDR":                   freeLoopbackAddress,
+		"CONSOLE_ADDR":                freeLoopbackAddress,
+		"METRICS_ADDR":                freeLoopbackAddress,
+		"SESSION_SECRET":              "development-only-session-secret-0123456789",
+		"ENCRYPTION_KEYS":             "1:dGVzdC1rZXktdGVzdC1rZXktdGVzdC1rZXktdGVzdCE=",
+		"SIGN_IN_HOURLY_LIMIT_PER_IP": "1000000",
+		"REDIS_URL":                   "redis://" + s.Redis.Addr(),
+		"S3_ENDPOINT":                 s.S3.Config.Endpoint,
+		"S3_BUCKET":                   s.S3.Config.Bucket,
+		"S3_ACCESS_KEY_ID":            s.S3.Config.AccessKeyID,
+		"S3_SECRET_ACCESS_KEY":        s.S3.Config.SecretAccessKey,
+		"SMS_GATEWAY_URL":             s.SMS.URL,
+		"CARRIER_GATEWAY_URL":         s.Carrier.URL,
+	}
+}
+
+// getOptions returns the stand-ins that have no protocol, and so are handed in as values.
+func (s *StandIns) getOptions() app.Options {
+	return app.Options{Clock: s.Clock}
+}

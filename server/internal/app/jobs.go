@@ -1,0 +1,10 @@
+package app
+
+import "time"
+
+func (a *App) registerJobs() {
+	a.Jobs.AddSweep("rate limits", time.Hour, a.Limiter.DeleteExpired)
+	a.Jobs.AddSweep("sessions and codes", time.Hour, a.Auth.DeleteExpired)
+	a.Jobs.AddSweep("subscribers", time.Minute, a.Auth.RefreshSubscribers)
+	a.Jobs.AddSweep("unreferenced blobs", time.Minute, a.Blobs.Collect)
+}

@@ -1,0 +1,33 @@
+package app
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"dialpost.example/server/internal/auth"
+	"dialpost.example/server/internal/carrier"
+	"dialpost.example/server/internal/sms"
+	"dialpost.example/server/internal/user"
+)
+
+func (a *App) buildServices(_ Options) {
+	smsClient := &sms.Client{Gateway: a.Config.SMS}
+	carrierClient := &carrier.Client{Gateway: a.Config.Carrier}
+
+	a.Users = &user.Service{DB: a.DB, Events: a.Events}
+	a.Auth = &auth.Service{
+		Config: a.Config.Auth, DB: a.DB, Clock: a.Clock, Events: a.Events, Limiter: a.Limiter,
+		SMS: smsClient, Carrier: carrierClient,
+		OnUserCreated: a.setUpUser, OnUserDetached: a.endPublicAccess,
+	}
+}
+
+// setUpUser creates what every user has, in the transaction of their first sign-in.
+func (a *App) setUpUser(_ *gorm.DB, _ user.User) error {
+	return nil
+}
+
+// endPublicAccess ends what would outlast the sessions of an account that has lost its number.
+func (a *App) endPublicAccess(_ *gorm.DB, _ uuid.UUID) error {
+	return nil
+}

@@ -1,0 +1,12 @@
+package httpapi
+
+import (
+	"dialpost.example/server/internal/auth"
+	"dialpost.example/server/internal/user"
+)
+
+// Services are the domain services that the handlers call.
+type Services struct {
+	Auth  *auth.Service
+	Users *user.Service
+}

@@ -1,0 +1,127 @@
+// Package tests drives the whole server through its public interfaces.
+package tests
+
+import (
+	"fmt"
+	"io"
+	"log/slog"
+	"maps"
+	"os"
+	"sync/atomic"
+	"testing"
+	"time"
+
+	"github.com/gorilla/websocket"
+	"github.com/stretchr/testify/require"
+
+	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/devserver"
+	"dialpost.example/server/internal/httpapi/generated"
+	"dialpost.example/server/internal/testenv"
+)
+
+const (
+	waitTimeout  = 30 * time.Second
+	pollInterval = 20 * time.Millisecond
+)
+
+type object = map[string]any
+
+var userCount atomic.Int64
+
+func TestMain(m *testing.M) {
+	slog.SetLogLoggerLevel(slog.LevelError)
+	os.Exit(m.Run())
+}
+
+// startServer marks the test as parallel, and runs a private server with an empty database for it.
+func startServer(t *testing.T, settings ...map[string]string) *devserver.Server {
+	t.Helper()
+	t.Parallel()
+	environment := map[string]string{
+		"DATABASE_URL":             testenv.CreateDatabase(t),
+		"DATABASE_MAX_CONNECTIONS": "8",
+		"DEV_DATA_DIR":             t.TempDir(),
+	}
+	for _, overrides := range settings {
+		maps.Copy(environment, overrides)
+	}
+	server, err := devserver.New(t.Context(), environment)
+	require.NoError(t, err)
+	testenv.RunInBackground(t, server.Run)
+	return server
+}
+
+// signInNewUser signs in a number that is not a carrier customer's.
+func signInNewUser(t *testing.T, server *devserver.Server) *apiclient.Client {
+	t.Helper()
+	return signIn(t, server, fmt.Sprintf("+86137%08d", userCount.Add(1)))
+}
+
+func signIn(t *testing.T, server *devserver.Server, phone string) *apiclient.Client {
+	t.Helper()
+	client := apiclient.New(server.URL)
+	require.NoError(t, client.SignIn(t.Context(), phone))
+	return client
+}
+
+// requireJSON returns the response to a request that must succeed.
+func requireJSON[Response any](t *testing.T, client *apiclient.Client, route string, body any) Response {
+	t.Helper()
+	response, err := apiclient.Call[Response](t.Context(), client, route, body)
+	require.NoError(t, err, route)
+	return response
+}
+
+// requireSuccess returns the raw response body of a request that must succeed.
+func requireSuccess(t *testing.T, client *apiclient.Client, route string, body any) []byte {
+	t.Helper()
+	response, err := client.Send(t.Context(), route, body)
+	require.NoError(t, err, route)
+	defer response.Body.Close()
+	content, err := io.ReadAll(response.Body)
+	require.NoError(t, err, route)
+	return content
+}
+
+// requireProblem returns the response to a request that must be refused.
+func requireProblem(t *testing.T, client *apiclient.Client, route string, body any) *apiclient.Problem {
+	t.Helper()
+	_, err := apiclient.Call[any](t.Context(), client, route, body)
+	var problem *apiclient.Problem
+	require.ErrorAs(t, err, &problem, route)
+	return problem
+}
+
+func waitUntil(t *testing.T, description string, condition func() bool) {
+	t.Helper()
+	timeout := time.After(waitTimeout)
+	for !condition() {
+		select {
+		case <-timeout:
+			t.Fatalf("timed out waiting until %s", description)
+		case <-time.After(pollInterval):
+		}
+	}
+}
+
+func openEvents(t *testing.T, client *apiclient.Client) *websocket.Conn {
+	t.Helper()
+	connection, err := client.OpenEvents(t.Context())
+	require.NoError(t, err)
+	t.Cleanup(func() { connection.Close() })
+	require.NoError(t, connection.SetReadDeadline(time.Now().Add(waitTimeout)))
+	return connection
+}
+
+// waitForEvent returns the next event of the topic, and skips the others.
+func waitForEvent(t *testing.T, connection *websocket.Conn, topic generated.EventTopic) generated.Event {
+	t.Helper()
+	for {
+		var event generated.Event
+		require.NoError(t, connection.ReadJSON(&event))
+		if event.Topic == topic {
+			return event
+		}
+	}
+}
