@@ -46,6 +46,27 @@ paths:
       responses:
         '101': {description: The WebSocket is open}
         default: {$ref: '#/components/responses/Problem'}
+  /push-token:
+    put:
+      operationId: registerPushToken
+      summary: Send new-mail pushes to this session's device
+      description: Without a push provider the result is 503 `pushUnavailable`. The token ends with the session.
+      tags: [auth]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PushRegistration'}
+      responses:
+        '204': {description: The token is registered.}
+        default: {$ref: '#/components/responses/Problem'}
+    delete:
+      operationId: unregisterPushToken
+      summary: Stop sending pushes to this session's device
+      tags: [auth]
+      responses:
+        '204': {description: The session has no token.}
+        default: {$ref: '#/components/responses/Problem'}
   /auth/code/send:
     post:
       operationId: sendCode
@@ -1400,6 +1421,46 @@ paths:
       responses:
         '204': {description: The link is revoked.}
         default: {$ref: '#/components/responses/Problem'}
+  /s/{token}:
+    get:
+      operationId: getSharePage
+      summary: Show a shared mail or file to a browser, in the language of Accept-Language
+      security: []
+      parameters:
+        - {name: token, in: path, required: true, schema: {type: string}}
+        - {name: images, in: query, description: Load the mail's remote images., schema: {type: boolean}}
+      responses:
+        '200':
+          description: The page.
+          content:
+            text/html:
+              schema: {type: string}
+        '410':
+          description: A page that explains that the link has expired or was revoked.
+          content:
+            text/html:
+              schema: {type: string}
+        default: {$ref: '#/components/responses/Problem'}
+  /s/{token}/files/{index}:
+    get:
+      operationId: downloadSharedFile
+      summary: Download one of the files that a link's page lists, with Range support
+      security: []
+      parameters:
+        - {name: token, in: path, required: true, schema: {type: string}}
+        - {name: index, in: path, required: true, schema: {type: integer, minimum: 0}}
+      responses:
+        '200':
+          description: The content.
+          content:
+            application/octet-stream:
+              schema: {type: string, format: binary}
+        '410':
+          description: A page that explains that the link has expired or was revoked.
+          content:
+            text/html:
+              schema: {type: string}
+        default: {$ref: '#/components/responses/Problem'}
 components:
   securitySchemes:
     bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}
@@ -1450,6 +1511,11 @@ components:
       type: string
       description: Marks an event that deserves an alert.
       enum: [received, signedIn]
+    PushRegistration:
+      type: object
+      required: [token]
+      properties:
+        token: {type: string, minLength: 1, maxLength: 4096}
     DeviceName: {type: string, maxLength: 100}
     CodeDelivery:
       type: object

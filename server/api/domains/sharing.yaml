@@ -48,6 +48,46 @@ paths:
       responses:
         '204': { description: The link is revoked. }
         default: { $ref: '#/components/responses/Problem' }
+  /s/{token}:
+    get:
+      operationId: getSharePage
+      summary: Show a shared mail or file to a browser, in the language of Accept-Language
+      security: []
+      parameters:
+        - { name: token, in: path, required: true, schema: { type: string } }
+        - { name: images, in: query, description: Load the mail's remote images., schema: { type: boolean } }
+      responses:
+        '200':
+          description: The page.
+          content:
+            text/html:
+              schema: { type: string }
+        '410':
+          description: A page that explains that the link has expired or was revoked.
+          content:
+            text/html:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Problem' }
+  /s/{token}/files/{index}:
+    get:
+      operationId: downloadSharedFile
+      summary: Download one of the files that a link's page lists, with Range support
+      security: []
+      parameters:
+        - { name: token, in: path, required: true, schema: { type: string } }
+        - { name: index, in: path, required: true, schema: { type: integer, minimum: 0 } }
+      responses:
+        '200':
+          description: The content.
+          content:
+            application/octet-stream:
+              schema: { type: string, format: binary }
+        '410':
+          description: A page that explains that the link has expired or was revoked.
+          content:
+            text/html:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Problem' }
 
 components:
   schemas:

@@ -1,0 +1,81 @@
+{{define "download-icon"}}<svg class="icon" viewBox="0 0 24 24" aria-hidden="true"><path d="M12 4v11m-4.5-4.5L12 15l4.5-4.5M5 20h14"/></svg>{{end -}}
+<!doctype html>
+<html lang="{{.Text.Language}}">
+<head>
+  <meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <meta name="color-scheme" content="light dark">
+  <meta name="robots" content="noindex, nofollow, noarchive">
+  <meta property="og:site_name" content="Dialpost">
+  <meta property="og:title" content="{{.Title}}">
+  {{with .Mail}}<meta property="og:description" content="{{.Snippet}}">{{end}}
+  <link rel="icon" href="data:,">
+  <title>{{.Title}}</title>
+  <style>{{template "page.css"}}</style>
+</head>
+<body>
+  <header class="brand">
+    <svg viewBox="0 0 28 28" aria-hidden="true">
+      <rect width="28" height="28" rx="8"/>
+      <path d="M8 8h0M14 8h0M20 8h0M8 14h0M20 14h0M8 20h0M14 20h0M20 20h0"/>
+      <circle cx="14" cy="14" r="1.9"/>
+    </svg>
+    <strong>Dialpost</strong>
+    <span>{{if .Mail}}{{.Text.SharedMail}}{{else if .Files}}{{.Text.SharedFile}}{{end}}</span>
+  </header>
+
+  {{if .Mail}}
+  <main class="card">
+    <h1 dir="auto">{{.Title}}</h1>
+    <div class="sender">
+      <span class="avatar" aria-hidden="true">{{.Mail.Initial}}</span>
+      <div>
+        <strong dir="auto">{{or .Mail.From.Name .Mail.From.Address}}</strong>
+        {{if .Mail.From.Name}}<span class="mono">{{.Mail.From.Address}}</span>{{end}}
+      </div>
+    </div>
+    <div class="details">
+      {{with .Mail.To}}<p><span>{{$.Text.To}}</span> {{.}}</p>{{end}}
+      {{with .Mail.Cc}}<p><span>{{$.Text.Cc}}</span> {{.}}</p>{{end}}
+      <p><span>{{.Mail.Date}}</span></p>
+    </div>
+    {{if .Mail.HasBlockedImages}}
+    <p class="notice">{{.Text.ImagesBlocked}} <a href="?images=true">{{.Text.ShowImages}}</a></p>
+    {{end}}
+    <article class="body{{if .Mail.HasOwnColors}} own-colors{{end}}" dir="auto">{{.Mail.Body}}</article>
+    {{with .Files}}
+    <h2>{{$.Text.Attachments}}</h2>
+    {{range .}}
+    <a class="file" href="{{.URL}}">
+      <span class="tile" aria-hidden="true">{{.Extension}}</span>
+      <span class="name">{{.Name}}<span class="mono">{{.Size}}</span></span>
+      {{template "download-icon"}}
+    </a>
+    {{end}}
+    {{end}}
+  </main>
+  {{else if .Files}}
+  <main class="card centered">
+    {{range .Files}}
+    <span class="tile" aria-hidden="true">{{.Extension}}</span>
+    <h1 dir="auto">{{.Name}}</h1>
+    <span class="mono">{{.Size}}</span>
+    <a class="button" href="{{.URL}}">{{template "download-icon"}}{{$.Text.Download}}</a>
+    {{end}}
+  </main>
+  {{else}}
+  <main class="card centered">
+    <span class="tile muted">
+      <svg class="icon" viewBox="0 0 24 24" aria-hidden="true"><circle cx="12" cy="12" r="9"/><path d="M12 7v5l3 2"/></svg>
+    </span>
+    <h1>{{.Text.GoneTitle}}</h1>
+    <p>{{.Text.GoneMessage}}</p>
+  </main>
+  {{end}}
+
+  <footer>
+    {{with .Expiry}}<p>{{.}}</p>{{end}}
+    <p>{{.Text.ProductTagline}}</p>
+  </footer>
+</body>
+</html>
