@@ -19,6 +19,7 @@ func (s *Server) newControlHandler() http.Handler {
 	router.POST("/clock", handleCommand(s.advanceClock))
 	router.POST("/outages", handleCommand(s.setOutages))
 	router.POST("/quota", handleCommand(s.setQuota))
+	router.POST("/mails", handleCommand(s.deliverMail))
 	return router
 }
 

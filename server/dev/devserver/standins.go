@@ -16,6 +16,7 @@ type StandIns struct {
 	S3      *standin.S3
 	SMS     *standin.SMS
 	Carrier *standin.Carrier
+	Push    *standin.Push
 }
 
 // StartStandIns starts every stand-in on a free loopback port. Objects are kept in dataDirectory.
@@ -24,6 +25,7 @@ func StartStandIns(dataDirectory string) (*StandIns, error) {
 		Clock:   standin.NewClock(),
 		SMS:     standin.StartSMS(),
 		Carrier: standin.StartCarrier(),
+		Push:    standin.NewPush(),
 	}
 	var err error
 	if s.Redis, err = miniredis.Run(); err != nil {
@@ -68,5 +70,5 @@ func (s *StandIns) GetSettings() map[string]string {
 
 // getOptions returns the stand-ins that have no protocol, and so are handed in as values.
 func (s *StandIns) getOptions() app.Options {
-	return app.Options{Clock: s.Clock}
+	return app.Options{Clock: s.Clock, Push: s.Push}
 }

@@ -12,6 +12,7 @@ import (
 	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
+	"dialpost.example/server/internal/alert"
 	"dialpost.example/server/internal/blob"
 	"dialpost.example/server/internal/config"
 	"dialpost.example/server/internal/database"
@@ -42,6 +43,8 @@ type App struct {
 // Options are the implementations that an entry point hands in.
 type Options struct {
 	Clock clockwork.Clock
+	// Push is nil until the operator chooses a push provider.
+	Push alert.PushGateway
 }
 
 // New connects to PostgreSQL, applies the migrations and builds the services. Call Close afterwards.

@@ -7,4 +7,7 @@ func (a *App) registerJobs() {
 	a.Jobs.AddSweep("sessions and codes", time.Hour, a.Auth.DeleteExpired)
 	a.Jobs.AddSweep("subscribers", time.Minute, a.Auth.RefreshSubscribers)
 	a.Jobs.AddSweep("unreferenced blobs", time.Minute, a.Blobs.Collect)
+	a.Jobs.AddSweep("mail search index", 5*time.Second, a.Mails.MergeSearchIndex)
+	a.Jobs.AddSweep("share links", time.Hour, a.Links.DeleteExpired)
+	a.Alerts.RegisterJobs()
 }

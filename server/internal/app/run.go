@@ -12,6 +12,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"dialpost.example/server/internal/httpapi"
+	"dialpost.example/server/internal/lmtp"
 )
 
 const (
@@ -27,6 +28,7 @@ func (a *App) Run(ctx context.Context, listeners Listeners, apiMiddleware ...gin
 	group, ctx := errgroup.WithContext(ctx)
 	api := &httpapi.Server{
 		Services:       a.Services,
+		Blobs:          a.Blobs,
 		Events:         a.Events,
 		HomeDomain:     a.Config.HomeDomain,
 		TrustedProxies: a.Config.TrustedProxies,
@@ -42,6 +44,7 @@ func (a *App) Run(ctx context.Context, listeners Listeners, apiMiddleware ...gin
 	group.Go(func() error { return a.Events.Run(ctx) })
 	group.Go(func() error { return a.Jobs.Run(ctx) })
 	group.Go(func() error { return ServeHTTP(ctx, listeners.HTTP, apiHandler) })
+	group.Go(func() error { return lmtp.Serve(ctx, listeners.LMTP, a.Mails) })
 	group.Go(func() error { return ServeHTTP(ctx, listeners.Metrics, promhttp.Handler()) })
 	return group.Wait()
 }

@@ -6,11 +6,12 @@ import (
 
 	"dialpost.example/server/internal/auth"
 	"dialpost.example/server/internal/carrier"
+	"dialpost.example/server/internal/sharelink"
 	"dialpost.example/server/internal/sms"
 	"dialpost.example/server/internal/user"
 )
 
-func (a *App) buildServices(_ Options) {
+func (a *App) buildServices(options Options) {
 	smsClient := &sms.Client{Gateway: a.Config.SMS}
 	carrierClient := &carrier.Client{Gateway: a.Config.Carrier}
 
@@ -20,14 +21,15 @@ func (a *App) buildServices(_ Options) {
 		SMS: smsClient, Carrier: carrierClient,
 		OnUserCreated: a.setUpUser, OnUserDetached: a.endPublicAccess,
 	}
+	a.buildMailServices(smsClient, options.Push)
 }
 
 // setUpUser creates what every user has, in the transaction of their first sign-in.
-func (a *App) setUpUser(_ *gorm.DB, _ user.User) error {
-	return nil
+func (a *App) setUpUser(tx *gorm.DB, created user.User) error {
+	return a.Mails.CreateHomeAccount(tx, created)
 }
 
 // endPublicAccess ends what would outlast the sessions of an account that has lost its number.
-func (a *App) endPublicAccess(_ *gorm.DB, _ uuid.UUID) error {
-	return nil
+func (a *App) endPublicAccess(tx *gorm.DB, userID uuid.UUID) error {
+	return sharelink.RevokeAll(tx, userID)
 }

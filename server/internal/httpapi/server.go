@@ -12,6 +12,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"dialpost.example/server/internal/apperror"
+	"dialpost.example/server/internal/blob"
 	"dialpost.example/server/internal/event"
 	"dialpost.example/server/internal/httpapi/generated"
 )
@@ -31,6 +32,7 @@ type Server struct {
 	// Stopping ends when the instance starts to shut down, which closes its WebSockets.
 	Stopping context.Context
 
+	Blobs  *blob.Store
 	Events *event.Bus
 }
 

@@ -1,7 +1,10 @@
 package httpapi
 
 import (
+	"dialpost.example/server/internal/alert"
 	"dialpost.example/server/internal/auth"
+	"dialpost.example/server/internal/mail"
+	"dialpost.example/server/internal/sharelink"
 	"dialpost.example/server/internal/user"
 )
 
@@ -9,4 +12,8 @@ import (
 type Services struct {
 	Auth  *auth.Service
 	Users *user.Service
+
+	Mails  *mail.Service
+	Links  *sharelink.Service
+	Alerts *alert.Service
 }

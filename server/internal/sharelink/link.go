@@ -127,6 +127,11 @@ func (s *Service) RevokeFile(ctx context.Context, userID, fileID uuid.UUID) erro
 	return s.deleteLinks(ctx, userID, "file_id = ?", fileID).Error
 }
 
+// RevokeAll ends every link of a user.
+func RevokeAll(tx *gorm.DB, userID uuid.UUID) error {
+	return tx.Where("user_id = ?", userID).Delete(&Link{}).Error
+}
+
 func (s *Service) deleteLinks(ctx context.Context, userID uuid.UUID, condition string, id uuid.UUID) *gorm.DB {
 	result := s.DB.WithContext(ctx).Where("user_id = ?", userID).Where(condition, id).Delete(&Link{})
 	if result.RowsAffected > 0 {

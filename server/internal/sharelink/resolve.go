@@ -41,9 +41,7 @@ func (s *Service) resolveToken(ctx context.Context, token string) (content, erro
 
 func (s *Service) loadContent(ctx context.Context, token string) (content, error) {
 	var link Link
-	// The links of a detached account end with it.
-	err := s.DB.WithContext(ctx).Where("token_hash = ? AND expires_at > ?", hashToken(token), s.Clock.Now()).
-		Where("EXISTS (SELECT FROM users WHERE users.id = user_id AND detached_at IS NULL)").Take(&link).Error
+	err := s.DB.WithContext(ctx).Where("token_hash = ? AND expires_at > ?", hashToken(token), s.Clock.Now()).Take(&link).Error
 	if err != nil {
 		return content{}, database.MapNotFound(err, "link")
 	}
