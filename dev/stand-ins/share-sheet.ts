@@ -1,0 +1,24 @@
+import type { SharedFile, ShareSheet } from '@/device/share-sheet'
+
+import { useDeviceState } from './device-state'
+import { readStoredFile } from './file-storage'
+
+export type SharedItem =
+  | { kind: 'link'; url: string; title: string }
+  | { kind: 'file' | 'openedFile'; name: string; mime: string; bytes: Uint8Array<ArrayBuffer> }
+
+function recordSharedItem(item: SharedItem): void {
+  useDeviceState.setState(({ sharedItems }) => ({ sharedItems: [...sharedItems, item] }))
+}
+
+function recordFile(kind: 'file' | 'openedFile', { path, mime }: SharedFile): void {
+  const name = path.slice(path.lastIndexOf('/') + 1)
+  recordSharedItem({ kind, name, mime, bytes: readStoredFile(path) })
+}
+
+/** Appends what the app hands over to `sharedItems` of the device state. */
+export const standInShareSheet: ShareSheet = {
+  shareFile: async (file) => recordFile('file', file),
+  shareLink: async (link) => recordSharedItem({ kind: 'link', ...link }),
+  openInOtherApp: async (file) => recordFile('openedFile', file),
+}
