@@ -1,5 +1,7 @@
 import { ApiError, getErrorCode, isTransientError } from '@/api/api-error'
 import { useNetworkStore } from '@/api/connectivity'
+import type { CreateDriveFolderData } from '@/api/generated'
+import { listPendingMutations, pendingMutations } from '@/api/pending-mutations'
 import type { FileStorage } from '@/device/file-storage'
 import { getBackoffDelayMs } from '@/lib/backoff'
 
@@ -21,6 +23,20 @@ interface Backoff {
   timer?: ReturnType<typeof setTimeout>
 }
 
+/** A folder that was created offline exists on the server only once its mutation is sent. */
+function isFolderPending(folderId: string): boolean {
+  return listPendingMutations().some(
+    ({ operation, options }) =>
+      operation === 'createDriveFolder' && (options as CreateDriveFolderData).body.id === folderId,
+  )
+}
+
+function canTransfer({ state, owner, target }: QueuedUpload): boolean {
+  if (state !== 'queued' && state !== 'uploading') return false
+  if (useNetworkStore.getState().type === 'offline' || usePausedOwners.getState()[owner]) return false
+  return target.parentId === undefined || !isFolderPending(target.parentId)
+}
+
 /** Each upload has at most one running task: a transfer, or the clean-up after its removal. */
 class UploadWorker {
   private readonly runningTasks = new Map<string, AbortController | 'cleanUp'>()
@@ -37,6 +53,7 @@ class UploadWorker {
     this.unsubscribers = [
       useUploadStore.subscribe(() => this.scheduleUpdate()),
       usePausedOwners.subscribe(() => this.scheduleUpdate()),
+      pendingMutations.useRecords.subscribe(() => this.scheduleUpdate()),
       useNetworkStore.subscribe(() => {
         this.clearBackoffs()
         this.scheduleUpdate()
@@ -62,17 +79,10 @@ class UploadWorker {
   }
 
   private updateTasks(): void {
-    const isOnline = useNetworkStore.getState().type !== 'offline'
-    const pausedOwners = usePausedOwners.getState()
     const dueUploads = Object.values(useUploadStore.getState()).filter(
       ({ id }) => !this.backoffs.get(id)?.timer,
     )
-    const selectedUploads = selectUploads(
-      dueUploads.filter(
-        ({ state, owner }) =>
-          isOnline && !pausedOwners[owner] && (state === 'queued' || state === 'uploading'),
-      ),
-    )
+    const selectedUploads = selectUploads(dueUploads.filter(canTransfer))
     this.abortTransfersExcept(selectedUploads)
     for (const upload of dueUploads.filter(({ id }) => !this.runningTasks.has(id))) {
       if (selectedUploads.includes(upload)) void this.runTransfer(upload)

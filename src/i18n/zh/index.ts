@@ -1,3 +1,5 @@
 export { common } from './common'
 export { app } from './app'
 export { signIn } from './sign-in'
+export { uploads } from './uploads'
+export { viewer } from './viewer'

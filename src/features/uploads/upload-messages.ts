@@ -1,0 +1,18 @@
+import { i18n } from '@/i18n/i18n'
+
+/** Returns the user's words for the `errorCode` of a failed upload. */
+export function getUploadErrorMessage(errorCode: string | undefined): string {
+  switch (errorCode) {
+    case 'storageFull':
+    case 'fileUnreadable':
+      return i18n.t(`uploads:errors.${errorCode}`)
+    case 'checksumMismatch':
+    case 'partSizeMismatch':
+    case 'uploadMismatch':
+      return i18n.t('uploads:errors.fileChanged')
+    default:
+      return /notFound$/i.test(errorCode ?? '')
+        ? i18n.t('uploads:errors.destinationGone')
+        : i18n.t('uploads:errors.unknown')
+  }
+}
