@@ -13,7 +13,11 @@ async function createObjectUrl(source: ContentSource, type?: string): Promise<st
   return URL.createObjectURL(type ? new Blob([blob], { type }) : blob)
 }
 
-function useObjectUrl(source: ContentSource, onError: () => void, type?: string): string | undefined {
+function useObjectUrl(
+  source: ContentSource,
+  onError: () => void,
+  type?: string,
+): string | undefined {
   const [url, setUrl] = useState<string>()
   const loadContent = useEffectEvent(() => createObjectUrl(source, type).then(setUrl, onError))
   useEffect(() => void loadContent(), [source.uri])

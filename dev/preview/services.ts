@@ -1,6 +1,8 @@
 import type { DeviceServices } from '@/device/services'
 
 import { createStandInServices } from '../stand-ins/services'
+import { previewFilePickers, previewFileStorage, previewShareSheet } from './files'
+import { previewMedia } from './media'
 
 const standIns = createStandInServices()
 
@@ -9,5 +11,9 @@ export const previewServices: DeviceServices = {
   ...standIns,
   clipboard: { setText: (text) => navigator.clipboard.writeText(text) },
   deviceName: 'Browser preview',
+  files: previewFileStorage,
   links: { ...standIns.links, openUrl: async (url) => void window.open(url, '_blank', 'noopener') },
+  media: previewMedia,
+  pickers: previewFilePickers,
+  shareSheet: previewShareSheet,
 }

@@ -6,6 +6,10 @@ import type { NetworkType } from '@/device/network'
 export type PermissionName = 'camera' | 'contacts' | 'microphone' | 'notifications' | 'photos'
 export type PermissionAnswer = 'granted' | 'limited' | 'denied'
 
+export type SharedItem =
+  | { kind: 'link'; url: string; title: string }
+  | { kind: 'file' | 'openedFile'; name: string; mime: string; bytes: Uint8Array<ArrayBuffer> }
+
 interface DeviceState {
   networkType: NetworkType
   lifecycleState: AppLifecycleState
@@ -14,6 +18,7 @@ interface DeviceState {
   simPhone: string | null
   clipboardText: string
   openedUrls: string[]
+  sharedItems: SharedItem[]
 }
 
 /** The simulated phone. Stand-ins read it; the preview's panel and the tests write it. */
@@ -30,6 +35,7 @@ export const useDeviceState = create<DeviceState>(() => ({
   simPhone: null,
   clipboardText: '',
   openedUrls: [],
+  sharedItems: [],
 }))
 
 export function setPermission(name: PermissionName, answer: PermissionAnswer): void {

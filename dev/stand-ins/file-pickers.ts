@@ -11,7 +11,10 @@ export interface ChosenFile {
   content: Uint8Array | string
 }
 
-type ChooseFiles = (filter: { mimeTypes: string[]; allowsMultiple: boolean }) => Promise<ChosenFile[]>
+type ChooseFiles = (filter: {
+  mimeTypes: string[]
+  allowsMultiple: boolean
+}) => Promise<ChosenFile[]>
 
 let pickedFileCount = 0
 
@@ -35,7 +38,10 @@ export function createFilePickers(chooseFiles: ChooseFiles): FilePickers {
   return {
     pickDocuments,
     pickPhotos: ({ allowsMultiple, imagesOnly } = {}) =>
-      pickDocuments({ allowsMultiple, mimeTypes: imagesOnly ? ['image/*'] : ['image/*', 'video/*'] }),
+      pickDocuments({
+        allowsMultiple,
+        mimeTypes: imagesOnly ? ['image/*'] : ['image/*', 'video/*'],
+      }),
     takePhoto: async () =>
       useDeviceState.getState().permissions.camera === 'denied'
         ? { status: 'denied' }

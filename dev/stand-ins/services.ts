@@ -2,8 +2,12 @@ import type { DeviceServices } from '@/device/services'
 
 import { standInCarrier } from './carrier'
 import { subscribeToDeviceField, useDeviceState } from './device-state'
+import { standInFilePickers } from './file-pickers'
+import { standInFileStorage } from './file-storage'
+import { standInMedia } from './media'
 import { standInNetwork } from './network'
 import { standInSecureStorage } from './secure-storage'
+import { standInShareSheet } from './share-sheet'
 
 async function recordOpenedUrl(url: string): Promise<void> {
   useDeviceState.setState(({ openedUrls }) => ({ openedUrls: [...openedUrls, url] }))
@@ -19,9 +23,13 @@ export function createStandInServices(): DeviceServices {
     carrier: standInCarrier,
     clipboard: { setText: async (text) => useDeviceState.setState({ clipboardText: text }) },
     deviceName: 'Simulated phone',
+    files: standInFileStorage,
     haptics: { play: () => undefined },
     links: { openUrl: recordOpenedUrl, openSettings: () => recordOpenedUrl('app-settings:') },
+    media: standInMedia,
     network: standInNetwork,
+    pickers: standInFilePickers,
     secureStorage: standInSecureStorage,
+    shareSheet: standInShareSheet,
   }
 }

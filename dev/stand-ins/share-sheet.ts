@@ -1,11 +1,7 @@
 import type { SharedFile, ShareSheet } from '@/device/share-sheet'
 
-import { useDeviceState } from './device-state'
+import { type SharedItem, useDeviceState } from './device-state'
 import { readStoredFile } from './file-storage'
-
-export type SharedItem =
-  | { kind: 'link'; url: string; title: string }
-  | { kind: 'file' | 'openedFile'; name: string; mime: string; bytes: Uint8Array<ArrayBuffer> }
 
 function recordSharedItem(item: SharedItem): void {
   useDeviceState.setState(({ sharedItems }) => ({ sharedItems: [...sharedItems, item] }))

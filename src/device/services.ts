@@ -3,10 +3,14 @@ import { createContext, use } from 'react'
 import type { AppLifecycle } from './app-lifecycle'
 import type { Carrier } from './carrier'
 import type { Clipboard } from './clipboard'
+import type { FilePickers } from './file-pickers'
+import type { FileStorage } from './file-storage'
 import type { Haptics } from './haptics'
 import type { Links } from './links'
+import type { Media } from './media'
 import type { Network } from './network'
 import type { SecureStorage } from './secure-storage'
+import type { ShareSheet } from './share-sheet'
 
 /** Every device capability that the app uses. The entry point supplies the implementations. */
 export interface DeviceServices {
@@ -15,10 +19,14 @@ export interface DeviceServices {
   clipboard: Clipboard
   /** The model name that identifies this device in the list of sessions. */
   deviceName: string
+  files: FileStorage
   haptics: Haptics
   links: Links
+  media: Media
   network: Network
+  pickers: FilePickers
   secureStorage: SecureStorage
+  shareSheet: ShareSheet
 }
 
 export const ServicesContext = createContext<DeviceServices | null>(null)

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react'
 
+import { UploadQueueWorker } from '@/features/uploads/UploadQueueWorker'
+
 import { SyncWorker } from './SyncWorker'
 
 /** The components that render nothing and run for as long as a user is signed in. */
@@ -7,6 +9,7 @@ export function BackgroundWorkers(): ReactElement {
   return (
     <>
       <SyncWorker />
+      <UploadQueueWorker />
     </>
   )
 }

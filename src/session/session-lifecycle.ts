@@ -4,6 +4,7 @@ import { type SignIn, signOut } from '@/api/generated'
 import { getMeQueryKey } from '@/api/generated/@tanstack/react-query.gen'
 import { queryClient } from '@/api/query-client'
 import { QUERY_KEY_PREFIX, startQueryPersistence } from '@/api/query-persistence'
+import { USER_CACHE_DIRECTORY, USER_DOCUMENTS_DIRECTORY } from '@/device/file-storage'
 import type { DeviceServices } from '@/device/services'
 import {
   closeUserStorage,
@@ -31,8 +32,10 @@ function unloadSession({ hasExpired }: { hasExpired: boolean }): void {
   queryClient.clear()
 }
 
-async function deleteUserData(_services: DeviceServices): Promise<void> {
+async function deleteUserData({ files }: DeviceServices): Promise<void> {
   await deleteUserEntries('')
+  await files.deletePath(USER_DOCUMENTS_DIRECTORY)
+  await files.deletePath(USER_CACHE_DIRECTORY)
 }
 
 /** Deletes the cached server data, but keeps unsent work for the same user's next sign-in. */

@@ -10,9 +10,9 @@ export function getUploadErrorMessage(errorCode: string | undefined): string {
     case 'partSizeMismatch':
     case 'uploadMismatch':
       return i18n.t('uploads:errors.fileChanged')
+    case 'notFound':
+      return i18n.t('uploads:errors.destinationGone')
     default:
-      return /notFound$/i.test(errorCode ?? '')
-        ? i18n.t('uploads:errors.destinationGone')
-        : i18n.t('uploads:errors.unknown')
+      return i18n.t('uploads:errors.unknown')
   }
 }

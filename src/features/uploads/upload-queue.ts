@@ -72,7 +72,8 @@ export async function updateUpload(
   changes: Partial<QueuedUpload>,
 ): Promise<void> {
   const upload = getUpload(id)
-  if (upload && expectedStates.includes(upload.state)) await putRecord(id, { ...upload, ...changes })
+  if (upload && expectedStates.includes(upload.state))
+    await putRecord(id, { ...upload, ...changes })
 }
 
 export const deleteUploadRecord = removeRecord

@@ -33,7 +33,8 @@ function isFolderPending(folderId: string): boolean {
 
 function canTransfer({ state, owner, target }: QueuedUpload): boolean {
   if (state !== 'queued' && state !== 'uploading') return false
-  if (useNetworkStore.getState().type === 'offline' || usePausedOwners.getState()[owner]) return false
+  if (useNetworkStore.getState().type === 'offline' || usePausedOwners.getState()[owner])
+    return false
   return target.parentId === undefined || !isFolderPending(target.parentId)
 }
 

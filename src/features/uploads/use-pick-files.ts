@@ -5,7 +5,7 @@ import Images from 'lucide-react-native/icons/images'
 import type { IconAction } from '@/components/ui/action'
 import { confirmAction } from '@/components/ui/dialogs'
 import { showToast } from '@/components/ui/toast-store'
-import type { PickedFile, PickOptions } from '@/device/file-pickers'
+import type { PickedFile, PickOptions, PickResult } from '@/device/file-pickers'
 import type { Links } from '@/device/links'
 import { useServices } from '@/device/services'
 import { i18n } from '@/i18n/i18n'
@@ -45,7 +45,8 @@ async function offerCameraSettings(links: Links): Promise<void> {
 export function usePickFiles(): PickFiles {
   const { links, pickers } = useServices()
   return async (source, options) => {
-    const result = await pickers[sources[source].picker](options).catch(() => null)
+    const openPicker: (options?: PickOptions) => Promise<PickResult> = pickers[sources[source].picker]
+    const result = await openPicker(options).catch(() => null)
     if (result?.status === 'picked') return result.files
     if (result) await offerCameraSettings(links)
     else showToast({ message: i18n.t('uploads:pickFailed') })

@@ -81,7 +81,11 @@ export function AudioControls(playback: AudioPlayback): ReactElement {
     <View style={styles.controls}>
       <Scrubber {...playback} />
       <View style={styles.buttons}>
-        <IconButton icon={RotateCcw} label={t('skipBack')} onPress={() => onSeek(positionMs - skipMs)} />
+        <IconButton
+          icon={RotateCcw}
+          label={t('skipBack')}
+          onPress={() => onSeek(positionMs - skipMs)}
+        />
         <PressableScale
           aria-label={t(isPlaying ? 'pause' : 'play')}
           onPress={isPlaying ? onPause : onPlay}
@@ -93,7 +97,11 @@ export function AudioControls(playback: AudioPlayback): ReactElement {
             <Icon color="onPrimary" icon={isPlaying ? Pause : Play} isFilled size={24} />
           )}
         </PressableScale>
-        <IconButton icon={RotateCw} label={t('skipForward')} onPress={() => onSeek(positionMs + skipMs)} />
+        <IconButton
+          icon={RotateCw}
+          label={t('skipForward')}
+          onPress={() => onSeek(positionMs + skipMs)}
+        />
       </View>
     </View>
   )
@@ -119,7 +127,12 @@ const useStyles = createThemedStyles((colors) => ({
     width: 14,
   },
   times: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -spacing.sm },
-  buttons: { alignItems: 'center', flexDirection: 'row', gap: spacing.xl, justifyContent: 'center' },
+  buttons: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.xl,
+    justifyContent: 'center',
+  },
   playButton: {
     alignItems: 'center',
     backgroundColor: colors.textPrimary,

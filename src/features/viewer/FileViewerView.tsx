@@ -45,7 +45,13 @@ export interface FileViewerViewProps {
 
 const noticeKeys = { other: 'noPreview', undecodable: 'previewFailed', empty: 'emptyFile' } as const
 
-function FileSummary({ file, children }: { file: ViewableFile; children: ReactNode }): ReactElement {
+function FileSummary({
+  file,
+  children,
+}: {
+  file: ViewableFile
+  children: ReactNode
+}): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.centered}>
       <View style={styles.summary}>
@@ -87,7 +93,12 @@ function ViewerContent(props: FileViewerViewProps): ReactNode {
           <Text color="textTertiary" variant="mono">
             {formatSize(content.receivedBytes)} / {formatSize(file.sizeBytes)}
           </Text>
-          <Button label={t('common:cancel')} onPress={props.onBack} size="small" variant="secondary" />
+          <Button
+            label={t('common:cancel')}
+            onPress={props.onBack}
+            size="small"
+            variant="secondary"
+          />
         </FileSummary>
       )
     case 'image':
@@ -116,7 +127,11 @@ function ViewerContent(props: FileViewerViewProps): ReactNode {
             {t(noticeKeys[content.kind])}
           </Text>
           {content.kind !== 'empty' && (
-            <Button icon={ExternalLink} label={t('openInOtherApp')} onPress={props.onOpenInOtherApp} />
+            <Button
+              icon={ExternalLink}
+              label={t('openInOtherApp')}
+              onPress={props.onOpenInOtherApp}
+            />
           )}
         </FileSummary>
       )
@@ -134,7 +149,7 @@ function PositionBar({ index, fileCount, onChange }: ViewerPosition): ReactEleme
         onPress={() => onChange(index - 1)}
       />
       <Text color="textTertiary" variant="mono">
-        {t('position', { number: index + 1, total: fileCount })}
+        {t('position', { number: String(index + 1), total: String(fileCount) })}
       </Text>
       <IconButton
         disabled={index === fileCount - 1}

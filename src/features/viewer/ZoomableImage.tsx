@@ -2,7 +2,12 @@ import { Image } from 'expo-image'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated'
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import type { ContentSource } from '@/device/file-storage'
@@ -20,7 +25,12 @@ interface ZoomableImageProps {
   onSwipe?: (step: number) => void
 }
 
-export function ZoomableImage({ source, label, onError, onSwipe }: ZoomableImageProps): ReactElement {
+export function ZoomableImage({
+  source,
+  label,
+  onError,
+  onSwipe,
+}: ZoomableImageProps): ReactElement {
   const frame = useSharedValue({ width: 0, height: 0 })
   const scale = useSharedValue(1)
   const offset = useSharedValue({ x: 0, y: 0 })
@@ -49,7 +59,8 @@ export function ZoomableImage({ source, label, onError, onSwipe }: ZoomableImage
     .onEnd(({ x, y }) => {
       const { width, height } = frame.get()
       const growth = doubleTapScale - 1
-      if (scale.get() === 1) offset.set({ x: (width / 2 - x) * growth, y: (height / 2 - y) * growth })
+      if (scale.get() === 1)
+        offset.set({ x: (width / 2 - x) * growth, y: (height / 2 - y) * growth })
       scale.set(withSpring(scale.get() > 1 ? 1 : doubleTapScale, spring))
     })
   const zoomStyle = useAnimatedStyle(() => {

@@ -10,7 +10,10 @@ const PROGRESS_DELAY_MS = 400
 const PROGRESS_TOAST_DURATION_MS = 60 * 60_000
 
 /** Shows the progress in a toast. Resolves to null after a cancellation or a reported failure. */
-async function downloadWithToast(files: FileStorage, file: ViewableFile): Promise<LocalPath | null> {
+async function downloadWithToast(
+  files: FileStorage,
+  file: ViewableFile,
+): Promise<LocalPath | null> {
   const controller = new AbortController()
   let receivedBytes = 0
   let isToastShown = false
@@ -19,7 +22,7 @@ async function downloadWithToast(files: FileStorage, file: ViewableFile): Promis
     const percentage = Math.min(100, Math.floor((100 * receivedBytes) / (file.sizeBytes || 1)))
     isToastShown = true
     showToast({
-      message: i18n.t('viewer:downloadingFile', { name: file.name, percentage }),
+      message: i18n.t('viewer:downloadingFile', { name: file.name, percentage: String(percentage) }),
       action: { label: i18n.t('cancel'), onPress: () => controller.abort() },
       durationMs: PROGRESS_TOAST_DURATION_MS,
     })

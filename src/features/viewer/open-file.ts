@@ -1,5 +1,4 @@
 import { router } from 'expo-router'
-
 import { create } from 'zustand'
 
 import type { ViewableFile } from './viewer-model'

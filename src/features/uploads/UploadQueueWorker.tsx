@@ -12,9 +12,12 @@ function isUnsentFile({ owner, state }: QueuedUpload): boolean {
 }
 
 /** Runs the upload queue while a user is signed in. */
-export function useUploadWorker(): void {
+export function UploadQueueWorker(): null {
   const { files } = useServices()
-  const unsentCount = useUploadStore((uploads) => Object.values(uploads).filter(isUnsentFile).length)
+  const unsentCount = useUploadStore(
+    (uploads) => Object.values(uploads).filter(isUnsentFile).length,
+  )
   useReportUnsentWork('uploads', unsentCount)
   useEffect(() => startUploadWorker(files), [files])
+  return null
 }

@@ -1,0 +1,1 @@
+export { ViewerRouteContainer as default } from '@/features/viewer/ViewerRouteContainer'
