@@ -77,6 +77,7 @@ components:
         detail: { type: string, description: A technical explanation for developers. }
         retryAfterSeconds: { type: integer, description: The wait before a retry can succeed. }
         attemptsLeft: { type: integer, description: The wrong guesses left before a lock. }
+        existingId: { type: string, format: uuid, description: The resource that a duplicate would repeat. }
     ServiceInfo:
       type: object
       required: [homeDomain]

@@ -45,7 +45,8 @@ async function offerCameraSettings(links: Links): Promise<void> {
 export function usePickFiles(): PickFiles {
   const { links, pickers } = useServices()
   return async (source, options) => {
-    const openPicker: (options?: PickOptions) => Promise<PickResult> = pickers[sources[source].picker]
+    const openPicker: (options?: PickOptions) => Promise<PickResult> =
+      pickers[sources[source].picker]
     const result = await openPicker(options).catch(() => null)
     if (result?.status === 'picked') return result.files
     if (result) await offerCameraSettings(links)

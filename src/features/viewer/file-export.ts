@@ -22,7 +22,10 @@ async function downloadWithToast(
     const percentage = Math.min(100, Math.floor((100 * receivedBytes) / (file.sizeBytes || 1)))
     isToastShown = true
     showToast({
-      message: i18n.t('viewer:downloadingFile', { name: file.name, percentage: String(percentage) }),
+      message: i18n.t('viewer:downloadingFile', {
+        name: file.name,
+        percentage: String(percentage),
+      }),
       action: { label: i18n.t('cancel'), onPress: () => controller.abort() },
       durationMs: PROGRESS_TOAST_DURATION_MS,
     })
