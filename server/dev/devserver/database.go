@@ -20,15 +20,29 @@ func EnsureDatabase(ctx context.Context, databaseURL string) (string, error) {
 	}
 	err = runStatement(ctx, settings, "SELECT 1")
 	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok && postgresError.Code == missingDatabaseCode {
-		maintenanceSettings := settings.Copy()
-		maintenanceSettings.Database = "postgres"
-		err = runStatement(ctx, maintenanceSettings, "CREATE DATABASE "+pgx.Identifier{settings.Database}.Sanitize())
+		err = runOnDatabaseName(ctx, settings, "CREATE DATABASE %s")
 	}
 	if err != nil {
 		cause := strings.Join(strings.Fields(err.Error()), " ")
 		return "", fmt.Errorf("cannot use PostgreSQL: start it, or set DATABASE_URL to a server where you may create databases (%s)", cause)
 	}
 	return settings.Database, nil
+}
+
+// DropDatabase deletes the database that databaseURL names.
+func DropDatabase(ctx context.Context, databaseURL string) error {
+	settings, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return err
+	}
+	return runOnDatabaseName(ctx, settings, "DROP DATABASE %s WITH (FORCE)")
+}
+
+// runOnDatabaseName runs statementFormat, with the database's name in it, from the "postgres" database.
+func runOnDatabaseName(ctx context.Context, settings *pgx.ConnConfig, statementFormat string) error {
+	maintenanceSettings := settings.Copy()
+	maintenanceSettings.Database = "postgres"
+	return runStatement(ctx, maintenanceSettings, fmt.Sprintf(statementFormat, pgx.Identifier{settings.Database}.Sanitize()))
 }
 
 func runStatement(ctx context.Context, settings *pgx.ConnConfig, statement string) error {

@@ -1,0 +1,109 @@
+package tests
+
+import (
+	"bytes"
+	"fmt"
+	"io"
+	"net"
+	"net/http"
+	"regexp"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"dialpost.example/server/api"
+	"dialpost.example/server/dev/apiclient"
+)
+
+var pathParameterPattern = regexp.MustCompile(`\{\w+\}`)
+
+// listOperations returns the contract's operations by route, such as "GET /mails/{id}".
+func listOperations(t *testing.T) map[string]*openapi3.Operation {
+	t.Helper()
+	spec, err := openapi3.NewLoader().LoadFromData(api.Spec)
+	require.NoError(t, err)
+	require.NoError(t, spec.Validate(t.Context()))
+	operations := map[string]*openapi3.Operation{}
+	for path, item := range spec.Paths.Map() {
+		for method, operation := range item.Operations() {
+			operations[method+" "+path] = operation
+		}
+	}
+	return operations
+}
+
+func isPublic(operation *openapi3.Operation) bool {
+	return operation.Security != nil && len(*operation.Security) == 0
+}
+
+func TestEveryOperationNeedsATokenUnlessItIsPublic(t *testing.T) {
+	client := apiclient.New(startServer(t).URL)
+
+	for route, operation := range listOperations(t) {
+		request, err := client.NewRequest(t.Context(), pathParameterPattern.ReplaceAllString(route, uuid.NewString()), nil)
+		require.NoError(t, err)
+		response, err := client.HTTP.Do(request)
+		require.NoError(t, err)
+		require.NoError(t, response.Body.Close())
+
+		assert.Equal(t, !isPublic(operation), response.StatusCode == http.StatusUnauthorized, route)
+	}
+}
+
+func TestTokenWithAnotherSignatureIsRefused(t *testing.T) {
+	client := signInNewUser(t, startServer(t))
+
+	client.Token = client.Token[:strings.LastIndex(client.Token, ".")+1] + strings.Repeat("A", 43)
+
+	assert.Equal(t, http.StatusUnauthorized, requireProblem(t, client, "GET /me", nil).Status)
+}
+
+func TestSchemaViolationNamesTheFieldAndNotItsValue(t *testing.T) {
+	client := apiclient.New(startServer(t).URL)
+
+	problem := requireProblem(t, client, "POST /auth/code/send", object{"phone": strings.Repeat("1", 65)})
+
+	assert.Equal(t, `body.phone violates the schema rule "maxLength"`, problem.Detail)
+}
+
+func TestBodyOfUnknownLengthIsRefusedAtTheLimit(t *testing.T) {
+	client := apiclient.New(startServer(t).URL)
+	request, err := client.NewRequest(t.Context(), "POST /auth/code/send", object{})
+	require.NoError(t, err)
+	request.Body, request.ContentLength = io.NopCloser(bytes.NewReader(bytes.Repeat([]byte(" "), 1<<20+1))), -1
+
+	response, err := client.HTTP.Do(request)
+
+	require.NoError(t, err)
+	defer response.Body.Close()
+	assert.Equal(t, http.StatusRequestEntityTooLarge, response.StatusCode)
+}
+
+func TestStalledClientIsDisconnected(t *testing.T) {
+	server := startServer(t, map[string]string{"STALL_TIMEOUT": "200ms"})
+	connection, err := net.Dial("tcp", strings.TrimPrefix(server.URL, "http://"))
+	require.NoError(t, err)
+	defer connection.Close()
+	require.NoError(t, connection.SetDeadline(time.Now().Add(waitTimeout)))
+
+	_, err = fmt.Fprint(connection, "POST /auth/code/send HTTP/1.1\r\nHost: test\r\nContent-Type: application/json\r\nContent-Length: 50\r\n\r\n{")
+	require.NoError(t, err)
+
+	_, err = io.ReadAll(connection)
+	assert.NoError(t, err, "the server closes the connection before the test's deadline")
+}
+
+func TestReadinessFailsWithoutRedis(t *testing.T) {
+	server := startServer(t)
+	client := apiclient.New(server.URL)
+	requireSuccess(t, client, "GET /readyz", nil)
+
+	server.StandIns.Redis.SetError("LOADING")
+
+	assert.Equal(t, http.StatusServiceUnavailable, requireProblem(t, client, "GET /readyz", nil).Status)
+}
