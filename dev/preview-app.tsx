@@ -2,11 +2,20 @@ import type { ReactElement } from 'react'
 
 import { DialpostApp } from '@/root/DialpostApp'
 
-import { getDevServerUrls } from './dev-server-urls'
+import { DevicePanel } from './preview/DevicePanel'
+import { serverUrls } from './preview/server-urls'
 import { previewServices } from './preview/services'
+import { TextMessageBanner } from './preview/TextMessageBanner'
+import { insertTestSim } from './stand-ins/carrier'
 
-const { apiUrl } = getDevServerUrls(location.hostname)
+insertTestSim()
 
 export default function PreviewApp(): ReactElement {
-  return <DialpostApp apiUrl={apiUrl} services={previewServices} />
+  return (
+    <>
+      <DialpostApp apiUrl={serverUrls.apiUrl} services={previewServices} />
+      <DevicePanel />
+      <TextMessageBanner />
+    </>
+  )
 }

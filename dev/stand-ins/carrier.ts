@@ -7,7 +7,7 @@ export const standInCarrier: Carrier = {
   getVerificationToken: () => {
     const { simPhone } = useDeviceState.getState()
     const nonce = Math.random().toString(36).slice(2)
-    return Promise.resolve(simPhone && `sim:${simPhone}:${nonce}`)
+    return Promise.resolve(simPhone && `dev-sim:${simPhone}:${nonce}`)
   },
 }
 

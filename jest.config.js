@@ -1,0 +1,40 @@
+const ES_MODULE_PACKAGES = [
+  '@expo',
+  '@noble',
+  '@react-native',
+  '@shopify/flash-list',
+  'expo',
+  'fast-png',
+  'iobuffer',
+  'react-native',
+  'standard-navigation',
+]
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    roots: ['app', 'dev', 'src', 'tests'],
+    testEnvironment: './tests/jest/environment.js',
+    setupFilesAfterEnv: ['./tests/jest/setup.ts'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+      '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+    ],
+  }
+}
+
+const acceptanceTests = '<rootDir>/tests/acceptance/**/*.test.ts?(x)'
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createProject('ios', ['<rootDir>/{src,dev}/**/*.test.ts?(x)', acceptanceTests]),
+    createProject('android', [acceptanceTests]),
+  ],
+}
