@@ -110,7 +110,12 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     top: 0,
   },
-  panel: { ...getFloatingCardStyle(colors), alignSelf: 'center', maxHeight: '90%', top: spacing.xl },
+  panel: {
+    ...getFloatingCardStyle(colors),
+    alignSelf: 'center',
+    maxHeight: '90%',
+    top: spacing.xl,
+  },
   settings: { gap: spacing.sm },
   setting: { gap: spacing.xs },
 }))

@@ -12,11 +12,17 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 )
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'))
+jest.mock('react-native-worklets', () =>
+  jest.requireActual('react-native-worklets/lib/module/mock'),
+)
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }))
+jest.mock('react-native-webview', () => {
+  const { View } = jest.requireActual('react-native')
+  return { __esModule: true, default: View, WebView: View }
+})
 jest.mock('expo-crypto', () => {
   const crypto = jest.requireActual('node:crypto')
   return {

@@ -36,7 +36,9 @@ export class TestServer {
     return this.serverProcess
   }
 
-  async createUser(options: { isCarrierCustomer?: boolean; phone?: string } = {}): Promise<TestUser> {
+  async createUser(
+    options: { isCarrierCustomer?: boolean; phone?: string } = {},
+  ): Promise<TestUser> {
     const { phone = createPhoneNumber(options) } = options
     const client = createClient({ baseUrl: this.addresses.url, throwOnError: true })
     const body = { token: `dev-sim:${phone}:${randomUUID()}`, deviceName: 'Test device' }

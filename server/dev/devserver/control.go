@@ -39,7 +39,12 @@ func handleCommand[Body any](run func(c *gin.Context, body Body) error) gin.Hand
 	}
 }
 
+// listTextMessages returns the messages to the query's phone, or without one, to every number.
 func (s *Server) listTextMessages(c *gin.Context) {
+	if c.Query("phone") == "" {
+		c.JSON(http.StatusOK, gin.H{"items": s.StandIns.SMS.ListAllMessages()})
+		return
+	}
 	number, err := phone.Parse(c.Query("phone"))
 	if err != nil {
 		c.String(http.StatusBadRequest, err.Error())

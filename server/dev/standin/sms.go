@@ -4,6 +4,7 @@ import (
 	"log/slog"
 	"net/http"
 	"regexp"
+	"slices"
 	"sync"
 )
 
@@ -18,13 +19,13 @@ type TextMessage struct {
 // SMS is an SMS gateway that keeps its messages in memory, and logs them for a developer to read.
 type SMS struct {
 	HTTPService
-	mutex           sync.Mutex
-	messagesByPhone map[string][]TextMessage
+	mutex    sync.Mutex
+	messages []TextMessage
 }
 
 // StartSMS starts an SMS gateway.
 func StartSMS() *SMS {
-	sms := &SMS{messagesByPhone: map[string][]TextMessage{}}
+	sms := &SMS{}
 	routes := http.NewServeMux()
 	routes.HandleFunc("POST /messages", sms.acceptMessage)
 	sms.start(routes)
@@ -39,15 +40,20 @@ func (s *SMS) acceptMessage(writer http.ResponseWriter, request *http.Request) {
 	slog.Warn("SMS stand-in", "phone", message.Phone, "text", message.Text)
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	s.messagesByPhone[message.Phone] = append([]TextMessage{message}, s.messagesByPhone[message.Phone]...)
+	s.messages = slices.Insert(s.messages, 0, message)
 	writer.WriteHeader(http.StatusAccepted)
 }
 
 // ListMessages returns the messages to an E.164 number, newest first.
 func (s *SMS) ListMessages(phone string) []TextMessage {
+	return slices.DeleteFunc(s.ListAllMessages(), func(message TextMessage) bool { return message.Phone != phone })
+}
+
+// ListAllMessages returns the messages to every number, newest first.
+func (s *SMS) ListAllMessages() []TextMessage {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	return append([]TextMessage{}, s.messagesByPhone[phone]...)
+	return append([]TextMessage{}, s.messages...)
 }
 
 // GetLatestCode returns the newest sign-in code that was sent to an E.164 number, or "".
