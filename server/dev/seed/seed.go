@@ -36,6 +36,7 @@ func Run(ctx context.Context, instance *app.App) error {
 	s := &seeder{app: instance}
 	for _, step := range []func(context.Context) error{
 		s.addUsers,
+		s.addMail,
 	} {
 		if err := step(ctx); err != nil {
 			return fmt.Errorf("seed: %w", err)
