@@ -48,7 +48,7 @@ func Generate(index int) Mail {
 	random := rand.New(rand.NewPCG(1, uint64(index)))
 	text := newTextGenerator(random)
 	isChinese := index%5 == 4
-	receivedAt := firstMailTime.Add(time.Duration(index) * 30 * time.Minute)
+	receivedAt := GetReceivedAt(index)
 
 	paragraphs := text.drawParagraphs(isChinese)
 	if index%500 == 250 {
@@ -66,6 +66,11 @@ func Generate(index int) Mail {
 	}
 	header := formatHeader(index, receivedAt, spellWord(random.Uint64N(senderCount)), text.drawPhrase(isChinese, 3+random.IntN(6)))
 	return Mail{Raw: []byte(header + body), ReceivedAt: receivedAt, Read: random.IntN(10) > 0}
+}
+
+// GetReceivedAt returns the time of the mail at index.
+func GetReceivedAt(index int) time.Time {
+	return firstMailTime.Add(time.Duration(index) * 30 * time.Minute)
 }
 
 // WriteMaildir creates a Maildir with the first mailCount mails.
