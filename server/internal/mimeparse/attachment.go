@@ -74,8 +74,7 @@ func cleanFileName(fileName string) string {
 // buildDefaultName names an attached mail after its subject, and any other part after its type.
 func buildDefaultName(attachment Attachment) string {
 	if attachment.MIME == "message/rfc822" {
-		header, _ := parseHeader(normalizeMessage(attachment.Content))
-		subject := cleanLine(decodeWords(decodeText([]byte(header.Get("Subject")), "", "")))
+		subject := ParseHeader(attachment.Content).Subject
 		return cleanFileName(cmp.Or(strings.NewReplacer("/", "-", `\`, "-").Replace(subject), "message") + ".eml")
 	}
 	if knownType := mimetype.Lookup(attachment.MIME); knownType != nil {

@@ -42,14 +42,27 @@ type Message struct {
 func Parse(raw []byte) *Message {
 	root := parseEntityTree(normalizeMessage(raw))
 	charset := root.findCharset()
+	message := decodeHeader(root.header, charset)
+	message.Body, message.Attachments = extractContent(root, charset)
+	message.Snippet = BuildSnippet(message.Body.Text)
+	return message
+}
+
+// ParseHeader is a cheaper Parse that leaves Body, Snippet and Attachments empty.
+func ParseHeader(raw []byte) *Message {
+	header, _ := parseHeader(normalizeMessage(raw))
+	return decodeHeader(header, "")
+}
+
+func decodeHeader(header textproto.MIMEHeader, charset string) *Message {
 	getField := func(name string) string {
-		return decodeText([]byte(root.header.Get(name)), "", charset)
+		return decodeText([]byte(header.Get(name)), "", charset)
 	}
 	getAddresses := func(name string) []Address {
-		return parseAddressList(decodeText([]byte(strings.Join(root.header.Values(name), ",")), "", charset))
+		return parseAddressList(decodeText([]byte(strings.Join(header.Values(name), ",")), "", charset))
 	}
-	message := &Message{
-		Header:     root.header,
+	return &Message{
+		Header:     header,
 		Subject:    truncate(cleanLine(decodeWords(getField("Subject"))), maxSubjectLength),
 		From:       getFirst(append(getAddresses("From"), getAddresses("Sender")...)),
 		To:         getAddresses("To"),
@@ -61,9 +74,6 @@ func Parse(raw []byte) *Message {
 		InReplyTo:  getFirst(parseMessageIDs(getField("In-Reply-To"))),
 		References: parseMessageIDs(getField("References")),
 	}
-	message.Body, message.Attachments = extractContent(root, charset)
-	message.Snippet = BuildSnippet(message.Body.Text)
-	return message
 }
 
 // normalizeMessage removes what saving a mail to a file adds: a byte order mark, leading blank

@@ -1,0 +1,141 @@
+package imapsync
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/emersion/go-imap/v2"
+	"github.com/emersion/go-imap/v2/imapclient"
+	"github.com/google/uuid"
+	"github.com/wneessen/go-mail/smtp"
+	"gorm.io/gorm"
+
+	"dialpost.example/server/internal/apperror"
+	"dialpost.example/server/internal/mail"
+	"dialpost.example/server/internal/mimeparse"
+	"dialpost.example/server/internal/provider"
+	"dialpost.example/server/internal/search"
+)
+
+// recentSentCount is how many of the newest sent messages are compared with one that was just sent.
+const recentSentCount = 30
+
+var errAuthFailed = apperror.New(apperror.Conflict, "authFailed", "the provider refused the account's password")
+
+// DialSMTP returns an authenticated client for an account's SMTP server. A refused password suspends
+// the account and returns the code authFailed. It does not authorise.
+func (s *Service) DialSMTP(ctx context.Context, accountID uuid.UUID) (*smtp.Client, error) {
+	account, row, err := s.loadAccount(ctx, accountID)
+	if err != nil {
+		return nil, err
+	}
+	if account.Status == mail.StatusAuthFailed {
+		return nil, errAuthFailed
+	}
+	client, err := s.Connector.ConnectSMTP(ctx, row.Connection)
+	if !provider.IsLoginRefused(err) {
+		return client, err
+	}
+	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error { return suspendAccount(tx, accountID) })
+	s.publishAccount(ctx, account)
+	return nil, cmp.Or[error](err, errAuthFailed)
+}
+
+// StoreSent makes the provider's Sent folder hold one copy of raw, and ties that copy to mailID, the
+// local one. It is idempotent, and does not authorise.
+func (s *Service) StoreSent(ctx context.Context, accountID, mailID uuid.UUID, raw []byte) error {
+	account, row, err := s.loadAccount(ctx, accountID)
+	if err != nil {
+		return err
+	}
+	searchKey, err := search.LoadKey(s.DB.WithContext(ctx), account.UserID)
+	if err != nil {
+		return err
+	}
+	isWaiting, err := s.registerSentCopy(ctx, mailID, computeKeys(searchKey, raw))
+	if err != nil || !isWaiting {
+		return err
+	}
+	if account.Status == mail.StatusAuthFailed {
+		return errAuthFailed
+	}
+	client, err := s.Connector.ConnectIMAP(ctx, row.Connection, nil)
+	if err != nil {
+		return err
+	}
+	defer client.Close()
+	defer context.AfterFunc(ctx, func() { _ = client.Close() })()
+	if err := s.appendUnlessFiled(client, searchKey, raw); err != nil {
+		return fmt.Errorf("store sent mail %s at the provider: %w", mailID, err)
+	}
+	return s.requestSync(ctx, account)
+}
+
+// registerSentCopy gives mailID a message row, and reports whether it still waits for its UID. The
+// user may already have moved the mail, or deleted it.
+func (s *Service) registerSentCopy(ctx context.Context, mailID uuid.UUID, keys messageKeys) (isWaiting bool, err error) {
+	db := s.DB.WithContext(ctx)
+	err = db.Exec(`
+		INSERT INTO imap_messages (account_id, mail_id, folder_id, message_key, envelope_key, is_sent_copy, pending_starred, pending_folder_id)
+		SELECT mails.account_id, mails.id, sent.id, ?, ?, true, nullif(starred, false), nullif(mails.folder_id, sent.id)
+		FROM mails JOIN mail_folders sent ON sent.account_id = mails.account_id AND role = 'sent' WHERE mails.id = ?
+		ON CONFLICT (mail_id) DO NOTHING`, keys.MessageKey, keys.EnvelopeKey, mailID).Error
+	if err != nil {
+		return false, err
+	}
+	err = db.Raw("SELECT EXISTS (SELECT FROM imap_messages WHERE mail_id = ? AND uid IS NULL AND is_sent_copy)", mailID).Scan(&isWaiting).Error
+	return isWaiting, err
+}
+
+// appendUnlessFiled appends raw to the Sent folder, unless the provider or an earlier attempt has.
+func (s *Service) appendUnlessFiled(client *imapclient.Client, searchKey, raw []byte) error {
+	sentName, err := findOrCreateSentFolder(client)
+	if err != nil {
+		return err
+	}
+	if isFiled, err := findSentCopy(client, sentName, searchKey, raw); err != nil || isFiled {
+		return err
+	}
+	command := client.Append(sentName, int64(len(raw)), &imap.AppendOptions{Flags: []imap.Flag{imap.FlagSeen}, Time: s.Clock.Now()})
+	_, writeErr := command.Write(raw)
+	closeErr := command.Close()
+	_, err = command.Wait()
+	return cmp.Or(err, writeErr, closeErr)
+}
+
+func findOrCreateSentFolder(client *imapclient.Client) (string, error) {
+	folders, namePrefix, err := listRemoteFolders(client)
+	if err != nil {
+		return "", err
+	}
+	if index := slices.IndexFunc(folders, func(remote remoteFolder) bool { return remote.role == mail.RoleSent }); index >= 0 {
+		return folders[index].name, nil
+	}
+	name := namePrefix + getDefaultName(mail.RoleSent)
+	return name, client.Create(name, nil).Wait()
+}
+
+// findSentCopy compares raw with the newest messages and with those that a search for its Message-ID
+// returns. A search alone is not enough: some providers rewrite the ID, and some ignore the criterion.
+func findSentCopy(client *imapclient.Client, sentName string, searchKey, raw []byte) (isFound bool, err error) {
+	selected, err := client.Select(sentName, &imap.SelectOptions{ReadOnly: true}).Wait()
+	if err != nil || selected.NumMessages == 0 {
+		return false, err
+	}
+	var candidates imap.SeqSet
+	candidates.AddRange(selected.NumMessages-min(selected.NumMessages, recentSentCount)+1, selected.NumMessages)
+	criterion := imap.SearchCriteriaHeaderField{Key: "Message-ID", Value: mimeparse.ParseHeader(raw).MessageID}
+	if found, err := client.Search(&imap.SearchCriteria{Header: []imap.SearchCriteriaHeaderField{criterion}}, nil).Wait(); err == nil {
+		numbers := found.AllSeqNums()
+		candidates.AddNum(numbers[max(len(numbers)-recentSentCount, 0):]...)
+	}
+	keys := computeKeys(searchKey, raw)
+	items := &imap.FetchOptions{UID: true, BodySection: []*imap.FetchItemBodySection{{Specifier: imap.PartSpecifierHeader, Peek: true}}}
+	err = readMessages(client.Fetch(candidates, items), func(message fetchedMessage) error {
+		isFound = isFound || keys.matchesSentCopy(computeKeys(searchKey, message.content))
+		return nil
+	})
+	return isFound, err
+}
