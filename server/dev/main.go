@@ -15,6 +15,7 @@ import (
 
 	"dialpost.example/server/dev/devserver"
 	"dialpost.example/server/dev/seed"
+	"dialpost.example/server/dev/standin"
 	"dialpost.example/server/internal/phone"
 )
 
@@ -73,6 +74,7 @@ func printSummary(server *devserver.Server) {
   Control      %s
   Test logins  %s  sample data, carrier customer, AI beta
                %s  none of these
+  Add account  any address at `+standin.ProviderDomain+`, with the password `+standin.ProviderPassword+`
   Sign-in codes appear in this log.
 `, server.URL, server.LMTPAddress, server.ControlURL, phone.FormatNational(seed.OwnerPhone), phone.FormatNational(seed.FriendPhone))
 }

@@ -73,7 +73,11 @@ func New(ctx context.Context, environment map[string]string) (*Server, error) {
 	if environment["PUBLIC_URL"] == "" {
 		settings.PublicURL = s.URL
 	}
-	s.App, err = app.New(ctx, settings, standIns.getOptions())
+	options, err := standIns.getOptions(settings)
+	if err != nil {
+		return nil, err
+	}
+	s.App, err = app.New(ctx, settings, options)
 	return s, err
 }
 

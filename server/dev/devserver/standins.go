@@ -7,16 +7,18 @@ import (
 
 	"dialpost.example/server/dev/standin"
 	"dialpost.example/server/internal/app"
+	"dialpost.example/server/internal/config"
 )
 
 // StandIns are the outside systems of one dev server.
 type StandIns struct {
-	Clock   *standin.Clock
-	Redis   *miniredis.Miniredis
-	S3      *standin.S3
-	SMS     *standin.SMS
-	Carrier *standin.Carrier
-	Push    *standin.Push
+	Clock    *standin.Clock
+	Redis    *miniredis.Miniredis
+	S3       *standin.S3
+	SMS      *standin.SMS
+	Carrier  *standin.Carrier
+	Provider *standin.Provider
+	Push     *standin.Push
 }
 
 // StartStandIns starts every stand-in on a free loopback port. Objects are kept in dataDirectory.
@@ -34,7 +36,8 @@ func StartStandIns(dataDirectory string) (*StandIns, error) {
 	if s.S3, err = standin.StartS3(dataDirectory); err != nil {
 		return nil, fmt.Errorf("start S3 stand-in: %w", err)
 	}
-	return s, nil
+	s.Provider, err = standin.StartProvider()
+	return s, err
 }
 
 // Close stops every stand-in.
@@ -43,6 +46,7 @@ func (s *StandIns) Close() {
 	s.S3.Close()
 	s.SMS.Close()
 	s.Carrier.Close()
+	s.Provider.Close()
 }
 
 // GetSettings returns the settings that point a server at the stand-ins, with secrets for development.
@@ -69,6 +73,7 @@ func (s *StandIns) GetSettings() map[string]string {
 }
 
 // getOptions returns the stand-ins that have no protocol, and so are handed in as values.
-func (s *StandIns) getOptions() app.Options {
-	return app.Options{Clock: s.Clock, Push: s.Push}
+func (s *StandIns) getOptions(settings config.Config) (app.Options, error) {
+	connector, err := s.Provider.NewConnector(settings.Provider)
+	return app.Options{Clock: s.Clock, Push: s.Push, Connector: connector}, err
 }

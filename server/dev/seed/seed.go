@@ -37,6 +37,7 @@ func Run(ctx context.Context, instance *app.App) error {
 	for _, step := range []func(context.Context) error{
 		s.addUsers,
 		s.addMail,
+		s.addIMAPAccount,
 	} {
 		if err := step(ctx); err != nil {
 			return fmt.Errorf("seed: %w", err)

@@ -17,8 +17,8 @@ type Certificate struct {
 	KeyPEM []byte
 }
 
-// NewCertificate returns a Certificate that is valid for a year.
-func NewCertificate() (Certificate, error) {
+// NewCertificate returns a Certificate that is valid for a year, and also for extraHosts.
+func NewCertificate(extraHosts ...string) (Certificate, error) {
 	key, err := ecdsa.GenerateKey(elliptic.P256(), rand.Reader)
 	if err != nil {
 		return Certificate{}, err
@@ -26,7 +26,7 @@ func NewCertificate() (Certificate, error) {
 	template := &x509.Certificate{
 		Subject:     pkix.Name{CommonName: "127.0.0.1"},
 		IPAddresses: []net.IP{net.IPv4(127, 0, 0, 1)},
-		DNSNames:    []string{"localhost"},
+		DNSNames:    append([]string{"localhost"}, extraHosts...),
 		NotBefore:   time.Now().Add(-time.Hour),
 		NotAfter:    time.Now().AddDate(1, 0, 0),
 	}

@@ -20,6 +20,7 @@ import (
 	"dialpost.example/server/internal/event"
 	"dialpost.example/server/internal/httpapi"
 	"dialpost.example/server/internal/job"
+	"dialpost.example/server/internal/provider"
 	"dialpost.example/server/internal/ratelimit"
 )
 
@@ -45,6 +46,8 @@ type Options struct {
 	Clock clockwork.Clock
 	// Push is nil until the operator chooses a push provider.
 	Push alert.PushGateway
+	// Connector reaches users' mail providers. Nil means the network, under the address policy.
+	Connector *provider.Connector
 }
 
 // New connects to PostgreSQL, applies the migrations and builds the services. Call Close afterwards.

@@ -10,4 +10,5 @@ func (a *App) registerJobs() {
 	a.Jobs.AddSweep("mail search index", 5*time.Second, a.Mails.MergeSearchIndex)
 	a.Jobs.AddSweep("share links", time.Hour, a.Links.DeleteExpired)
 	a.Alerts.RegisterJobs()
+	a.IMAP.RegisterJobs()
 }

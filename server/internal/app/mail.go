@@ -2,7 +2,9 @@ package app
 
 import (
 	"dialpost.example/server/internal/alert"
+	"dialpost.example/server/internal/imapsync"
 	"dialpost.example/server/internal/mail"
+	"dialpost.example/server/internal/provider"
 	"dialpost.example/server/internal/sharelink"
 	"dialpost.example/server/internal/sms"
 )
@@ -14,4 +16,14 @@ func (a *App) buildMailServices(smsClient *sms.Client, push alert.PushGateway) {
 		OnReceive: a.Alerts.RecordMails, AfterReceive: a.Alerts.EnqueueMails,
 	}
 	a.Links = &sharelink.Service{DB: a.DB, Clock: a.Clock, Events: a.Events, Mails: a.Mails, PublicURL: a.Config.PublicURL}
+}
+
+func (a *App) buildIMAPService(connector *provider.Connector) {
+	if connector == nil {
+		connector = &provider.Connector{Dial: a.Config.Provider.Dial}
+	}
+	a.IMAP = imapsync.NewService(imapsync.Dependencies{
+		DB: a.DB, Clock: a.Clock, Events: a.Events, Jobs: a.Jobs, Limiter: a.Limiter, Mails: a.Mails, Connector: connector,
+	})
+	a.Mails.OnChange = a.IMAP.RecordChange
 }

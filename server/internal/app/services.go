@@ -22,6 +22,7 @@ func (a *App) buildServices(options Options) {
 		OnUserCreated: a.setUpUser, OnUserDetached: a.endPublicAccess,
 	}
 	a.buildMailServices(smsClient, options.Push)
+	a.buildIMAPService(options.Connector)
 }
 
 // setUpUser creates what every user has, in the transaction of their first sign-in.

@@ -19,6 +19,7 @@ import (
 	"dialpost.example/server/internal/blob"
 	"dialpost.example/server/internal/encryption"
 	"dialpost.example/server/internal/gateway"
+	"dialpost.example/server/internal/provider"
 )
 
 const minSecretLength = 32
@@ -46,10 +47,11 @@ type Config struct {
 	RedisURL               string             `env:"REDIS_URL,notEmpty"`
 	Keyring                encryption.Keyring `env:"ENCRYPTION_KEYS,notEmpty"`
 
-	Auth    auth.Config
-	Blob    blob.Config
-	SMS     gateway.Client `envPrefix:"SMS_GATEWAY_"`
-	Carrier gateway.Client `envPrefix:"CARRIER_GATEWAY_"`
+	Auth     auth.Config
+	Blob     blob.Config
+	Provider provider.Config
+	SMS      gateway.Client `envPrefix:"SMS_GATEWAY_"`
+	Carrier  gateway.Client `envPrefix:"CARRIER_GATEWAY_"`
 }
 
 // Load reads the settings from environment. Its error names each bad variable, one per line.

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"dialpost.example/server/internal/alert"
 	"dialpost.example/server/internal/auth"
+	"dialpost.example/server/internal/imapsync"
 	"dialpost.example/server/internal/mail"
 	"dialpost.example/server/internal/sharelink"
 	"dialpost.example/server/internal/user"
@@ -16,4 +17,5 @@ type Services struct {
 	Mails  *mail.Service
 	Links  *sharelink.Service
 	Alerts *alert.Service
+	IMAP   *imapsync.Service
 }

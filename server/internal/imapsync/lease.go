@@ -15,8 +15,7 @@ import (
 	"dialpost.example/server/internal/provider"
 )
 
-// RetryTask is the kind of task that HandleRetry handles.
-const RetryTask = "imap:retry"
+const retryTask = "imap:retry"
 
 const (
 	leaseDuration   = time.Minute
@@ -70,10 +69,13 @@ func (s *Service) Run(ctx context.Context) error {
 	}
 }
 
-// HandleRetry starts a retry on time. If the task is lost, Run's next periodic claim starts it.
-func (s *Service) HandleRetry(context.Context, uuid.UUID) error {
-	s.claimSignal.notify()
-	return nil
+// RegisterJobs registers the task that starts a retry on time. If a task is lost, Run's next periodic
+// claim starts the retry.
+func (s *Service) RegisterJobs() {
+	s.Jobs.Handle(retryTask, func(context.Context, uuid.UUID) error {
+		s.claimSignal.notify()
+		return nil
+	})
 }
 
 func (s *Service) claimAccounts(ctx context.Context) ([]lease, error) {
@@ -172,7 +174,7 @@ func (s *Service) recordFailure(ctx context.Context, held lease, account mail.Ac
 		return setStatus(tx, account.ID, mail.StatusUnreachable)
 	})
 	if err == nil && retryDelay > 0 {
-		s.Jobs.Enqueue(ctx, RetryTask, account.ID, retryDelay)
+		s.Jobs.Enqueue(ctx, retryTask, account.ID, retryDelay)
 	}
 	s.publishAccount(ctx, account)
 	return err
