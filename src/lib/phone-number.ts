@@ -5,7 +5,7 @@ const NUMBER_PATTERN = /^(?:\+86|0086|86)?(1\d{10})$/
 const SEPARATOR_PATTERN = /[\s\p{Pd}\p{Cf}\u2212().]/gu
 
 /** Converts full-width characters, and removes the separators that people put between digits. */
-export function removeSeparators(text: string): string {
+function removeSeparators(text: string): string {
   return text.normalize('NFKC').replace(SEPARATOR_PATTERN, '')
 }
 

@@ -17,6 +17,8 @@ import { type Session, useSessionStore } from './session-store'
 
 const SESSION_KEY = 'session'
 
+let runtime: Promise<() => void> | undefined
+let runtimeReferenceCount = 0
 let stopQueryPersistence: (() => void) | undefined
 
 async function loadUserData(userId: string): Promise<void> {
@@ -54,11 +56,7 @@ async function restoreSession({ secureStorage }: DeviceServices): Promise<void> 
   useSessionStore.setState({ session })
 }
 
-/**
- * Connects the API client and restores the stored session with its local data, without any network
- * request. It needs no React tree. Resolves to a function that releases everything.
- */
-export async function startRuntime(services: DeviceServices, apiUrl: string): Promise<() => void> {
+async function initializeRuntime(services: DeviceServices, apiUrl: string): Promise<() => void> {
   configureApiClient({
     apiUrl,
     network: services.network,
@@ -70,6 +68,23 @@ export async function startRuntime(services: DeviceServices, apiUrl: string): Pr
   return () => {
     stopConnectivityTracking()
     unloadSession({ hasExpired: false })
+  }
+}
+
+/**
+ * Connects the API client and restores the stored session with its local data, without any network
+ * request. The React tree and a background task may overlap, so they share one runtime, which stops
+ * when each has called the function that this resolves to.
+ */
+export async function startRuntime(services: DeviceServices, apiUrl: string): Promise<() => void> {
+  runtimeReferenceCount += 1
+  runtime ??= initializeRuntime(services, apiUrl)
+  const stopRuntime = await runtime
+  return () => {
+    runtimeReferenceCount -= 1
+    if (runtimeReferenceCount > 0) return
+    runtime = undefined
+    stopRuntime()
   }
 }
 
@@ -86,6 +101,7 @@ export async function startSession(services: DeviceServices, signIn: SignIn): Pr
 export async function endSession(services: DeviceServices): Promise<void> {
   const token = useSessionStore.getState().session?.token
   unloadSession({ hasExpired: false })
+  // The request runs after the store is cleared, so it carries the token itself.
   void signOut({ auth: token, throwOnError: false })
   await services.secureStorage.removeItem(SESSION_KEY)
   await deleteUserData(services)

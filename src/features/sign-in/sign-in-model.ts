@@ -1,7 +1,7 @@
 import { ApiError, isTransientError } from '@/api/api-error'
 import { getErrorMessage } from '@/api/error-message'
 import { i18n } from '@/i18n/i18n'
-import { formatPhoneNumber, parsePhoneNumber, removeSeparators } from '@/lib/phone-number'
+import { formatPhoneNumber, parsePhoneNumber } from '@/lib/phone-number'
 
 export const CODE_LENGTH = 6
 
@@ -43,7 +43,7 @@ export function formatPhoneInput(text: string): string {
 
 /** Returns the code in typed digits, or in a pasted text message that has other numbers too. */
 export function extractCode(text: string): string {
-  const digitRuns: string[] = removeSeparators(text).match(/\d+/g) ?? []
+  const digitRuns: string[] = text.normalize('NFKC').match(/\d+/g) ?? []
   const completeCode = digitRuns.find((digits) => digits.length === CODE_LENGTH)
   return completeCode ?? digitRuns.join('').slice(0, CODE_LENGTH)
 }

@@ -4,7 +4,7 @@ export const app = {
     unreachable: 'Can’t reach Dialpost. Check your connection.',
     timeout: 'Dialpost is taking too long to answer.',
     notFound: 'This is no longer available.',
-    rateLimited: 'That was too many requests. Wait a moment and try again.',
+    tooManyRequests: 'That was too many requests. Wait a moment and try again.',
   },
   changeRefused: 'Your change wasn’t saved. {{reason}}',
   recovery: {

@@ -6,7 +6,7 @@ export const app: Translation<'app'> = {
     unreachable: '无法连接 Dialpost，请检查网络。',
     timeout: 'Dialpost 响应超时。',
     notFound: '该内容已不存在。',
-    rateLimited: '操作过于频繁，请稍后再试。',
+    tooManyRequests: '操作过于频繁，请稍后再试。',
   },
   changeRefused: '更改未保存。{{reason}}',
   recovery: {

@@ -1,0 +1,149 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { screen, waitFor } from '@testing-library/react-native'
+
+import { getMe, signOut } from '@/api/generated'
+import { enqueueMutation } from '@/api/offline-mutations'
+import { signOutAfterConfirmation } from '@/features/sign-in/sign-out'
+import { createRecordStore } from '@/storage/record-store'
+
+import { useDeviceState } from '../../dev/stand-ins/device-state'
+import { createPhoneNumber } from '../support/test-server'
+import {
+  closeApp,
+  launchApp,
+  launchSignedIn,
+  pressButton,
+  restartApp,
+  services,
+  setNetwork,
+} from './support/app'
+
+const unsentRecords = createRecordStore<string>('unsent')
+
+async function signInWithSim(simPhone: string) {
+  useDeviceState.setState({ simPhone })
+  await pressButton('One-tap sign-in')
+  await screen.findByText('No mail yet')
+}
+
+async function revokeSessionWithUnsentRecord() {
+  const { client, phone } = await launchSignedIn()
+  await unsentRecords.putRecord('id', 'text')
+  await signOut({ client })
+  return phone
+}
+
+async function confirmSignOut() {
+  const signedOut = signOutAfterConfirmation(services)
+  await pressButton('Sign out')
+  await signedOut
+}
+
+async function enableSmsAlertOffline() {
+  await setNetwork('offline')
+  const options = { body: { smsAlert: true } }
+  await enqueueMutation({ operation: 'updateMe', options, topics: ['me'] })
+}
+
+it('opens the cached Inbox after a restart without a network', async () => {
+  await launchSignedIn()
+  await screen.findByText('No mail yet')
+  await setNetwork('offline')
+
+  await restartApp()
+
+  expect(await screen.findByText('No mail yet')).toBeOnTheScreen()
+})
+
+it('sends a change made offline after a restart and a reconnect', async () => {
+  const { client } = await launchSignedIn()
+  await enableSmsAlertOffline()
+  await restartApp()
+
+  await setNetwork('cellular')
+
+  await waitFor(async () => expect((await getMe({ client })).data.smsAlert).toBe(true))
+})
+
+it('returns to Sign-in when the session is revoked', async () => {
+  const { client } = await launchSignedIn()
+  await screen.findByText('No mail yet')
+
+  await signOut({ client })
+
+  expect(await screen.findByText(/^You were signed out/)).toBeOnTheScreen()
+})
+
+it('keeps unsent work for the same user after a revocation', async () => {
+  const phone = await revokeSessionWithUnsentRecord()
+
+  await signInWithSim(phone)
+
+  expect(unsentRecords.useRecords.getState()).toEqual({ id: 'text' })
+})
+
+it('gives the next user nothing of a revoked session', async () => {
+  await revokeSessionWithUnsentRecord()
+
+  await signInWithSim(createPhoneNumber())
+
+  expect(unsentRecords.useRecords.getState()).toEqual({})
+})
+
+it('ignores a session that the Keychain kept from an earlier install', async () => {
+  await launchSignedIn()
+  await closeApp()
+  const keys = await AsyncStorage.getAllKeys()
+  await AsyncStorage.multiRemove(keys.filter((key) => !key.startsWith('secure/')))
+
+  await launchApp()
+
+  expect(await screen.findByText('One-tap sign-in')).toBeOnTheScreen()
+})
+
+describe('sign-out', () => {
+  it('warns about unsent work', async () => {
+    await launchSignedIn()
+    await enableSmsAlertOffline()
+    await restartApp()
+
+    void signOutAfterConfirmation(services)
+
+    expect(await screen.findByText(/^1 item exists only on this device/)).toBeOnTheScreen()
+  })
+
+  it('deletes the stored token and data', async () => {
+    await launchSignedIn()
+    await unsentRecords.putRecord('id', 'text')
+
+    await confirmSignOut()
+
+    const keys = await AsyncStorage.getAllKeys()
+    expect(keys.filter((key) => /^(user|secure)\//.test(key))).toEqual([])
+  })
+
+  it('deletes the stored files', async () => {
+    await launchSignedIn()
+    await services.files.writeBytes('documents/user/recording.pcm', new Uint8Array(8))
+
+    await confirmSignOut()
+
+    expect(await services.files.getSize('documents/user/recording.pcm')).toBeNull()
+  })
+
+  it('ends the session on the server', async () => {
+    const { client } = await launchSignedIn()
+
+    await confirmSignOut()
+
+    await waitFor(() => expect(getMe({ client })).rejects.toMatchObject({ status: 401 }))
+  })
+})
+
+it('offers a way to the Inbox from an unknown link', async () => {
+  await launchSignedIn({ location: '/no/such/screen' })
+
+  await pressButton('Go to Inbox')
+
+  expect(await screen.findByText('No mail yet')).toBeOnTheScreen()
+})
