@@ -196,6 +196,20 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Group' }
         default: { $ref: '#/components/responses/Problem' }
+  /join/{code}:
+    get:
+      operationId: getGroupLinkPage
+      summary: Get the web page of an invitation link
+      security: []
+      parameters:
+        - { name: code, in: path, required: true, schema: { type: string, maxLength: 64 } }
+      responses:
+        '200':
+          description: The page, or with status 410 a page that says that the link has ended.
+          content:
+            text/html:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Problem' }
 
 components:
   schemas:

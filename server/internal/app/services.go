@@ -23,6 +23,7 @@ func (a *App) buildServices(options Options) {
 	}
 	a.buildMailServices(smsClient, options.Push)
 	a.buildIMAPService(options.Connector)
+	a.buildDriveServices(smsClient)
 }
 
 // setUpUser creates what every user has, in the transaction of their first sign-in.

@@ -5,6 +5,8 @@ package apperror
 import (
 	"errors"
 	"time"
+
+	"github.com/google/uuid"
 )
 
 // Kind classifies an Error. The HTTP layer maps each kind to one status.
@@ -33,6 +35,8 @@ type Error struct {
 	RetryAfter time.Duration
 	// AttemptsLeft is the number of wrong guesses left before a lock, or zero.
 	AttemptsLeft int
+	// ExistingID is the resource that a refused create duplicates, or zero.
+	ExistingID uuid.UUID
 }
 
 // New returns an Error with a stable camelCase code and a technical detail.
@@ -66,6 +70,13 @@ func (e *Error) WithRetryAfter(wait time.Duration) *Error {
 func (e *Error) WithAttemptsLeft(count int) *Error {
 	clone := *e
 	clone.AttemptsLeft = count
+	return &clone
+}
+
+// WithExistingID returns a copy of e that names the duplicated resource.
+func (e *Error) WithExistingID(id uuid.UUID) *Error {
+	clone := *e
+	clone.ExistingID = id
 	return &clone
 }
 

@@ -3,7 +3,6 @@ package blob
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"golang.org/x/sync/errgroup"
@@ -11,12 +10,7 @@ import (
 	"gorm.io/gorm/clause"
 )
 
-const (
-	// CollectInterval is how often Collect should run.
-	CollectInterval = 10 * time.Minute
-
-	collectBatchSize = 500
-)
+const collectBatchSize = 500
 
 var skipLocked = clause.Locking{Strength: clause.LockingStrengthUpdate, Options: clause.LockingOptionsSkipLocked}
 

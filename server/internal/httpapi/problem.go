@@ -62,5 +62,6 @@ func toProblem(err error) generated.Problem {
 		Detail:            appError.Detail,
 		RetryAfterSeconds: toOptional(int(math.Ceil(appError.RetryAfter.Seconds()))),
 		AttemptsLeft:      toOptional(appError.AttemptsLeft),
+		ExistingID:        toOptional(appError.ExistingID),
 	}
 }

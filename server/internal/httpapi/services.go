@@ -3,6 +3,8 @@ package httpapi
 import (
 	"dialpost.example/server/internal/alert"
 	"dialpost.example/server/internal/auth"
+	"dialpost.example/server/internal/drive"
+	"dialpost.example/server/internal/group"
 	"dialpost.example/server/internal/imapsync"
 	"dialpost.example/server/internal/mail"
 	"dialpost.example/server/internal/sharelink"
@@ -18,4 +20,7 @@ type Services struct {
 	Links  *sharelink.Service
 	Alerts *alert.Service
 	IMAP   *imapsync.Service
+
+	Drive  *drive.Service
+	Groups *group.Service
 }

@@ -74,9 +74,10 @@ strong { font-weight: 600; }
 .centered { display: flex; flex-direction: column; align-items: center; gap: 8px; padding: 56px 24px; text-align: center; }
 .centered .tile { width: 64px; height: 64px; margin-bottom: 8px; border-radius: 16px; font-size: 16px; }
 .centered .muted { background: var(--fill); color: var(--secondary); }
-.centered .muted .icon { width: 28px; height: 28px; }
+.centered .tile .icon { width: 28px; height: 28px; }
 .centered p { max-width: 320px; margin: 0; color: var(--secondary); font-size: 15px; }
 .button { display: flex; align-items: center; justify-content: center; gap: 8px; width: 100%; max-width: 320px; min-height: 48px; margin-top: 16px; border-radius: 12px; background: var(--primary); color: var(--surface); font-weight: 500; text-decoration: none; }
+.button + p { margin-top: 8px; color: var(--tertiary); font-size: 13px; }
 
 body > footer { padding: 16px 16px 32px; color: var(--tertiary); font-size: 13px; text-align: center; }
 body > footer p { margin: 4px 0; }

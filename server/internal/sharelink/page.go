@@ -36,13 +36,14 @@ type Page struct {
 	HTML   []byte
 }
 
-// pageView is the input of page.html. Without Mail and Files it shows that the link is gone.
+// pageView is the input of page.html. Without Mail, Files and Invitation it shows that the link is gone.
 type pageView struct {
-	Text   wording
-	Title  string
-	Expiry string
-	Mail   *mailView
-	Files  []fileView
+	Text       wording
+	Title      string
+	Expiry     string
+	Mail       *mailView
+	Files      []fileView
+	Invitation *invitationView
 }
 
 // mailView has no Bcc, so the template cannot show it.

@@ -21,7 +21,7 @@
       <circle cx="14" cy="14" r="1.9"/>
     </svg>
     <strong>Dialpost</strong>
-    <span>{{if .Mail}}{{.Text.SharedMail}}{{else if .Files}}{{.Text.SharedFile}}{{end}}</span>
+    <span>{{if .Mail}}{{.Text.SharedMail}}{{else if .Files}}{{.Text.SharedFile}}{{else if .Invitation}}{{.Text.GroupInvitation}}{{end}}</span>
   </header>
 
   {{if .Mail}}
@@ -62,6 +62,17 @@
     <span class="mono">{{.Size}}</span>
     <a class="button" href="{{.URL}}">{{template "download-icon"}}{{$.Text.Download}}</a>
     {{end}}
+  </main>
+  {{else if .Invitation}}
+  <main class="card centered">
+    <span class="tile">
+      <svg class="icon" viewBox="0 0 24 24" aria-hidden="true"><circle cx="9" cy="8" r="3.5"/><path d="M2.5 20a6.5 6 0 0 1 13 0M16 4.7a3.5 3.5 0 0 1 0 6.6M18.5 15a6 6 0 0 1 3 5"/></svg>
+    </span>
+    <p>{{.Text.InvitedToJoin}}</p>
+    <h1 dir="auto">{{.Title}}</h1>
+    <span class="mono">{{.Invitation.MemberCount}}</span>
+    <a class="button" href="{{.Invitation.AppURL}}">{{.Text.OpenInApp}}</a>
+    <p>{{.Text.InstallHint}}</p>
   </main>
   {{else}}
   <main class="card centered">

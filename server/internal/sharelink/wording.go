@@ -19,6 +19,12 @@ type wording struct {
 	GoneTitle      string
 	GoneMessage    string
 	ProductTagline string
+
+	GroupInvitation   string
+	InvitedToJoin     string
+	MemberCountFormat string
+	OpenInApp         string
+	InstallHint       string
 }
 
 var english = wording{
@@ -37,6 +43,12 @@ var english = wording{
 	GoneTitle:      "This link no longer works",
 	GoneMessage:    "It has expired, or the person who shared it has turned it off. Ask them for a new link.",
 	ProductTagline: "Dialpost. Your number is your mailbox.",
+
+	GroupInvitation:   "Group invitation",
+	InvitedToJoin:     "You’re invited to share files in",
+	MemberCountFormat: "Members: %d",
+	OpenInApp:         "Open in Dialpost",
+	InstallHint:       "New to Dialpost? Get it from your app store, sign in with your phone number, then open this link again. In a chat app, open this page in your browser first.",
 }
 
 var chinese = wording{
@@ -55,6 +67,12 @@ var chinese = wording{
 	GoneTitle:      "链接已失效",
 	GoneMessage:    "链接已过期，或已被分享者撤销。请向对方索取新的链接。",
 	ProductTagline: "Dialpost，手机号就是邮箱。",
+
+	GroupInvitation:   "群组邀请",
+	InvitedToJoin:     "邀请你加入共享群组",
+	MemberCountFormat: "%d 位成员",
+	OpenInApp:         "在 Dialpost 中打开",
+	InstallHint:       "还没有 Dialpost？请在应用商店下载，用手机号登录后再次打开此链接。若在聊天应用内，请先用浏览器打开本页。",
 }
 
 var languageMatcher = language.NewMatcher([]language.Tag{language.English, language.SimplifiedChinese, language.TraditionalChinese})

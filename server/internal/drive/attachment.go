@@ -1,0 +1,61 @@
+package drive
+
+import (
+	"context"
+	"errors"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"dialpost.example/server/internal/apperror"
+	"dialpost.example/server/internal/mail"
+)
+
+// SaveAttachments adds files that share the blobs of a mail's attachments, and so outlive the mail.
+// A nil attachmentIDs selects all of them, and a nil parentID the well-known folder. For content
+// that the folder already holds it returns the existing file, so a repeat is harmless.
+func (s *Service) SaveAttachments(ctx context.Context, userID, mailID uuid.UUID, attachmentIDs []uuid.UUID, parentID *uuid.UUID) ([]File, error) {
+	detail, err := s.Mails.GetMail(ctx, userID, mailID)
+	if err != nil {
+		return nil, err
+	}
+	attachments, err := selectAttachments(detail, attachmentIDs)
+	if err != nil {
+		return nil, err
+	}
+	files := make([]File, len(attachments))
+	for index, attachment := range attachments {
+		if files[index], err = s.saveAttachment(ctx, userID, attachment, parentID); err != nil {
+			return nil, err
+		}
+	}
+	return files, nil
+}
+
+func selectAttachments(detail mail.Detail, attachmentIDs []uuid.UUID) ([]mail.Attachment, error) {
+	if attachmentIDs == nil {
+		return detail.ListFiles(), nil
+	}
+	attachments := make([]mail.Attachment, len(attachmentIDs))
+	for index, attachmentID := range attachmentIDs {
+		foundIndex := slices.IndexFunc(detail.Attachments, func(attachment mail.Attachment) bool { return attachment.ID == attachmentID })
+		if foundIndex < 0 {
+			return nil, apperror.NewNotFound("attachment")
+		}
+		attachments[index] = detail.Attachments[foundIndex]
+	}
+	return attachments, nil
+}
+
+func (s *Service) saveAttachment(ctx context.Context, userID uuid.UUID, attachment mail.Attachment, parentID *uuid.UUID) (File, error) {
+	content, err := s.Blobs.Get(ctx, attachment.BlobID)
+	if err != nil {
+		return File{}, err
+	}
+	request := NewFile{Name: attachment.Name, Mime: attachment.MIME, Source: SourceAttachment, ParentID: parentID}
+	file, err := s.CreateFromBlob(ctx, userID, request, content)
+	if refusal, ok := errors.AsType[*apperror.Error](err); ok && refusal.Is(ErrDuplicateFile) {
+		return getFile(s.DB.WithContext(ctx), userID, refusal.ExistingID)
+	}
+	return file, err
+}
