@@ -5,6 +5,7 @@ import { Platform } from 'react-native'
 // Metro drops the other platform's branch, so the browser never loads a native adapter.
 const DevApp = lazy(() => {
   if (Platform.OS !== 'web') return import('./phone-app')
+  if (window.location.pathname === '/gallery') return import('./gallery/GalleryApp')
   return import('./preview-app')
 })
 

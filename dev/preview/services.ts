@@ -2,6 +2,7 @@ import type { DeviceServices } from '@/device/services'
 
 import { createStandInServices } from '../stand-ins/services'
 import { previewFilePickers, previewFileStorage, previewShareSheet } from './files'
+import { PreviewHtmlView } from './html-view'
 import { previewMedia } from './media'
 
 const standIns = createStandInServices()
@@ -12,6 +13,7 @@ export const previewServices: DeviceServices = {
   clipboard: { setText: (text) => navigator.clipboard.writeText(text) },
   deviceName: 'Browser preview',
   files: previewFileStorage,
+  HtmlView: PreviewHtmlView,
   links: { ...standIns.links, openUrl: async (url) => void window.open(url, '_blank', 'noopener') },
   media: previewMedia,
   pickers: previewFilePickers,

@@ -4,6 +4,7 @@ import { standInCarrier } from './carrier'
 import { subscribeToDeviceField, useDeviceState } from './device-state'
 import { standInFilePickers } from './file-pickers'
 import { standInFileStorage } from './file-storage'
+import { StandInHtmlView } from './html-view'
 import { standInMedia } from './media'
 import { standInNetwork } from './network'
 import { standInSecureStorage } from './secure-storage'
@@ -25,6 +26,7 @@ export function createStandInServices(): DeviceServices {
     deviceName: 'Simulated phone',
     files: standInFileStorage,
     haptics: { play: () => undefined },
+    HtmlView: StandInHtmlView,
     links: { openUrl: recordOpenedUrl, openSettings: () => recordOpenedUrl('app-settings:') },
     media: standInMedia,
     network: standInNetwork,

@@ -1,4 +1,4 @@
-import { createContext, use } from 'react'
+import { type ComponentType, createContext, use } from 'react'
 
 import type { AppLifecycle } from './app-lifecycle'
 import type { Carrier } from './carrier'
@@ -6,6 +6,7 @@ import type { Clipboard } from './clipboard'
 import type { FilePickers } from './file-pickers'
 import type { FileStorage } from './file-storage'
 import type { Haptics } from './haptics'
+import type { HtmlViewProps } from './html-view'
 import type { Links } from './links'
 import type { Media } from './media'
 import type { Network } from './network'
@@ -21,6 +22,7 @@ export interface DeviceServices {
   deviceName: string
   files: FileStorage
   haptics: Haptics
+  HtmlView: ComponentType<HtmlViewProps>
   links: Links
   media: Media
   network: Network

@@ -23,6 +23,7 @@ void i18n.use(initReactI18next).init({
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,
+  showSupportNotice: false,
   // React Native renders strings as text, so HTML escaping would corrupt them.
   interpolation: { escapeValue: false },
 })

@@ -21,7 +21,9 @@ const tabIcons = {
   me: CircleUserRound,
 }
 
-export type TabName = keyof typeof tabIcons
+export const tabNames = ['mail', 'drive', 'notes', 'bills', 'me'] as const
+
+export type TabName = (typeof tabNames)[number]
 
 interface TabBarProps {
   tabs: readonly TabName[]

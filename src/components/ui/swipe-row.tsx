@@ -1,4 +1,3 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics'
 import type { ReactElement, ReactNode } from 'react'
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler'
@@ -10,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
+import { useServices } from '@/device/services'
 import { type ColorName, spacing, spring } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
@@ -39,13 +39,10 @@ interface SwipeRowProps
   children: ReactNode
 }
 
-function playThresholdHaptic(): void {
-  void impactAsync(ImpactFeedbackStyle.Medium)
-}
-
 function createSwipeGesture(
   offset: SharedValue<number>,
   { leadingAction, trailingAction }: SwipeActions,
+  onThreshold: () => void,
 ): PanGesture {
   const minOffset = trailingAction ? -Infinity : 0
   const maxOffset = leadingAction ? Infinity : 0
@@ -60,7 +57,7 @@ function createSwipeGesture(
       const distance = Math.min(maxOffset, Math.max(minOffset, event.translationX))
       const hasCrossedThreshold =
         Math.abs(distance) >= threshold && Math.abs(offset.get()) < threshold
-      if (hasCrossedThreshold) scheduleOnRN(playThresholdHaptic)
+      if (hasCrossedThreshold) scheduleOnRN(onThreshold)
       offset.set(distance)
     })
     .onEnd((_event, isCompleted) => {
@@ -84,6 +81,10 @@ export function SwipeRow({
   const offset = useSharedValue(0)
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }))
   const actions = [leadingAction, trailingAction].filter((action) => action !== undefined)
+  const { haptics } = useServices()
+  const gesture = createSwipeGesture(offset, { leadingAction, trailingAction }, () =>
+    haptics.play('impact'),
+  )
   const isDisplaced = (): boolean => Math.abs(offset.get()) >= 1
 
   return (
@@ -92,10 +93,7 @@ export function SwipeRow({
       {trailingAction && (
         <ActionBackground action={trailingAction} direction={-1} offset={offset} />
       )}
-      <GestureDetector
-        gesture={createSwipeGesture(offset, { leadingAction, trailingAction })}
-        touchAction="pan-y"
-      >
+      <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={offsetStyle}>
           <Pressable
             accessibilityActions={actions.map(({ label }) => ({ label, name: label }))}

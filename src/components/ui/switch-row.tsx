@@ -1,8 +1,8 @@
-import { selectionAsync } from 'expo-haptics'
 import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 
+import { useServices } from '@/device/services'
 import { palettes, radius, spacing, spring } from '@/theme/tokens'
 import { createThemedStyles } from '@/theme/use-theme'
 
@@ -26,13 +26,14 @@ export function SwitchRow({
   disabled,
   ...contentProps
 }: SwitchRowProps): ReactElement {
+  const { haptics } = useServices()
   const styles = useStyles()
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(value ? thumbTravel : 0, spring) }],
   }))
 
   function toggleValue(): void {
-    void selectionAsync()
+    haptics.play('selection')
     onValueChange(!value)
   }
 

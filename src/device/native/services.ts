@@ -7,6 +7,7 @@ import { nativeClipboard } from './clipboard'
 import { nativeFilePickers } from './file-pickers'
 import { nativeFileStorage } from './file-storage'
 import { nativeHaptics } from './haptics'
+import { NativeHtmlView } from './html-view'
 import { nativeLinks } from './links'
 import { nativeMedia } from './media'
 import { nativeNetwork } from './network'
@@ -20,6 +21,7 @@ export const nativeServices: DeviceServices = {
   deviceName: modelName ?? '',
   files: nativeFileStorage,
   haptics: nativeHaptics,
+  HtmlView: NativeHtmlView,
   links: nativeLinks,
   media: nativeMedia,
   network: nativeNetwork,

@@ -1,0 +1,68 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { Attachment, TriageAction } from '@/api/generated'
+import { showToast } from '@/components/ui/toast-store'
+import { useServices } from '@/device/services'
+import { runTriage } from '@/features/mail/triage'
+import { useFolders } from '@/features/mail/use-folders'
+import { openFiles } from '@/features/viewer/open-file'
+
+import { parseMailLink } from './reader-model'
+import { ReaderView } from './ReaderView'
+import { useOpenMail } from './use-open-mail'
+
+const actionsThatKeepMailOpen: TriageAction[] = ['star', 'unstar', 'markRead']
+
+interface ReaderContainerProps {
+  mailId: string
+  hasBackButton?: boolean
+  onClose: () => void
+  onOpenMail: (mailId: string) => void
+}
+
+export function ReaderContainer({
+  mailId,
+  hasBackButton,
+  onClose,
+  onOpenMail,
+}: ReaderContainerProps): ReactElement {
+  const { t } = useTranslation('reader')
+  const { links } = useServices()
+  const folders = useFolders()
+  const openMail = useOpenMail(mailId)
+  const { summary } = openMail
+
+  function triageMail(action: TriageAction): void {
+    const onConfirmed = actionsThatKeepMailOpen.includes(action) ? undefined : onClose
+    if (summary) void runTriage({ mails: [summary], action, folders, onConfirmed })
+  }
+
+  function openLink(href: string): void {
+    const link = parseMailLink(href)
+    if (link?.kind === 'compose') {
+      router.push({ pathname: '/compose', params: { to: link.to, accountId: summary?.accountId } })
+    } else if (link) {
+      links.openUrl(link.url).catch(() => showToast({ message: t('linkFailed') }))
+    }
+  }
+
+  function openAttachment(attachment: Attachment): void {
+    const attachments = openMail.mail?.attachments ?? []
+    const files = attachments.map(({ id, ...file }) => ({ ...file, apiPath: `/attachments/${id}` }))
+    openFiles(files, attachments.indexOf(attachment))
+  }
+
+  return (
+    <ReaderView
+      {...openMail}
+      onBack={hasBackButton ? onClose : undefined}
+      onCompose={(mode) => router.push({ pathname: '/compose', params: { mode, mailId } })}
+      onOpenAttachment={openAttachment}
+      onOpenLink={openLink}
+      onOpenMail={onOpenMail}
+      onTriage={triageMail}
+    />
+  )
+}

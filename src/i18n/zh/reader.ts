@@ -1,0 +1,31 @@
+import type { Translation } from '../translation'
+
+export const reader: Translation<'reader'> = {
+  reply: '回复',
+  replyAll: '回复全部',
+  forward: '转发',
+  me: '我',
+  toRecipients: '发给 {{names}}',
+  undisclosedRecipients: '收件人未公开',
+  fields: {
+    from: '发件人',
+    replyTo: '回复至',
+    to: '收件人',
+    cc: '抄送',
+    bcc: '密送',
+    date: '时间',
+  },
+  body: '邮件正文',
+  imagesBlocked: '已隐藏图片，以防发件人跟踪。',
+  showImages: '显示图片',
+  actualSize: '实际大小',
+  fitToScreen: '适应屏幕',
+  inSpam: '这是一封垃圾邮件，请谨慎打开其中的链接和附件。',
+  inTrash: '这封邮件已删除。',
+  attachmentCount_other: '{{count}} 个附件',
+  conversationCount_other: '此会话中还有 {{count}} 封邮件',
+  offline: '这封邮件还没有保存到本机，恢复联网后即可查看。',
+  missingTitle: '邮件不存在',
+  missingMessage: '邮件已被删除，或所属账号已移除。',
+  linkFailed: '本机没有可以打开此链接的应用。',
+}
