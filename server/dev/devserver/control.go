@@ -16,6 +16,7 @@ func (s *Server) newControlHandler() http.Handler {
 	router.Use(allowPreviewOrigin())
 	router.GET("/addresses", func(c *gin.Context) { c.JSON(http.StatusOK, s.Addresses) })
 	router.GET("/sms", s.listTextMessages)
+	router.GET("/relay", func(c *gin.Context) { c.JSON(http.StatusOK, gin.H{"items": s.StandIns.Relay.ListMails()}) })
 	router.POST("/clock", handleCommand(s.advanceClock))
 	router.POST("/outages", handleCommand(s.setOutages))
 	router.POST("/quota", handleCommand(s.setQuota))
@@ -70,6 +71,7 @@ func (s *Server) setOutages(_ *gin.Context, isDownByName map[string]bool) error 
 	} {
 		service.IsDown.Store(isDownByName[name])
 	}
+	s.StandIns.Relay.IsDown.Store(isDownByName["relay"])
 	return nil
 }
 

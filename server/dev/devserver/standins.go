@@ -2,6 +2,7 @@ package devserver
 
 import (
 	"fmt"
+	"strconv"
 
 	"github.com/alicebob/miniredis/v2"
 
@@ -18,6 +19,7 @@ type StandIns struct {
 	SMS      *standin.SMS
 	Carrier  *standin.Carrier
 	Provider *standin.Provider
+	Relay    *standin.Relay
 	Push     *standin.Push
 }
 
@@ -36,6 +38,9 @@ func StartStandIns(dataDirectory string) (*StandIns, error) {
 	if s.S3, err = standin.StartS3(dataDirectory); err != nil {
 		return nil, fmt.Errorf("start S3 stand-in: %w", err)
 	}
+	if s.Relay, err = standin.StartRelay(); err != nil {
+		return nil, err
+	}
 	s.Provider, err = standin.StartProvider()
 	return s, err
 }
@@ -47,6 +52,7 @@ func (s *StandIns) Close() {
 	s.SMS.Close()
 	s.Carrier.Close()
 	s.Provider.Close()
+	s.Relay.Close()
 }
 
 // GetSettings returns the settings that point a server at the stand-ins, with secrets for development.
@@ -69,6 +75,9 @@ func (s *StandIns) GetSettings() map[string]string {
 		"S3_SECRET_ACCESS_KEY":        s.S3.Config.SecretAccessKey,
 		"SMS_GATEWAY_URL":             s.SMS.URL,
 		"CARRIER_GATEWAY_URL":         s.Carrier.URL,
+		"RELAY_HOST":                  "127.0.0.1",
+		"RELAY_PORT":                  strconv.Itoa(s.Relay.Port),
+		"RELAY_TLS":                   "none",
 	}
 }
 

@@ -13,4 +13,5 @@ func (a *App) registerJobs() {
 	a.Jobs.AddSweep("share links", time.Hour, a.Links.DeleteExpired)
 	a.Alerts.RegisterJobs()
 	a.IMAP.RegisterJobs()
+	a.Outgoing.RegisterJobs()
 }

@@ -6,6 +6,7 @@ import (
 
 	"dialpost.example/server/internal/auth"
 	"dialpost.example/server/internal/carrier"
+	"dialpost.example/server/internal/outgoing"
 	"dialpost.example/server/internal/sharelink"
 	"dialpost.example/server/internal/sms"
 	"dialpost.example/server/internal/user"
@@ -24,6 +25,7 @@ func (a *App) buildServices(options Options) {
 	a.buildMailServices(smsClient, options.Push)
 	a.buildIMAPService(options.Connector)
 	a.buildDriveServices(smsClient)
+	a.buildOutgoingService()
 }
 
 // setUpUser creates what every user has, in the transaction of their first sign-in.
@@ -33,5 +35,8 @@ func (a *App) setUpUser(tx *gorm.DB, created user.User) error {
 
 // endPublicAccess ends what would outlast the sessions of an account that has lost its number.
 func (a *App) endPublicAccess(tx *gorm.DB, userID uuid.UUID) error {
+	if err := outgoing.StopSends(tx, userID); err != nil {
+		return err
+	}
 	return sharelink.RevokeAll(tx, userID)
 }

@@ -19,6 +19,7 @@ import (
 	"dialpost.example/server/internal/blob"
 	"dialpost.example/server/internal/encryption"
 	"dialpost.example/server/internal/gateway"
+	"dialpost.example/server/internal/outgoing"
 	"dialpost.example/server/internal/provider"
 )
 
@@ -49,6 +50,7 @@ type Config struct {
 
 	Auth     auth.Config
 	Blob     blob.Config
+	Outgoing outgoing.Config
 	Provider provider.Config
 	SMS      gateway.Client `envPrefix:"SMS_GATEWAY_"`
 	Carrier  gateway.Client `envPrefix:"CARRIER_GATEWAY_"`
@@ -79,6 +81,8 @@ func (c *Config) validate() error {
 		checkRule(len(c.Auth.SessionSecret) >= minSecretLength, "SESSION_SECRET must have at least 32 characters"),
 		checkRule(c.Auth.StorageQuotaBytes > 0, "STORAGE_QUOTA_BYTES must be positive"),
 		checkRule(isHTTPURL(c.Blob.Endpoint), "S3_ENDPOINT must be an http or https URL"),
+		checkRule(c.Outgoing.Relay.Port >= 1 && c.Outgoing.Relay.Port <= 65535, "RELAY_PORT must be between 1 and 65535"),
+		checkRule(c.Outgoing.DailyRecipientLimit > 0, "SEND_DAILY_RECIPIENT_LIMIT must be positive"),
 		checkRule(isHTTPURL(c.SMS.URL), "SMS_GATEWAY_URL must be an http or https URL"),
 		checkRule(c.Carrier.URL == "" || isHTTPURL(c.Carrier.URL), "CARRIER_GATEWAY_URL must be an http or https URL"),
 	)

@@ -7,6 +7,7 @@ import (
 	"dialpost.example/server/internal/group"
 	"dialpost.example/server/internal/imapsync"
 	"dialpost.example/server/internal/mail"
+	"dialpost.example/server/internal/outgoing"
 	"dialpost.example/server/internal/sharelink"
 	"dialpost.example/server/internal/user"
 )
@@ -16,10 +17,11 @@ type Services struct {
 	Auth  *auth.Service
 	Users *user.Service
 
-	Mails  *mail.Service
-	Links  *sharelink.Service
-	Alerts *alert.Service
-	IMAP   *imapsync.Service
+	Mails    *mail.Service
+	Links    *sharelink.Service
+	Alerts   *alert.Service
+	IMAP     *imapsync.Service
+	Outgoing *outgoing.Service
 
 	Drive  *drive.Service
 	Groups *group.Service
