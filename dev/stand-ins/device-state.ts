@@ -18,6 +18,8 @@ interface DeviceState {
   simPhone: string | null
   clipboardText: string
   openedUrls: string[]
+  /** The last link with which another app opened this one. */
+  incomingUrl: string
   sharedItems: SharedItem[]
 }
 
@@ -35,6 +37,7 @@ export const useDeviceState = create<DeviceState>(() => ({
   simPhone: null,
   clipboardText: '',
   openedUrls: [],
+  incomingUrl: '',
   sharedItems: [],
 }))
 

@@ -27,7 +27,11 @@ export function createStandInServices(): DeviceServices {
     files: standInFileStorage,
     haptics: { play: () => undefined },
     HtmlView: StandInHtmlView,
-    links: { openUrl: recordOpenedUrl, openSettings: () => recordOpenedUrl('app-settings:') },
+    links: {
+      openUrl: recordOpenedUrl,
+      openSettings: () => recordOpenedUrl('app-settings:'),
+      observeIncomingUrls: (listener) => subscribeToDeviceField('incomingUrl', listener),
+    },
     media: standInMedia,
     network: standInNetwork,
     pickers: standInFilePickers,

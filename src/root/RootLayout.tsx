@@ -6,12 +6,15 @@ import { resetOverlays } from '@/components/ui/overlay-store'
 import { useSessionStore } from '@/session/session-store'
 import { useTheme } from '@/theme/use-theme'
 
+import { useDeferredLink } from './use-deferred-link'
+
 export function RootLayout(): ReactElement {
   const { colors, isDark } = useTheme()
   const isSignedIn = useSessionStore(({ session }) => session !== null)
   const baseTheme = isDark ? DarkTheme : DefaultTheme
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.chrome } }
 
+  useDeferredLink(isSignedIn)
   // An open sheet would keep showing the user's data above Sign-in.
   useEffect(() => (isSignedIn ? resetOverlays : undefined), [isSignedIn])
 

@@ -140,6 +140,18 @@ describe('sign-out', () => {
   })
 })
 
+it('opens a link that arrived before sign-in', async () => {
+  await launchApp()
+  useDeviceState.setState({
+    incomingUrl: 'dialpost://no/such/screen',
+    simPhone: createPhoneNumber(),
+  })
+
+  await pressButton('One-tap sign-in')
+
+  expect(await screen.findByText('This link leads nowhere')).toBeOnTheScreen()
+})
+
 it('offers a way to the Inbox from an unknown link', async () => {
   await launchSignedIn({ location: '/no/such/screen' })
 

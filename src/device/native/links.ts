@@ -1,4 +1,4 @@
-import { openSettings, openURL } from 'expo-linking'
+import { addEventListener, getLinkingURL, openSettings, openURL } from 'expo-linking'
 
 import type { Links } from '../links'
 
@@ -7,4 +7,10 @@ export const nativeLinks: Links = {
     await openURL(url)
   },
   openSettings,
+  observeIncomingUrls: (listener) => {
+    const launchUrl = getLinkingURL()
+    if (launchUrl) listener(launchUrl)
+    const subscription = addEventListener('url', ({ url }) => listener(url))
+    return () => subscription.remove()
+  },
 }
