@@ -18,7 +18,6 @@ import (
 var (
 	errCarrierTokenRejected  = apperror.New(apperror.Invalid, "carrierTokenRejected", "token is unknown, expired or already used")
 	errCarrierNumberMismatch = apperror.New(apperror.Invalid, "carrierNumberMismatch", "the SIM's number differs from phone")
-	errCarrierUnavailable    = apperror.New(apperror.Unavailable, "carrierUnavailable", "the carrier gateway did not answer")
 
 	// tokenUseRule makes a token single-use even if the carrier would accept it again.
 	tokenUseRule = ratelimit.Rule{Name: "carrier token uses", Limit: 1, Window: day}
@@ -69,7 +68,7 @@ func (s *Service) redeemCarrierToken(ctx context.Context, token string) (string,
 	}
 	if err != nil {
 		slog.ErrorContext(ctx, "verify carrier token", "error", err)
-		return "", errCarrierUnavailable
+		return "", carrier.ErrUnavailable
 	}
 	return phone.Parse(number)
 }

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"dialpost.example/server/internal/apperror"
+	"dialpost.example/server/internal/carrier"
 	"dialpost.example/server/internal/event"
 	"dialpost.example/server/internal/user"
 )
@@ -107,7 +108,7 @@ func detectReassignment(account user.User, evidence subscriberEvidence, now time
 	case account.SubscriberID != "" && evidence.subscriberID != "":
 		return evidence.subscriberID != account.SubscriberID, nil
 	case account.SubscriberID != "" && !evidence.isAvailable && idleTime > maxIdleDuringOutage:
-		return false, errCarrierUnavailable
+		return false, carrier.ErrUnavailable
 	default:
 		return idleTime >= maxIdleWithoutEvidence, nil
 	}

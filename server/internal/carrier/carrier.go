@@ -8,11 +8,15 @@ import (
 	"net/http"
 	"net/url"
 
+	"dialpost.example/server/internal/apperror"
 	"dialpost.example/server/internal/gateway"
 )
 
 // ErrTokenRejected reports a number-verification token that is unknown, expired or used.
 var ErrTokenRejected = errors.New("carrier rejected the token")
+
+// ErrUnavailable is what a client is told when a call to the carrier fails.
+var ErrUnavailable = apperror.New(apperror.Unavailable, "carrierUnavailable", "the carrier gateway did not answer")
 
 // Client implements the carrier contract in docs/gateways.md.
 type Client struct {
