@@ -46,6 +46,62 @@ paths:
       responses:
         '101': {description: The WebSocket is open}
         default: {$ref: '#/components/responses/Problem'}
+  /ai/beta:
+    post:
+      operationId: joinAiBeta
+      summary: Sign up for the AI beta, which an operator then approves
+      tags: [me]
+      responses:
+        '200':
+          description: The user
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Problem'}
+  /ai/write:
+    post:
+      operationId: writeMailWithAi
+      summary: Write the body of a mail from a prompt
+      tags: [ai]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [prompt, tone]
+              properties:
+                prompt: {type: string, minLength: 1, maxLength: 2000}
+                tone: {$ref: '#/components/schemas/AiTone'}
+      responses:
+        '200': {$ref: '#/components/responses/AiStream'}
+        default: {$ref: '#/components/responses/Problem'}
+  /ai/summarise:
+    post:
+      operationId: summariseMailWithAi
+      summary: Summarise one of the user's mails
+      tags: [ai]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AiMailRequest'}
+      responses:
+        '200': {$ref: '#/components/responses/AiStream'}
+        default: {$ref: '#/components/responses/Problem'}
+  /ai/reply:
+    post:
+      operationId: replyToMailWithAi
+      summary: Draft a reply to one of the user's mails
+      tags: [ai]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AiMailRequest'}
+      responses:
+        '200': {$ref: '#/components/responses/AiStream'}
+        default: {$ref: '#/components/responses/Problem'}
   /push-token:
     put:
       operationId: registerPushToken
@@ -207,6 +263,62 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Problem'}
+  /bills:
+    get:
+      operationId: listBills
+      summary: List the carrier customer's monthly bills, newest first
+      description: >-
+        When the carrier does not answer, the last bills that it gave are returned with `isStale`. Problem codes: `notCarrierCustomer`, which every billing operation can return, and `carrierUnavailable`.
+      tags: [bills]
+      responses:
+        '200':
+          description: The bills
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/BillList'}
+        default: {$ref: '#/components/responses/Problem'}
+  /invoices/{id}/pdf:
+    post:
+      operationId: saveInvoicePdf
+      summary: Keep an invoice's PDF in the drive, and return that file
+      description: A repeat returns the same file. With a full drive, the file can be downloaded but is not listed.
+      tags: [bills]
+      parameters:
+        - {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: The PDF, whose content is at `GET /files/{id}`
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DriveFile'}
+        default: {$ref: '#/components/responses/Problem'}
+  /perks:
+    get:
+      operationId: listPerks
+      summary: List the perks that have not expired, soonest expiry first
+      tags: [bills]
+      responses:
+        '200':
+          description: The perks
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/Perk'}}
+        default: {$ref: '#/components/responses/Problem'}
+  /perks/{id}/claim:
+    post:
+      operationId: claimPerk
+      summary: Claim a perk; a repeat changes nothing
+      description: 'Problem codes: `perkExpired`, `carrierUnavailable`.'
+      tags: [bills]
+      parameters:
+        - {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '204': {description: The perk is claimed}
         default: {$ref: '#/components/responses/Problem'}
   /files:
     get:
@@ -1547,6 +1659,87 @@ paths:
             text/html:
               schema: {type: string}
         default: {$ref: '#/components/responses/Problem'}
+  /support/messages:
+    get:
+      operationId: listSupportMessages
+      summary: List the user's customer-service chat, newest first
+      tags: [support]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of messages
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/SupportMessage'}}
+                  nextCursor: {type: string}
+        default: {$ref: '#/components/responses/Problem'}
+    post:
+      operationId: sendSupportMessage
+      summary: Send a chat message; a repeat of its ID changes nothing
+      description: 'Problem codes: `emptyText`, `tooManyRequests`.'
+      tags: [support]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [id, text]
+              properties:
+                id: {type: string, format: uuid}
+                text: {type: string, maxLength: 4000}
+      responses:
+        '204': {description: The message is stored}
+        default: {$ref: '#/components/responses/Problem'}
+  /support/unread:
+    get:
+      operationId: getSupportUnreadCount
+      summary: Count the answers that the user has not read
+      tags: [support]
+      responses:
+        '200':
+          description: The count
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [unreadCount]
+                properties:
+                  unreadCount: {type: integer}
+        default: {$ref: '#/components/responses/Problem'}
+    delete:
+      operationId: markSupportMessagesRead
+      summary: Mark every answer as read
+      tags: [support]
+      responses:
+        '204': {description: No answer is unread}
+        default: {$ref: '#/components/responses/Problem'}
+  /feedback:
+    post:
+      operationId: sendFeedback
+      summary: Send feedback; a repeat of its ID changes nothing
+      description: 'Problem codes: `emptyText`, `invalidScreenshot`, `tooManyRequests`.'
+      tags: [support]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [id, text]
+              properties:
+                id: {type: string, format: uuid}
+                text: {type: string, maxLength: 4000}
+                screenshotFileId: {type: string, format: uuid, description: An uploaded image of at most 20 MiB.}
+      responses:
+        '204': {description: The feedback is stored}
+        default: {$ref: '#/components/responses/Problem'}
 components:
   securitySchemes:
     bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}
@@ -1566,6 +1759,12 @@ components:
       content:
         application/problem+json:
           schema: {$ref: '#/components/schemas/Problem'}
+    AiStream:
+      description: >-
+        Server-sent events, each with an `AiChunk` as its data. The answer is complete only when a `done` chunk arrives. Before the first chunk, a failure is a problem with the code `aiBetaRequired`, `aiRateLimited`, `aiInputEmpty`, `aiInputTooLong` or `aiUnavailable`.
+      content:
+        text/event-stream:
+          schema: {$ref: '#/components/schemas/AiChunk'}
   schemas:
     Problem:
       type: object
@@ -1598,6 +1797,20 @@ components:
       type: string
       description: Marks an event that deserves an alert.
       enum: [received, signedIn]
+    AiTone: {type: string, enum: [friendly, formal, brief]}
+    AiMailRequest:
+      type: object
+      required: [mailId]
+      properties:
+        mailId: {type: string, format: uuid}
+    AiChunkType: {type: string, enum: [text, done, error]}
+    AiChunk:
+      type: object
+      required: [type]
+      properties:
+        type: {$ref: '#/components/schemas/AiChunkType'}
+        text: {type: string, description: Plain text to append.}
+        isTruncated: {type: boolean, description: 'With `done`: the answer stopped at the length limit.'}
     PushRegistration:
       type: object
       required: [token]
@@ -1643,6 +1856,45 @@ components:
         smsAlert: {type: boolean}
         pushAlert: {type: boolean}
         createdAt: {type: string, format: date-time}
+    BillList:
+      type: object
+      required: [items, fetchedAt, isStale]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Bill'}}
+        fetchedAt: {type: string, format: date-time, description: When the carrier gave these bills.}
+        isStale: {type: boolean}
+    Bill:
+      type: object
+      required: [id, month, totalCents, items]
+      properties:
+        id: {type: string, format: uuid}
+        month: {type: string, example: 2026-12}
+        totalCents: {type: integer, format: int64}
+        items: {type: array, items: {$ref: '#/components/schemas/BillItem'}}
+        invoice: {$ref: '#/components/schemas/Invoice'}
+    BillItem:
+      type: object
+      required: [name, cents]
+      properties:
+        name: {type: string}
+        cents: {type: integer, format: int64, description: Negative for a discount.}
+    Invoice:
+      type: object
+      required: [id, billId, issuedAt]
+      properties:
+        id: {type: string, format: uuid}
+        billId: {type: string, format: uuid}
+        issuedAt: {type: string, format: date-time}
+        pdfFileId: {type: string, format: uuid, description: Present once the PDF has been saved.}
+    Perk:
+      type: object
+      required: [id, title, description, expiresAt, claimed]
+      properties:
+        id: {type: string, format: uuid}
+        title: {type: string}
+        description: {type: string}
+        expiresAt: {type: string, format: date-time}
+        claimed: {type: boolean}
     FileArea:
       description: >-
         drive is the browser, groups included. vault holds content that the device encrypted. temporary holds input for another call, such as a composer attachment, is in no listing, and expires after 7 days.
@@ -2302,3 +2554,12 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/ShareLink'}}
         nextCursor: {type: string}
+    SupportSender: {type: string, enum: [user, operator]}
+    SupportMessage:
+      type: object
+      required: [id, sender, text, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        sender: {$ref: '#/components/schemas/SupportSender'}
+        text: {type: string}
+        createdAt: {type: string, format: date-time}

@@ -72,9 +72,11 @@ func printSummary(server *devserver.Server) {
   API          %s
   LMTP         %s
   Control      %s
+  Console      %s  sign in as %s, password %s
   Test logins  %s  sample data, carrier customer, AI beta
                %s  none of these
   Add account  any address at `+standin.ProviderDomain+`, with the password `+standin.ProviderPassword+`
   Sign-in codes appear in this log.
-`, server.URL, server.LMTPAddress, server.ControlURL, phone.FormatNational(seed.OwnerPhone), phone.FormatNational(seed.FriendPhone))
+`, server.URL, server.LMTPAddress, server.ControlURL, server.ConsoleURL, seed.OperatorName, seed.OperatorPassword,
+		phone.FormatNational(seed.OwnerPhone), phone.FormatNational(seed.FriendPhone))
 }

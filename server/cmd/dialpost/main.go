@@ -20,15 +20,18 @@ import (
 
 const usage = `usage: dialpost COMMAND
 
-  serve      apply the migrations, then run the server
-  migrate    apply the migrations and exit`
+  serve                   apply the migrations, then run the server
+  migrate                 apply the migrations and exit
+  operator add NAME       create a support console login, and print its password
+  operator remove NAME    delete that login`
 
 // command runs against an instance whose migrations have been applied.
 type command func(ctx context.Context, instance *app.App, arguments []string) error
 
 var commands = map[string]command{
-	"serve":   serve,
-	"migrate": reportMigration,
+	"serve":    serve,
+	"migrate":  reportMigration,
+	"operator": manageOperator,
 }
 
 func main() {

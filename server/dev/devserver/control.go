@@ -67,10 +67,12 @@ func (s *Server) advanceClock(_ *gin.Context, command clockCommand) error {
 func (s *Server) setOutages(_ *gin.Context, isDownByName map[string]bool) error {
 	for name, service := range map[string]*standin.HTTPService{
 		"sms":     &s.StandIns.SMS.HTTPService,
+		"ai":      &s.StandIns.LLM.HTTPService,
 		"carrier": &s.StandIns.Carrier.HTTPService,
 	} {
 		service.IsDown.Store(isDownByName[name])
 	}
+	s.StandIns.LLM.FailsMidStream.Store(isDownByName["aiMidStream"])
 	s.StandIns.Relay.IsDown.Store(isDownByName["relay"])
 	return nil
 }

@@ -20,6 +20,7 @@ type StandIns struct {
 	Carrier  *standin.Carrier
 	Provider *standin.Provider
 	Relay    *standin.Relay
+	LLM      *standin.LLM
 	Push     *standin.Push
 }
 
@@ -29,6 +30,7 @@ func StartStandIns(dataDirectory string) (*StandIns, error) {
 		Clock:   standin.NewClock(),
 		SMS:     standin.StartSMS(),
 		Carrier: standin.StartCarrier(),
+		LLM:     standin.StartLLM(),
 		Push:    standin.NewPush(),
 	}
 	var err error
@@ -51,6 +53,7 @@ func (s *StandIns) Close() {
 	s.S3.Close()
 	s.SMS.Close()
 	s.Carrier.Close()
+	s.LLM.Close()
 	s.Provider.Close()
 	s.Relay.Close()
 }
@@ -74,6 +77,8 @@ func (s *StandIns) GetSettings() map[string]string {
 		"S3_ACCESS_KEY_ID":            s.S3.Config.AccessKeyID,
 		"S3_SECRET_ACCESS_KEY":        s.S3.Config.SecretAccessKey,
 		"SMS_GATEWAY_URL":             s.SMS.URL,
+		"LLM_URL":                     s.LLM.URL + "/v1",
+		"LLM_MODEL":                   "stand-in",
 		"CARRIER_GATEWAY_URL":         s.Carrier.URL,
 		"RELAY_HOST":                  "127.0.0.1",
 		"RELAY_PORT":                  strconv.Itoa(s.Relay.Port),

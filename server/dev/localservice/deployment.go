@@ -14,6 +14,7 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"dialpost.example/server/dev/devserver"
 )
@@ -168,4 +169,14 @@ func (d *Deployment) StartInstance(ctx context.Context) (*Instance, error) {
 	}
 	d.killOnClose(instance.Process)
 	return instance, nil
+}
+
+// ExecuteSQL runs a statement on the deployment's database, for set-up that the API does not offer.
+func (d *Deployment) ExecuteSQL(ctx context.Context, statement string, arguments ...any) error {
+	connection, err := pgx.Connect(ctx, d.Settings["DATABASE_URL"])
+	if err != nil {
+		return err
+	}
+	_, err = connection.Exec(ctx, statement, arguments...)
+	return errors.Join(err, connection.Close(ctx))
 }

@@ -38,6 +38,8 @@ func Run(ctx context.Context, instance *app.App) error {
 		s.addUsers,
 		s.addMail,
 		s.addIMAPAccount,
+		s.addSupport,
+		s.addPerks,
 	} {
 		if err := step(ctx); err != nil {
 			return fmt.Errorf("seed: %w", err)

@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"strings"
 	"sync"
+	"sync/atomic"
 
 	"github.com/google/uuid"
 )
@@ -17,6 +18,8 @@ const (
 // Carrier is a carrier gateway. It accepts any token of the form "dev-sim:<E.164 number>:<nonce>".
 type Carrier struct {
 	HTTPService
+	// PerkGrantCount counts the requests to grant a perk.
+	PerkGrantCount atomic.Int64
 	// subscriberIDs holds the numbers whose holder has been changed with SetSubscriberID.
 	subscriberIDs sync.Map
 }
@@ -32,6 +35,7 @@ func StartCarrier() *Carrier {
 	routes := http.NewServeMux()
 	routes.HandleFunc("POST /number-verifications", verifySIMToken)
 	routes.HandleFunc("GET /numbers/{phone}", carrier.describeNumber)
+	carrier.addBillingRoutes(routes)
 	carrier.start(routes)
 	return carrier
 }

@@ -20,6 +20,7 @@ import (
 	"dialpost.example/server/internal/event"
 	"dialpost.example/server/internal/httpapi"
 	"dialpost.example/server/internal/job"
+	"dialpost.example/server/internal/operator"
 	"dialpost.example/server/internal/provider"
 	"dialpost.example/server/internal/ratelimit"
 )
@@ -36,6 +37,7 @@ type App struct {
 	Jobs    *job.Queue
 	Limiter *ratelimit.Limiter
 	httpapi.Services
+	Operators *operator.Service
 
 	pool  *sql.DB
 	redis *redis.Client

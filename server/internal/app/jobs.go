@@ -5,6 +5,7 @@ import "time"
 func (a *App) registerJobs() {
 	a.Jobs.AddSweep("rate limits", time.Hour, a.Limiter.DeleteExpired)
 	a.Jobs.AddSweep("sessions and codes", time.Hour, a.Auth.DeleteExpired)
+	a.Jobs.AddSweep("operator sessions", time.Hour, a.Operators.DeleteExpired)
 	a.Jobs.AddSweep("subscribers", time.Minute, a.Auth.RefreshSubscribers)
 	a.Jobs.AddSweep("expired files", time.Hour, a.Drive.DeleteExpired)
 	a.Jobs.AddSweep("group invitations", time.Hour, a.Groups.DeleteExpiredInvitations)

@@ -46,6 +46,7 @@ func (a *App) Run(ctx context.Context, listeners Listeners, apiMiddleware ...gin
 	group.Go(func() error { return a.IMAP.Run(ctx) })
 	group.Go(func() error { return ServeHTTP(ctx, listeners.HTTP, apiHandler) })
 	group.Go(func() error { return lmtp.Serve(ctx, listeners.LMTP, a.Mails) })
+	group.Go(func() error { return ServeHTTP(ctx, listeners.Console, a.newConsole(ctx.Done()).NewHandler()) })
 	group.Go(func() error { return ServeHTTP(ctx, listeners.Metrics, promhttp.Handler()) })
 	return group.Wait()
 }

@@ -25,6 +25,7 @@ func (a *App) buildServices(options Options) {
 	a.buildMailServices(smsClient, options.Push)
 	a.buildIMAPService(options.Connector)
 	a.buildDriveServices(smsClient)
+	a.buildCustomerServices(carrierClient)
 	a.buildOutgoingService()
 }
 

@@ -4,12 +4,13 @@ package apperror
 
 import (
 	"errors"
+	"net/http"
 	"time"
 
 	"github.com/google/uuid"
 )
 
-// Kind classifies an Error. The HTTP layer maps each kind to one status.
+// Kind classifies an Error.
 type Kind int
 
 // The kinds of Error.
@@ -25,6 +26,24 @@ const (
 	RateLimited
 	Unavailable
 )
+
+var statusByKind = map[Kind]int{
+	Invalid:         http.StatusBadRequest,
+	Unauthenticated: http.StatusUnauthorized,
+	Forbidden:       http.StatusForbidden,
+	NotFound:        http.StatusNotFound,
+	Conflict:        http.StatusConflict,
+	Gone:            http.StatusGone,
+	TooLarge:        http.StatusRequestEntityTooLarge,
+	Unprocessable:   http.StatusUnprocessableEntity,
+	RateLimited:     http.StatusTooManyRequests,
+	Unavailable:     http.StatusServiceUnavailable,
+}
+
+// GetHTTPStatus returns the status of a response that carries an error of this kind.
+func (k Kind) GetHTTPStatus() int {
+	return statusByKind[k]
+}
 
 // Error is a refusal that the client may see. Detail must not contain user content.
 type Error struct {

@@ -15,6 +15,7 @@ import (
 	"github.com/caarlos0/env/v11"
 	"github.com/redis/go-redis/v9"
 
+	"dialpost.example/server/internal/ai"
 	"dialpost.example/server/internal/auth"
 	"dialpost.example/server/internal/blob"
 	"dialpost.example/server/internal/encryption"
@@ -52,6 +53,7 @@ type Config struct {
 	Blob     blob.Config
 	Outgoing outgoing.Config
 	Provider provider.Config
+	LLM      ai.Config
 	SMS      gateway.Client `envPrefix:"SMS_GATEWAY_"`
 	Carrier  gateway.Client `envPrefix:"CARRIER_GATEWAY_"`
 }
@@ -84,6 +86,9 @@ func (c *Config) validate() error {
 		checkRule(c.Outgoing.Relay.Port >= 1 && c.Outgoing.Relay.Port <= 65535, "RELAY_PORT must be between 1 and 65535"),
 		checkRule(c.Outgoing.DailyRecipientLimit > 0, "SEND_DAILY_RECIPIENT_LIMIT must be positive"),
 		checkRule(isHTTPURL(c.SMS.URL), "SMS_GATEWAY_URL must be an http or https URL"),
+		checkRule(c.LLM.URL == "" || isHTTPURL(c.LLM.URL), "LLM_URL must be an http or https URL"),
+		checkRule(c.LLM.URL == "" || c.LLM.Model != "", "LLM_MODEL must be set with LLM_URL"),
+		checkRule(c.LLM.MaxInputCharacters >= 2000, "LLM_MAX_INPUT_CHARACTERS must be at least 2000"),
 		checkRule(c.Carrier.URL == "" || isHTTPURL(c.Carrier.URL), "CARRIER_GATEWAY_URL must be an http or https URL"),
 	)
 }

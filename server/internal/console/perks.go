@@ -9,6 +9,7 @@ import (
 
 	"dialpost.example/server/internal/apperror"
 	"dialpost.example/server/internal/billing"
+	"dialpost.example/server/internal/webtheme"
 )
 
 var errInvalidPerk = apperror.New(apperror.Invalid, "invalidPerk", "a perk needs a title, a carrier code and a last day in the form YYYY-MM-DD")
@@ -24,7 +25,7 @@ func (c *Console) showPerks(call call) error {
 
 func (c *Console) savePerk(call call) error {
 	getField := func(name string) string { return strings.TrimSpace(call.request.PostFormValue(name)) }
-	lastDay, err := time.ParseInLocation(time.DateOnly, getField("lastDay"), carrierTimeZone)
+	lastDay, err := time.ParseInLocation(time.DateOnly, getField("lastDay"), webtheme.TimeZone)
 	if err != nil || getField("title") == "" || getField("carrierCode") == "" {
 		return errInvalidPerk
 	}

@@ -17,15 +17,11 @@ import (
 //go:embed templates static
 var files embed.FS
 
-// carrierTimeZone is the zone in which the console shows and reads times.
-var carrierTimeZone = time.FixedZone("UTC+8", 8*60*60)
-
-var templates = template.Must(template.New("").Funcs(template.FuncMap{
+var templates = template.Must(template.New("").Funcs(webtheme.TemplateFunctions).Funcs(template.FuncMap{
 	"formatPhone": phone.FormatNational,
-	"formatTime":  func(value time.Time) string { return value.In(carrierTimeZone).Format("2006-01-02 15:04") },
-	"formatDate":  func(value time.Time) string { return value.In(carrierTimeZone).Format(time.DateOnly) },
+	"formatTime":  func(value time.Time) string { return value.In(webtheme.TimeZone).Format("2006-01-02 15:04") },
+	"formatDate":  func(value time.Time) string { return value.In(webtheme.TimeZone).Format(time.DateOnly) },
 	"newID":       uuid.NewString,
-	"getLogo":     func() template.HTML { return webtheme.Logo },
 }).ParseFS(files, "templates/*.html"))
 
 // pageData is what a page's template receives.

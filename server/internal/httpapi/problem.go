@@ -14,19 +14,6 @@ import (
 	"dialpost.example/server/internal/httpapi/generated"
 )
 
-var statusByKind = map[apperror.Kind]int{
-	apperror.Invalid:         http.StatusBadRequest,
-	apperror.Unauthenticated: http.StatusUnauthorized,
-	apperror.Forbidden:       http.StatusForbidden,
-	apperror.NotFound:        http.StatusNotFound,
-	apperror.Conflict:        http.StatusConflict,
-	apperror.Gone:            http.StatusGone,
-	apperror.TooLarge:        http.StatusRequestEntityTooLarge,
-	apperror.Unprocessable:   http.StatusUnprocessableEntity,
-	apperror.RateLimited:     http.StatusTooManyRequests,
-	apperror.Unavailable:     http.StatusServiceUnavailable,
-}
-
 // writeProblem answers with err as RFC 9457 problem details. It is the one place that logs the
 // internal error of a request.
 func writeProblem(c *gin.Context, err error) {
@@ -54,7 +41,7 @@ func toProblem(err error) generated.Problem {
 		status := http.StatusInternalServerError
 		return generated.Problem{Status: status, Title: http.StatusText(status), Code: "internal", Detail: "the request failed; it may be repeated"}
 	}
-	status := statusByKind[appError.Kind]
+	status := appError.Kind.GetHTTPStatus()
 	return generated.Problem{
 		Status:            status,
 		Title:             http.StatusText(status),

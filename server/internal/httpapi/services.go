@@ -1,14 +1,17 @@
 package httpapi
 
 import (
+	"dialpost.example/server/internal/ai"
 	"dialpost.example/server/internal/alert"
 	"dialpost.example/server/internal/auth"
+	"dialpost.example/server/internal/billing"
 	"dialpost.example/server/internal/drive"
 	"dialpost.example/server/internal/group"
 	"dialpost.example/server/internal/imapsync"
 	"dialpost.example/server/internal/mail"
 	"dialpost.example/server/internal/outgoing"
 	"dialpost.example/server/internal/sharelink"
+	"dialpost.example/server/internal/support"
 	"dialpost.example/server/internal/user"
 )
 
@@ -25,4 +28,8 @@ type Services struct {
 
 	Drive  *drive.Service
 	Groups *group.Service
+
+	AI      *ai.Service
+	Billing *billing.Service
+	Support *support.Service
 }

@@ -13,15 +13,13 @@ import (
 	"time"
 
 	"dialpost.example/server/internal/mail"
+	"dialpost.example/server/internal/webtheme"
 )
 
 //go:embed page.html page.css
 var pageFiles embed.FS
 
-var pageTemplate = template.Must(template.ParseFS(pageFiles, "page.html", "page.css"))
-
-// A page runs no script and cannot learn the visitor's time zone, so it uses that of the home numbers.
-var pageTimeZone = time.FixedZone("GMT+8", 8*60*60)
+var pageTemplate = template.Must(template.New("page.html").Funcs(webtheme.TemplateFunctions).ParseFS(pageFiles, "page.html", "page.css"))
 
 // PageOptions is what a visitor's request says about the page.
 type PageOptions struct {
@@ -128,7 +126,7 @@ func executeTemplate(status int, view pageView, allowRemoteImages bool) (Page, e
 }
 
 func formatTime(instant time.Time, text wording) string {
-	return instant.In(pageTimeZone).Format(text.DateLayout)
+	return instant.In(webtheme.TimeZone).Format(text.DateLayout)
 }
 
 func formatAddresses(addresses []mail.Address) string {

@@ -11,15 +11,11 @@
   {{with .Mail}}<meta property="og:description" content="{{.Snippet}}">{{end}}
   <link rel="icon" href="data:,">
   <title>{{.Title}}</title>
-  <style>{{template "page.css"}}</style>
+  <style>{{getThemeCSS}}{{template "page.css"}}</style>
 </head>
 <body>
   <header class="brand">
-    <svg viewBox="0 0 28 28" aria-hidden="true">
-      <rect width="28" height="28" rx="8"/>
-      <path d="M8 8h0M14 8h0M20 8h0M8 14h0M20 14h0M8 20h0M14 20h0M20 20h0"/>
-      <circle cx="14" cy="14" r="1.9"/>
-    </svg>
+    {{getLogo}}
     <strong>Dialpost</strong>
     <span>{{if .Mail}}{{.Text.SharedMail}}{{else if .Files}}{{.Text.SharedFile}}{{else if .Invitation}}{{.Text.GroupInvitation}}{{end}}</span>
   </header>
