@@ -1,5 +1,5 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env')
-const { WebSocket } = require('ws')
+const { WebSocket: NodeWebSocket } = require('ws')
 
 const NETWORK_GLOBALS = [
   'AbortController',
@@ -11,6 +11,14 @@ const NETWORK_GLOBALS = [
   'Response',
   'TextDecoderStream',
 ]
+
+/** Node throws an `error` event that has no listener; a phone's WebSocket only closes. */
+class WebSocket extends NodeWebSocket {
+  constructor(url, protocols) {
+    super(url, protocols)
+    this.on('error', () => {})
+  }
+}
 
 /** Keeps Node's network classes, which jest-expo replaces with stubs, for setup.ts to restore. */
 module.exports = class NetworkEnvironment extends ReactNativeEnvironment {
