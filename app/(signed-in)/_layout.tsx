@@ -12,6 +12,7 @@ export default function SignedInLayout(): ReactElement {
       <BackgroundWorkers />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="compose" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
     </>
   )

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 
+import { OutboxWorker } from '@/features/outbox/OutboxWorker'
 import { UploadQueueWorker } from '@/features/uploads/UploadQueueWorker'
 
 import { SyncWorker } from './SyncWorker'
@@ -10,6 +11,7 @@ export function BackgroundWorkers(): ReactElement {
     <>
       <SyncWorker />
       <UploadQueueWorker />
+      <OutboxWorker />
     </>
   )
 }

@@ -174,7 +174,7 @@ components:
         to: { type: array, maxItems: 1000, items: { $ref: '#/components/schemas/MailAddress' } }
         cc: { type: array, maxItems: 1000, items: { $ref: '#/components/schemas/MailAddress' } }
         bcc: { type: array, maxItems: 1000, items: { $ref: '#/components/schemas/MailAddress' } }
-        subject: { type: string, maxLength: 1000 }
+        subject: { type: string, maxLength: 998 }
         bodyHtml: { type: string, maxLength: 1000000, description: 'What the sender wrote, without the quote.' }
         attachments: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/OutgoingAttachment' } }
         original: { $ref: '#/components/schemas/OriginalReference' }

@@ -9,10 +9,13 @@ import { getFolderName } from '@/features/mail/mail-labels'
 import { runEmptyFolder, runTriage } from '@/features/mail/triage'
 import { isFlagAction } from '@/features/mail/triage-model'
 import { useFolders } from '@/features/mail/use-folders'
+import { queueDraftSaves, useRowsWithLocalDrafts } from '@/features/outbox/draft-rows'
+import { OutboxBannerContainer } from '@/features/outbox/OutboxBannerContainer'
 import { useSelection } from '@/lib/use-selection'
 
 import { useAccountSelection } from './account-selection'
 import { InboxView } from './InboxView'
+import { replaceRows } from './mailbox-model'
 import { useMailList } from './use-mail-list'
 import { useMailPrefetch } from './use-mail-prefetch'
 import { useMailSearch } from './use-mail-search'
@@ -38,7 +41,13 @@ export function MailboxContainer({
   const { mailboxes, mailbox, loadState, selectMailbox } = useMailboxes()
   const { search, searchSource, setSearch } = useMailSearch(account?.id)
   const source = searchSource ?? mailbox?.source
-  const list = useMailList(source)
+  const serverList = useMailList(source)
+  const rows = useRowsWithLocalDrafts(
+    serverList.mails,
+    searchSource ? undefined : mailbox?.folder,
+    folders,
+  )
+  const list = replaceRows(serverList, rows)
   const selection = useSelection(list.mails, list.key)
   useMailPrefetch(mailbox?.role === 'inbox' && !searchSource ? list.mails : [], folders)
 
@@ -59,6 +68,7 @@ export function MailboxContainer({
   function triageMails(mails: MailSummary[], action: TriageAction): void {
     const onConfirmed = (): void => {
       selection.clear()
+      queueDraftSaves(mails, { leavesFolder: !isFlagAction(action) })
       if (!isFlagAction(action) && mails.some(({ id }) => id === openMailId)) onCloseMail()
     }
     void runTriage({ mails, action, folders, onConfirmed })
@@ -72,6 +82,7 @@ export function MailboxContainer({
   return (
     <InboxView
       accountLabel={isAllInboxes ? t('allInboxes') : account?.address}
+      banner={<OutboxBannerContainer />}
       getMailTag={getMailTag}
       list={source ? list : { mails: [], state: loadState }}
       mailbox={mailbox}

@@ -62,3 +62,12 @@ export function listCombinedMailboxes(accounts: Account[]): Mailbox[] {
 export function getMailboxName(t: TFunction<'mail'>, { role, folder }: Mailbox): string {
   return role === 'starred' ? t('starred') : getFolderName(t, { role, name: folder?.name ?? '' })
 }
+
+/** Rows from the device show even while the server's rows are unavailable. */
+export function replaceRows(list: MailList, mails: MailSummary[]): MailList {
+  return {
+    ...list,
+    mails,
+    state: mails.length > 0 ? { ...list.state, status: 'ready' } : list.state,
+  }
+}

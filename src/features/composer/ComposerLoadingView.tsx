@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Card } from '@/components/ui/card'
+import { Screen } from '@/components/ui/screen'
+import { SkeletonRows } from '@/components/ui/skeleton-rows'
+import { ErrorState } from '@/components/ui/states'
+
+export interface ComposerLoadingViewProps {
+  status: 'loading' | 'offline' | 'error' | 'missing'
+  onRetry: () => void
+  onClose: () => void
+}
+
+/** Shown until the draft or the original mail is available. */
+export function ComposerLoadingView({
+  status,
+  onRetry,
+  onClose,
+}: ComposerLoadingViewProps): ReactElement {
+  const { t } = useTranslation('composer')
+  return (
+    <Screen backIcon="close" onBack={onClose}>
+      <Card isFilling>
+        {status === 'loading' && <SkeletonRows leading="none" lineCount={1} />}
+        {status === 'offline' && <ErrorState isOffline />}
+        {status === 'error' && <ErrorState onRetry={onRetry} />}
+        {status === 'missing' && <ErrorState message={t('missing')} />}
+      </Card>
+    </Screen>
+  )
+}
