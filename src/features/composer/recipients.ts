@@ -90,7 +90,7 @@ export function deduplicateRecipients(
 /** Returns text that `parseRecipients` reads back as `recipient`. */
 export function formatRecipient({ name, address }: MailAddress): string {
   if (name === '') return address
-  return separatorPattern.test(name) ? `"${name}" <${address}>` : `${name} <${address}>`
+  return /[,;、<>]/.test(normalizeText(name)) ? `"${name}" <${address}>` : `${name} <${address}>`
 }
 
 export function getRecipientLabel({ name, address }: MailAddress, homeDomain: string): string {
