@@ -37,6 +37,8 @@ func Run(ctx context.Context, instance *app.App) error {
 	for _, step := range []func(context.Context) error{
 		s.addUsers,
 		s.addMail,
+		s.addDrive,
+		s.addGroups,
 		s.addIMAPAccount,
 		s.addSupport,
 		s.addPerks,
