@@ -1,5 +1,7 @@
 import { i18n } from '@/i18n/i18n'
 
+import type { QueuedUpload } from './upload-queue'
+
 /** Returns the user's words for the `errorCode` of a failed upload. */
 export function getUploadErrorMessage(errorCode: string | undefined): string {
   switch (errorCode) {
@@ -15,4 +17,9 @@ export function getUploadErrorMessage(errorCode: string | undefined): string {
     default:
       return i18n.t('uploads:errors.unknown')
   }
+}
+
+/** Returns why an upload added no file. */
+export function getProblemMessage({ isDuplicate, errorCode }: QueuedUpload): string {
+  return isDuplicate ? i18n.t('uploads:duplicate') : getUploadErrorMessage(errorCode)
 }

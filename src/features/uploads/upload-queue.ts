@@ -51,6 +51,10 @@ function getOwnedPath(id: string): LocalPath {
   return `${USER_DOCUMENTS_DIRECTORY}/uploads/${id}`
 }
 
+export function isUnfinished({ state }: QueuedUpload): boolean {
+  return state === 'queued' || state === 'uploading' || state === 'paused'
+}
+
 export function getUpload(id: string): QueuedUpload | undefined {
   return useUploadStore.getState()[id]
 }
@@ -123,7 +127,7 @@ export function waitForUpload(id: string): Promise<QueuedUpload | null> {
   return new Promise((resolve) => {
     function checkUpload(): void {
       const upload = getUpload(id)
-      if (upload && ['queued', 'uploading', 'paused'].includes(upload.state)) return
+      if (upload && isUnfinished(upload)) return
       unsubscribe()
       resolve(upload && upload.state !== 'removed' ? upload : null)
     }

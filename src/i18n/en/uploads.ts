@@ -15,6 +15,7 @@ export const uploads = {
   pauseAll: 'Pause uploads',
   resumeAll: 'Resume uploads',
   cancelAll: 'Cancel all',
+  retryAll: 'Try all again',
   dismiss: 'Dismiss',
   pauseFile: 'Pause {{name}}',
   resumeFile: 'Resume {{name}}',

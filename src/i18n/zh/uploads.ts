@@ -16,6 +16,7 @@ export const uploads: Translation<'uploads'> = {
   pauseAll: '暂停上传',
   resumeAll: '继续上传',
   cancelAll: '全部取消',
+  retryAll: '全部重试',
   dismiss: '关闭',
   pauseFile: '暂停上传 {{name}}',
   resumeFile: '继续上传 {{name}}',

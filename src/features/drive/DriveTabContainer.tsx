@@ -1,0 +1,29 @@
+import { router, useLocalSearchParams } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { SegmentedControl } from '@/components/ui/segmented-control'
+import { GroupListContainer } from '@/features/groups/GroupListContainer'
+
+import { FileBrowserContainer } from './FileBrowserContainer'
+
+/** Each container draws the whole screen, with `segmentedControl` as its toolbar. */
+const segments = [
+  { value: 'files', labelKey: 'drive:segments.files', Container: FileBrowserContainer },
+  { value: 'groups', labelKey: 'drive:segments.groups', Container: GroupListContainer },
+] as const
+
+/** The route's `segment` and `folderId` parameters let other screens link into the tab. */
+export function DriveTabContainer(): ReactElement {
+  const { t } = useTranslation('drive')
+  const { segment, folderId } = useLocalSearchParams<{ segment?: string; folderId?: string }>()
+  const { value, Container } = segments.find((item) => item.value === segment) ?? segments[0]
+  const segmentedControl = (
+    <SegmentedControl
+      onChange={(nextSegment) => router.setParams({ segment: nextSegment })}
+      options={segments.map((item) => ({ value: item.value, label: t(item.labelKey) }))}
+      value={value}
+    />
+  )
+  return <Container segmentedControl={segmentedControl} />
+}

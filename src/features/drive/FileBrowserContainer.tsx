@@ -1,0 +1,95 @@
+import { useIsFocused } from 'expo-router'
+import FileIcon from 'lucide-react-native/icons/file'
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useIsOnline } from '@/api/connectivity'
+import type { DriveFile } from '@/api/generated'
+import { SplitView } from '@/components/ui/split-view'
+import { EmptyState } from '@/components/ui/states'
+import { UploadStatusContainer } from '@/features/uploads/UploadStatusContainer'
+import { useBackHandler } from '@/lib/use-back-handler'
+
+import { promptNewFolder, showSortMenu, trashWithUndo } from './drive-commands'
+import { useDrivePreferences } from './drive-preferences'
+import { getThumbnailSource, useFileListing, useFolderNavigation } from './drive-queries'
+import { FileBrowserView, type GroupHeader } from './FileBrowserView'
+import { useFileCommands } from './use-file-commands'
+import { useFilePane } from './use-file-pane'
+import { useFileSelection } from './use-file-selection'
+
+interface FileBrowserProps {
+  /** Without it, the browser shows the user's own drive. */
+  group?: GroupHeader & { id: string }
+  initialFolderId?: string
+  segmentedControl?: ReactNode
+}
+
+export function FileBrowserContainer({ group, initialFolderId, segmentedControl }: FileBrowserProps): ReactElement {
+  const { t } = useTranslation('drive')
+  const rootName = group?.title ?? t('myDrive')
+  const { folderId, breadcrumbs, openFolder, openBreadcrumb } = useFolderNavigation(rootName, initialFolderId)
+  const location = { groupId: group?.id, parentId: folderId }
+  const [searchText, setSearchText] = useState<string | null>(null)
+  const query = useDeferredValue(searchText?.trim() ?? '')
+  const listing = useFileListing(query ? { groupId: group?.id, q: query } : location)
+  const selection = useFileSelection(listing.files)
+  const commands = useFileCommands(location, rootName, selection.setSelection)
+  const pane = useFilePane(listing.files)
+  const preferences = useDrivePreferences()
+  const isOnline = useIsOnline()
+
+  const canGoBack = selection.selectedIds !== null || searchText !== null || folderId !== undefined
+  function goBack(): void {
+    if (selection.selectedIds) selection.setSelection(null)
+    else if (searchText !== null) setSearchText(null)
+    else openBreadcrumb(Math.max(breadcrumbs.length - 2, 0))
+  }
+  useBackHandler(useIsFocused() && canGoBack, goBack)
+
+  function openItem(file: DriveFile): void {
+    if (!file.isFolder) return pane.showFile(file)
+    setSearchText(null)
+    openFolder(file)
+  }
+
+  const browser = (
+    <FileBrowserView
+      {...preferences}
+      breadcrumbs={breadcrumbs}
+      files={listing.files}
+      getThumbnail={getThumbnailSource}
+      group={group && { ...group, onBack: canGoBack ? goBack : group.onBack }}
+      isFolderMissing={listing.isMissing}
+      isOffline={!isOnline}
+      listState={listing.state}
+      onCreateFolder={() => void promptNewFolder(location)}
+      onDeleteSelection={() => selection.submit('delete', trashWithUndo)}
+      onEndSelection={() => selection.setSelection(null)}
+      onLayoutChange={(layout) => useDrivePreferences.setState({ layout })}
+      onMoveSelection={() => selection.submit('move', commands.showMovePicker)}
+      onOpen={openItem}
+      onOpenBreadcrumb={openBreadcrumb}
+      onSearchTextChange={setSearchText}
+      onSelectAll={() => selection.setSelection(listing.files)}
+      onShowFileMenu={commands.showFileMenu}
+      onShowMenu={commands.showFolderMenu}
+      onShowSortMenu={showSortMenu}
+      onToggle={selection.toggle}
+      onUpload={commands.showUploadMenu}
+      openFileId={pane.openFileId}
+      query={query}
+      searchText={searchText}
+      segmentedControl={segmentedControl}
+      selectedIds={selection.selectedIds}
+      uploadStatus={<UploadStatusContainer owner="drive" />}
+    />
+  )
+  const placeholder = <EmptyState icon={FileIcon} title={t('empty.noSelection')} />
+  return (
+    <>
+      <SplitView detail={pane.viewer} list={browser} placeholder={placeholder} />
+      {commands.sheets}
+    </>
+  )
+}

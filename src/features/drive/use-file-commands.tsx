@@ -1,0 +1,72 @@
+import { router } from 'expo-router'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
+import FolderPlus from 'lucide-react-native/icons/folder-plus'
+import Trash from 'lucide-react-native/icons/trash'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { DriveFile } from '@/api/generated'
+import { showActionSheet } from '@/components/ui/dialogs'
+import { useServices } from '@/device/services'
+import { getPickActions, type PickSource, usePickFiles } from '@/features/uploads/use-pick-files'
+
+import { promptNewFolder, uploadPickedFiles } from './drive-commands'
+import type { FileLocation } from './drive-model'
+import { showFileMenu } from './file-menu'
+import { FileLinkContainer } from './FileLinkContainer'
+import { MovePickerContainer } from './MovePickerContainer'
+
+interface FileCommands {
+  /** The open move picker or link sheet. */
+  sheets: ReactNode
+  showUploadMenu: () => void
+  showFolderMenu: () => void
+  showFileMenu: (file: DriveFile) => void
+  showMovePicker: (files: DriveFile[]) => void
+}
+
+/** The menus and sheets of the browser for the folder at `location`. */
+export function useFileCommands(
+  location: FileLocation,
+  rootName: string,
+  startSelection: (files: DriveFile[]) => void,
+): FileCommands {
+  const { t } = useTranslation('drive')
+  const services = useServices()
+  const pickFiles = usePickFiles()
+  const [filesToMove, setFilesToMove] = useState<DriveFile[] | null>(null)
+  const [linkedFile, setLinkedFile] = useState<DriveFile | null>(null)
+
+  const uploadFrom = (source: PickSource): void =>
+    void pickFiles(source).then((picked) => uploadPickedFiles(services.files, picked, location))
+  const openTrash = (): void =>
+    router.push({ pathname: '/drive-trash', params: { groupId: location.groupId } })
+
+  return {
+    sheets: (
+      <>
+        {filesToMove && (
+          <MovePickerContainer files={filesToMove} location={location} onClose={() => setFilesToMove(null)} rootName={rootName} />
+        )}
+        {linkedFile && <FileLinkContainer file={linkedFile} onClose={() => setLinkedFile(null)} />}
+      </>
+    ),
+    showUploadMenu: () => showActionSheet({ title: t('uploadFrom'), actions: getPickActions(uploadFrom) }),
+    showFolderMenu: () =>
+      showActionSheet({
+        actions: [
+          { icon: CircleCheck, label: t('select'), onPress: () => startSelection([]) },
+          { icon: FolderPlus, label: t('newFolder'), onPress: () => void promptNewFolder(location) },
+          { icon: Trash, label: t('trash.title'), onPress: openTrash },
+        ],
+      }),
+    showFileMenu: (file) =>
+      showFileMenu(file, {
+        services,
+        onMove: () => setFilesToMove([file]),
+        onSelect: () => startSelection([file]),
+        onShareLink: () => setLinkedFile(file),
+      }),
+    showMovePicker: setFilesToMove,
+  }
+}
