@@ -13,10 +13,10 @@ const segments = [
   { value: 'groups', labelKey: 'drive:segments.groups', Container: GroupListContainer },
 ] as const
 
-/** The route's `segment` and `folderId` parameters let other screens link into the tab. */
+/** The route's `segment` parameter lets other screens link to a segment. */
 export function DriveTabContainer(): ReactElement {
   const { t } = useTranslation('drive')
-  const { segment, folderId } = useLocalSearchParams<{ segment?: string; folderId?: string }>()
+  const { segment } = useLocalSearchParams<{ segment?: string }>()
   const { value, Container } = segments.find((item) => item.value === segment) ?? segments[0]
   const segmentedControl = (
     <SegmentedControl

@@ -13,21 +13,23 @@ import { useBackHandler } from '@/lib/use-back-handler'
 import { promptNewFolder, showSortMenu, trashWithUndo } from './drive-commands'
 import { useDrivePreferences } from './drive-preferences'
 import { getThumbnailSource, useFileListing, useFolderNavigation } from './drive-queries'
-import { FileBrowserView, type GroupHeader } from './FileBrowserView'
+import { type BrowsedGroup, FileBrowserView } from './FileBrowserView'
 import { useFileCommands } from './use-file-commands'
 import { useFilePane } from './use-file-pane'
 import { useFileSelection } from './use-file-selection'
 
 interface FileBrowserProps {
   /** Without it, the browser shows the user's own drive. */
-  group?: GroupHeader & { id: string }
+  group?: BrowsedGroup
+  /** Leaves the screen. The browser first returns from a selection, a search or a subfolder. */
+  onBack?: () => void
   initialFolderId?: string
   segmentedControl?: ReactNode
 }
 
-export function FileBrowserContainer({ group, initialFolderId, segmentedControl }: FileBrowserProps): ReactElement {
+export function FileBrowserContainer({ group, onBack, initialFolderId, segmentedControl }: FileBrowserProps): ReactElement {
   const { t } = useTranslation('drive')
-  const rootName = group?.title ?? t('myDrive')
+  const rootName = group?.name ?? t('myDrive')
   const { folderId, breadcrumbs, openFolder, openBreadcrumb } = useFolderNavigation(rootName, initialFolderId)
   const location = { groupId: group?.id, parentId: folderId }
   const [searchText, setSearchText] = useState<string | null>(null)
@@ -39,7 +41,8 @@ export function FileBrowserContainer({ group, initialFolderId, segmentedControl 
   const preferences = useDrivePreferences()
   const isOnline = useIsOnline()
 
-  const canGoBack = selection.selectedIds !== null || searchText !== null || folderId !== undefined
+  const isInSubfolder = folderId !== undefined && folderId !== initialFolderId
+  const canGoBack = selection.selectedIds !== null || searchText !== null || isInSubfolder
   function goBack(): void {
     if (selection.selectedIds) selection.setSelection(null)
     else if (searchText !== null) setSearchText(null)
@@ -59,10 +62,11 @@ export function FileBrowserContainer({ group, initialFolderId, segmentedControl 
       breadcrumbs={breadcrumbs}
       files={listing.files}
       getThumbnail={getThumbnailSource}
-      group={group && { ...group, onBack: canGoBack ? goBack : group.onBack }}
+      group={group}
       isFolderMissing={listing.isMissing}
       isOffline={!isOnline}
       listState={listing.state}
+      onBack={onBack && canGoBack ? goBack : onBack}
       onCreateFolder={() => void promptNewFolder(location)}
       onDeleteSelection={() => selection.submit('delete', trashWithUndo)}
       onEndSelection={() => selection.setSelection(null)}

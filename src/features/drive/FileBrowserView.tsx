@@ -24,16 +24,17 @@ import { EmptyState, NoResultsState } from '@/components/ui/states'
 import { MAX_NAME_LENGTH } from './drive-model'
 import { FileList, type FileListProps } from './FileList'
 
-/** The header of a group's browser, which is a pushed screen instead of the Drive tab. */
-export interface GroupHeader {
-  title: string
+export interface BrowsedGroup {
+  id: string
+  name: string
   subtitle: string
-  onBack: () => void
   onShowMembers: () => void
 }
 
 export interface FileBrowserViewProps extends FileListProps {
-  group?: GroupHeader
+  group?: BrowsedGroup
+  /** Set when the browser is a pushed screen instead of the Drive tab. */
+  onBack?: () => void
   segmentedControl?: ReactNode
   uploadStatus?: ReactNode
   /** Null while the search field is closed. */
@@ -96,9 +97,9 @@ function useBrowsingChrome(props: FileBrowserViewProps): ScreenChrome {
   const { t } = useTranslation(['drive', 'common', 'groups'])
   const isEmpty = props.listState.status === 'ready' && props.files.length === 0
   return {
-    title: group?.title ?? t('title'),
+    title: group?.name ?? t('title'),
     subtitle: group?.subtitle,
-    onBack: group?.onBack,
+    onBack: props.onBack,
     actions: (
       <>
         <IconButton icon={Search} label={t('common:search')} onPress={() => onSearchTextChange(searchText ?? '')} />

@@ -110,12 +110,11 @@ export function showCopyToGroupMenu(file: DriveFile): void {
 /** The server links the stored attachments into the drive, so nothing is uploaded. */
 export function saveAttachmentsToDrive(mailId: string): void {
   saveAttachments({ path: { id: mailId }, body: {} }).then(({ data: { items } }) => {
-    const params = { segment: 'files', folderId: items[0]?.parentId }
     showToast({
       message: i18n.t('drive:attachments.saved', { count: items.length }),
       action: {
         label: i18n.t('drive:attachments.view'),
-        onPress: () => router.navigate({ pathname: '/drive', params }),
+        onPress: () => router.push(`/drive-folders/${items[0]?.parentId ?? ''}`),
       },
     })
   }, showDriveError)

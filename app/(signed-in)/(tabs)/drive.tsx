@@ -1,0 +1,1 @@
+export { DriveTabContainer as default } from '@/features/drive/DriveTabContainer'

@@ -1,0 +1,39 @@
+import Users from 'lucide-react-native/icons/users'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Card } from '@/components/ui/card'
+import { Screen } from '@/components/ui/screen'
+import { SkeletonRows } from '@/components/ui/skeleton-rows'
+import { EmptyState, ErrorState } from '@/components/ui/states'
+import type { ListState } from '@/lib/list-state'
+
+export interface GroupUnavailableViewProps {
+  /** `ready` means that the server no longer shows the group to this user. */
+  state: ListState
+  onBack: () => void
+  onShowGroups: () => void
+}
+
+/** Replaces a group's screen while the group is loading, unreachable or gone. */
+export function GroupUnavailableView({ state, onBack, onShowGroups }: GroupUnavailableViewProps): ReactElement {
+  const { t } = useTranslation('groups')
+  return (
+    <Screen onBack={onBack}>
+      <Card isFilling>
+        {state.status === 'loading' && <SkeletonRows />}
+        {(state.status === 'offline' || state.status === 'error') && (
+          <ErrorState isOffline={state.status === 'offline'} onRetry={() => void state.onRefresh?.()} />
+        )}
+        {state.status === 'ready' && (
+          <EmptyState
+            action={{ label: t('missing.action'), onPress: onShowGroups }}
+            icon={Users}
+            message={t('missing.message')}
+            title={t('missing.title')}
+          />
+        )}
+      </Card>
+    </Screen>
+  )
+}
