@@ -30,8 +30,18 @@ export function Breadcrumbs({ breadcrumbs, onOpen }: BreadcrumbsProps): ReactEle
         return (
           <Fragment key={folderId ?? 'root'}>
             {index > 0 && <Icon color="disabled" icon={ChevronRight} size={14} />}
-            <PressableScale disabled={isCurrent} onPress={() => onOpen(index)} role="link" style={styles.breadcrumb}>
-              <Text color={isCurrent ? 'textPrimary' : 'textTertiary'} numberOfLines={1} variant="secondary" weight="medium">
+            <PressableScale
+              disabled={isCurrent}
+              onPress={() => onOpen(index)}
+              role="link"
+              style={styles.breadcrumb}
+            >
+              <Text
+                color={isCurrent ? 'textPrimary' : 'textTertiary'}
+                numberOfLines={1}
+                variant="secondary"
+                weight="medium"
+              >
                 {name}
               </Text>
             </PressableScale>

@@ -1,9 +1,10 @@
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { DriveFile } from '@/api/generated'
+import { useSelection } from '@/lib/use-selection'
 
-import { toggleFile } from './drive-model'
+
 import { getThumbnailSource, useFileListing, useFolderNavigation } from './drive-queries'
 import { PickerView } from './PickerView'
 
@@ -18,11 +19,11 @@ function OpenPicker({ onPick, onClose }: DriveFilePickerProps): ReactElement {
   const { t } = useTranslation('drive')
   const { folderId, breadcrumbs, openFolder, openBreadcrumb } = useFolderNavigation(t('myDrive'))
   const listing = useFileListing({ parentId: folderId })
-  const [selectedFiles, setSelectedFiles] = useState<DriveFile[]>([])
-  const count = selectedFiles.length
+  const selection = useSelection(listing.files)
+  const count = selection.items.length
 
   function confirmSelection(): void {
-    onPick(selectedFiles)
+    onPick(selection.items)
     onClose()
   }
   return (
@@ -39,8 +40,10 @@ function OpenPicker({ onPick, onClose }: DriveFilePickerProps): ReactElement {
       listState={listing.state}
       onClose={onClose}
       onOpenBreadcrumb={openBreadcrumb}
-      onPress={(file) => (file.isFolder ? openFolder(file) : setSelectedFiles(toggleFile(selectedFiles, file)))}
-      selectedIds={new Set(selectedFiles.map(({ id }) => id))}
+      onPress={(file) =>
+        file.isFolder ? openFolder(file) : selection.toggle(file)
+      }
+      selectedIds={selection.ids}
       title={t('picker.attachTitle')}
     />
   )

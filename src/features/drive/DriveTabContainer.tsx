@@ -15,7 +15,7 @@ const segments = [
 
 /** The route's `segment` parameter lets other screens link to a segment. */
 export function DriveTabContainer(): ReactElement {
-  const { t } = useTranslation('drive')
+  const { t } = useTranslation(['drive'])
   const { segment } = useLocalSearchParams<{ segment?: string }>()
   const { value, Container } = segments.find((item) => item.value === segment) ?? segments[0]
   const segmentedControl = (

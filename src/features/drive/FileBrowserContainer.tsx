@@ -1,22 +1,26 @@
 import { useIsFocused } from 'expo-router'
 import FileIcon from 'lucide-react-native/icons/file'
-import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react'
+import { type ReactElement, type ReactNode,  useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useIsOnline } from '@/api/connectivity'
 import type { DriveFile } from '@/api/generated'
 import { SplitView } from '@/components/ui/split-view'
 import { EmptyState } from '@/components/ui/states'
+import { showToast } from '@/components/ui/toast-store'
 import { UploadStatusContainer } from '@/features/uploads/UploadStatusContainer'
 import { useBackHandler } from '@/lib/use-back-handler'
+import { useDebouncedValue } from '@/lib/use-debounced-value'
+import { useSelection } from '@/lib/use-selection'
 
 import { promptNewFolder, showSortMenu, trashWithUndo } from './drive-commands'
+import { findRefusalCode } from './drive-model'
 import { useDrivePreferences } from './drive-preferences'
 import { getThumbnailSource, useFileListing, useFolderNavigation } from './drive-queries'
 import { type BrowsedGroup, FileBrowserView } from './FileBrowserView'
 import { useFileCommands } from './use-file-commands'
 import { useFilePane } from './use-file-pane'
-import { useFileSelection } from './use-file-selection'
+
 
 interface FileBrowserProps {
   /** Without it, the browser shows the user's own drive. */
@@ -27,28 +31,44 @@ interface FileBrowserProps {
   segmentedControl?: ReactNode
 }
 
-export function FileBrowserContainer({ group, onBack, initialFolderId, segmentedControl }: FileBrowserProps): ReactElement {
+export function FileBrowserContainer({
+  group,
+  onBack,
+  initialFolderId,
+  segmentedControl,
+}: FileBrowserProps): ReactElement {
   const { t } = useTranslation('drive')
   const rootName = group?.name ?? t('myDrive')
-  const { folderId, breadcrumbs, openFolder, openBreadcrumb } = useFolderNavigation(rootName, initialFolderId)
+  const { folderId, breadcrumbs, openFolder, openBreadcrumb } = useFolderNavigation(
+    rootName,
+    initialFolderId,
+  )
   const location = { groupId: group?.id, parentId: folderId }
   const [searchText, setSearchText] = useState<string | null>(null)
-  const query = useDeferredValue(searchText?.trim() ?? '')
+  const debouncedText = useDebouncedValue(searchText?.trim() ?? '')
+  const query = searchText ? debouncedText : ''
   const listing = useFileListing(query ? { groupId: group?.id, q: query } : location)
-  const selection = useFileSelection(listing.files)
-  const commands = useFileCommands(location, rootName, selection.setSelection)
+  const selection = useSelection(listing.files, `${folderId}/${query}`)
+  const commands = useFileCommands(location, rootName, selection.toggle)
   const pane = useFilePane(listing.files)
   const preferences = useDrivePreferences()
   const isOnline = useIsOnline()
 
   const isInSubfolder = folderId !== undefined && folderId !== initialFolderId
-  const canGoBack = selection.selectedIds !== null || searchText !== null || isInSubfolder
+  const canGoBack =  searchText !== null || isInSubfolder
   function goBack(): void {
-    if (selection.selectedIds) selection.setSelection(null)
-    else if (searchText !== null) setSearchText(null)
+     if (searchText !== null) setSearchText(null)
     else openBreadcrumb(Math.max(breadcrumbs.length - 2, 0))
   }
-  useBackHandler(useIsFocused() && canGoBack, goBack)
+  useBackHandler(useIsFocused() && canGoBack && selection.ids.size === 0, goBack)
+
+  function submitSelection(operation: 'move' | 'delete'): void {
+    const refusalCode = findRefusalCode(operation, selection.items)
+    if (refusalCode) return showToast({ message: t(`errors.${refusalCode}`) })
+    if (operation === 'move') commands.showMovePicker(selection.items)
+    else trashWithUndo(selection.items)
+    selection.clear()
+  }
 
   function openItem(file: DriveFile): void {
     if (!file.isFolder) return pane.showFile(file)
@@ -68,14 +88,14 @@ export function FileBrowserContainer({ group, onBack, initialFolderId, segmented
       listState={listing.state}
       onBack={onBack && canGoBack ? goBack : onBack}
       onCreateFolder={() => void promptNewFolder(location)}
-      onDeleteSelection={() => selection.submit('delete', trashWithUndo)}
-      onEndSelection={() => selection.setSelection(null)}
+      onDeleteSelection={() => submitSelection('delete')}
+      onEndSelection={selection.clear}
       onLayoutChange={(layout) => useDrivePreferences.setState({ layout })}
-      onMoveSelection={() => selection.submit('move', commands.showMovePicker)}
+      onMoveSelection={() => submitSelection('move')}
       onOpen={openItem}
       onOpenBreadcrumb={openBreadcrumb}
       onSearchTextChange={setSearchText}
-      onSelectAll={() => selection.setSelection(listing.files)}
+      onSelectAll={selection.selectAll}
       onShowFileMenu={commands.showFileMenu}
       onShowMenu={commands.showFolderMenu}
       onShowSortMenu={showSortMenu}
@@ -85,7 +105,7 @@ export function FileBrowserContainer({ group, onBack, initialFolderId, segmented
       query={query}
       searchText={searchText}
       segmentedControl={segmentedControl}
-      selectedIds={selection.selectedIds}
+      selectedIds={selection.ids}
       uploadStatus={<UploadStatusContainer owner="drive" />}
     />
   )

@@ -62,7 +62,14 @@ function EmptyFolder(props: FileBrowserViewProps): ReactElement {
     return <EmptyState action={action} icon={FolderX} title={t('empty.missingTitle')} />
   }
   if (props.breadcrumbs.length > 1) {
-    return <EmptyState action={uploadAction} color="accentDrive" icon={FolderOpen} title={t('empty.folderTitle')} />
+    return (
+      <EmptyState
+        action={uploadAction}
+        color="accentDrive"
+        icon={FolderOpen}
+        title={t('empty.folderTitle')}
+      />
+    )
   }
   const kind = props.group ? 'group' : 'drive'
   return (
@@ -78,17 +85,19 @@ function EmptyFolder(props: FileBrowserViewProps): ReactElement {
 
 function useSelectionChrome(props: FileBrowserViewProps): ScreenChrome {
   const { t } = useTranslation()
-  const count = props.selectedIds?.size ?? 0
+  
   const actions = [
     { icon: FolderInput, label: t('move'), onPress: props.onMoveSelection },
     { icon: Trash, label: t('delete'), onPress: props.onDeleteSelection, isDestructive: true },
   ]
   return {
-    title: t('selectedCount', { count }),
+    title: t('selectedCount', { count: props.selectedIds.size }),
     backIcon: 'close',
     onBack: props.onEndSelection,
-    actions: <Button label={t('selectAll')} onPress={props.onSelectAll} size="small" variant="plain" />,
-    footer: <SelectionBar actions={actions} disabled={count === 0} />,
+    actions: (
+      <Button label={t('selectAll')} onPress={props.onSelectAll} size="small" variant="plain" />
+    ),
+    footer: <SelectionBar actions={actions}  />,
   }
 }
 
@@ -102,7 +111,11 @@ function useBrowsingChrome(props: FileBrowserViewProps): ScreenChrome {
     onBack: props.onBack,
     actions: (
       <>
-        <IconButton icon={Search} label={t('common:search')} onPress={() => onSearchTextChange(searchText ?? '')} />
+        <IconButton
+          icon={Search}
+          label={t('common:search')}
+          onPress={() => onSearchTextChange(searchText ?? '')}
+        />
         {group ? (
           <IconButton icon={Users} label={t('groups:members')} onPress={group.onShowMembers} />
         ) : (
@@ -135,7 +148,7 @@ export function FileBrowserView(props: FileBrowserViewProps): ReactElement {
   const selectionChrome = useSelectionChrome(props)
   const browsingChrome = useBrowsingChrome(props)
   return (
-    <Screen {...(props.selectedIds ? selectionChrome : browsingChrome)}>
+    <Screen {...(props.selectedIds.size > 0 ? selectionChrome : browsingChrome)}>
       {props.isOffline && props.listState.status === 'ready' && (
         <Banner icon={CloudOff} message={t('offline')} />
       )}

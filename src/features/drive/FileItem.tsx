@@ -34,7 +34,9 @@ interface FileItemProps {
 function useFileTexts(file: DriveFile): { name: string; size: string; details: string } {
   const { t } = useTranslation('drive')
   const { formatDay, formatSize } = useFormatters()
-  const size = file.isFolder ? t('itemCount', { count: file.childCount }) : formatSize(file.sizeBytes)
+  const size = file.isFolder
+    ? t('itemCount', { count: file.childCount })
+    : formatSize(file.sizeBytes)
   const uploader = file.uploaderPhone && formatPhoneNumber(file.uploaderPhone)
   const details = file.isFolder ? [size] : [size, formatDay(file.createdAt), uploader]
   return { name: getDisplayName(file, t), size, details: details.filter(Boolean).join(' · ') }
@@ -52,7 +54,13 @@ function getPressableProps({ isSelected, onPress, onLongPress }: FileItemProps):
 function MenuButton({ name, onPress }: { name: string; onPress: () => void }): ReactElement {
   const { t } = useTranslation('drive')
   return (
-    <IconButton color="textSecondary" icon={Ellipsis} label={t('moreFor', { name })} onPress={onPress} size={18} />
+    <IconButton
+      color="textSecondary"
+      icon={Ellipsis}
+      label={t('moreFor', { name })}
+      onPress={onPress}
+      size={18}
+    />
   )
 }
 
@@ -96,7 +104,14 @@ export function FileTile(props: FileItemProps): ReactElement {
     <View style={[styles.tile, (isOpen || isSelected) && styles.highlighted]}>
       <Pressable {...getPressableProps(props)} style={({ pressed }) => pressed && styles.dimmed}>
         <FileThumbnail file={file} source={thumbnail} variant="tile" />
-        <HighlightedText numberOfLines={1} query={query} style={styles.tileName} text={name} variant="caption" weight="medium" />
+        <HighlightedText
+          numberOfLines={1}
+          query={query}
+          style={styles.tileName}
+          text={name}
+          variant="caption"
+          weight="medium"
+        />
         <Text color="textTertiary" numberOfLines={1} style={styles.tileSize} variant="caption">
           {size}
         </Text>

@@ -26,7 +26,12 @@ export interface FileLinkViewProps {
   onClose: () => void
 }
 
-export function FileLinkView({ fileName, link, errorMessage, ...props }: FileLinkViewProps): ReactElement {
+export function FileLinkView({
+  fileName,
+  link,
+  errorMessage,
+  ...props
+}: FileLinkViewProps): ReactElement {
   const { t } = useTranslation('drive')
   const { formatDate } = useFormatters()
   const styles = useStyles()

@@ -31,8 +31,7 @@ export interface FileListProps {
   sorting: Sorting
   /** The text whose matches are listed; empty while the folder itself is shown. */
   query: string
-  /** Null unless the user is selecting files. */
-  selectedIds: ReadonlySet<string> | null
+  selectedIds: ReadonlySet<string>
   openFileId?: string
   getThumbnail: (file: DriveFile) => ContentSource | undefined
   onOpen: (file: DriveFile) => void
@@ -56,7 +55,11 @@ function SortBar({ layout, sorting, onShowSortMenu, onLayoutChange }: FileListPr
         <Text color="textSecondary" variant="caption" weight="medium">
           {t(`sort.fields.${sorting.sort}`)}
         </Text>
-        <Icon color="textSecondary" icon={sorting.order === 'asc' ? ArrowUp : ArrowDown} size={13} />
+        <Icon
+          color="textSecondary"
+          icon={sorting.order === 'asc' ? ArrowUp : ArrowDown}
+          size={13}
+        />
       </PressableScale>
       <IconButton
         color="textSecondary"
@@ -71,6 +74,7 @@ function SortBar({ layout, sorting, onShowSortMenu, onLayoutChange }: FileListPr
 
 export function FileList({ empty, ...props }: FileListProps & { empty: ReactNode }): ReactElement {
   const { files, breadcrumbs, layout, query, selectedIds } = props
+  const isSelecting = selectedIds.size > 0
   const Item = layout === 'grid' ? FileTile : FileRow
   const header = (
     <>
@@ -96,9 +100,9 @@ export function FileList({ empty, ...props }: FileListProps & { empty: ReactNode
         <Item
           file={file}
           isOpen={file.id === props.openFileId}
-          isSelected={selectedIds?.has(file.id)}
+          isSelected={isSelecting ? selectedIds.has(file.id) : undefined}
           onLongPress={() => props.onToggle(file)}
-          onPress={() => (selectedIds ? props.onToggle(file) : props.onOpen(file))}
+          onPress={() => (isSelecting ? props.onToggle(file) : props.onOpen(file))}
           onShowMenu={() => props.onShowFileMenu(file)}
           query={query}
           thumbnail={props.getThumbnail(file)}

@@ -38,7 +38,10 @@ export function FileThumbnail({ file, source, variant }: FileThumbnailProps): Re
   const folderIcon = file.role ? roleIcons[file.role] : Folder
   const icon = file.isFolder ? folderIcon : getFileIcon(file.mime, file.name)
   return (
-    <View aria-hidden style={[styles.frame, styles[variant], { backgroundColor: getTint(colors[color]) }]}>
+    <View
+      aria-hidden
+      style={[styles.frame, styles[variant], { backgroundColor: getTint(colors[color]) }]}
+    >
       <Icon color={color} icon={icon} size={variant === 'row' ? 20 : 32} />
       {source && <Image recyclingKey={file.id} source={source} style={StyleSheet.absoluteFill} />}
       {source && file.mime.startsWith('video/') && (

@@ -16,9 +16,17 @@ interface MovePickerProps {
   onClose: () => void
 }
 
-export function MovePickerContainer({ files, location, rootName, onClose }: MovePickerProps): ReactElement {
+export function MovePickerContainer({
+  files,
+  location,
+  rootName,
+  onClose,
+}: MovePickerProps): ReactElement {
   const { t } = useTranslation('drive')
-  const { folderId, breadcrumbs, openFolder, openBreadcrumb } = useFolderNavigation(rootName, location.parentId)
+  const { folderId, breadcrumbs, openFolder, openBreadcrumb } = useFolderNavigation(
+    rootName,
+    location.parentId,
+  )
   const destination = { groupId: location.groupId, parentId: folderId }
   // The browser's own listing has the folders first, and is cached for use offline.
   const listing = useFileListing(destination)

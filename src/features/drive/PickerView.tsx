@@ -55,7 +55,9 @@ export function PickerView(props: PickerViewProps): ReactElement {
         />
       </View>
       <View style={styles.footer}>
-        {secondaryAction && <Button {...secondaryAction} style={styles.button} variant="secondary" />}
+        {secondaryAction && (
+          <Button {...secondaryAction} style={styles.button} variant="secondary" />
+        )}
         <Button {...props.confirmAction} style={styles.button} />
       </View>
     </Sheet>
@@ -64,6 +66,11 @@ export function PickerView(props: PickerViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   list: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.sm },
-  footer: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  footer: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
   button: { flex: 1 },
 })

@@ -35,7 +35,10 @@ export function StorageUsageView({ usage }: { usage?: StorageUsage }): ReactElem
         </Text>
         {usage && (
           <Text color="textTertiary" variant="mono">
-            {t('usage.amount', { used: formatSize(usage.usedBytes), quota: formatSize(usage.quotaBytes) })}
+            {t('usage.amount', {
+              used: formatSize(usage.usedBytes),
+              quota: formatSize(usage.quotaBytes),
+            })}
           </Text>
         )}
       </View>
@@ -69,7 +72,12 @@ export function StorageUsageView({ usage }: { usage?: StorageUsage }): ReactElem
 
 const styles = StyleSheet.create({
   usage: { gap: spacing.sm },
-  heading: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  heading: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
   legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   legendItem: { alignItems: 'center', flexDirection: 'row', gap: 6, minWidth: '50%' },
   dot: { borderRadius: radius.full, height: 8, width: 8 },

@@ -4,8 +4,11 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
 
-import type { DriveFile } from '@/api/generated'
-import { emptyTrashMutation, listTrashInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen'
+import type { DriveFile, DriveFilePage } from '@/api/generated'
+import {
+  emptyTrashMutation,
+  listTrashInfiniteOptions,
+} from '@/api/generated/@tanstack/react-query.gen'
 import { invalidateTopic } from '@/api/query-client'
 import { confirmAction, showActionSheet } from '@/components/ui/dialogs'
 import { showToast } from '@/components/ui/toast-store'
@@ -39,7 +42,12 @@ function showTrashedFileMenu(file: DriveFile): void {
     title: getDisplayName(file, t),
     actions: [
       { icon: RotateCcw, label: t('trash.restore'), onPress: () => restoreFile(file) },
-      { icon: Trash, label: t('trash.purge'), isDestructive: true, onPress: () => void confirmPurge(file) },
+      {
+        icon: Trash,
+        label: t('trash.purge'),
+        isDestructive: true,
+        onPress: () => void confirmPurge(file),
+      },
     ],
   })
 }
@@ -48,7 +56,7 @@ export function TrashContainer({ groupId }: { groupId?: string }): ReactElement 
   const trash = useInfiniteQuery({
     ...listTrashInfiniteOptions({ query: { groupId } }),
     initialPageParam: {},
-    getNextPageParam: (page) => page.nextCursor,
+    getNextPageParam: (page: DriveFilePage) => page.nextCursor,
   })
   // It is never queued offline: sent later, it would also delete files that the user has not seen.
   const emptyTrash = useMutation({

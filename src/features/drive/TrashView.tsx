@@ -29,11 +29,17 @@ export interface TrashViewProps {
   onEmptyTrash: () => void
 }
 
-function TrashRow({ file, onRestore, onShowFileMenu }: TrashViewProps & { file: DriveFile }): ReactElement {
+function TrashRow({
+  file,
+  onRestore,
+  onShowFileMenu,
+}: TrashViewProps & { file: DriveFile }): ReactElement {
   const { t } = useTranslation('drive')
   const { formatSize } = useFormatters()
   const name = getDisplayName(file, t)
-  const daysLeft = t('trash.daysLeft', { count: countDaysUntilPurge(file.deletedAt ?? file.createdAt) })
+  const daysLeft = t('trash.daysLeft', {
+    count: countDaysUntilPurge(file.deletedAt ?? file.createdAt),
+  })
   return (
     <ListRow
       leading={<FileThumbnail file={file} variant="row" />}
@@ -41,7 +47,13 @@ function TrashRow({ file, onRestore, onShowFileMenu }: TrashViewProps & { file: 
       subtitle={file.isFolder ? daysLeft : `${formatSize(file.sizeBytes)} · ${daysLeft}`}
       title={name}
       trailing={
-        <IconButton color="textSecondary" icon={RotateCcw} label={t('trash.restoreFile', { name })} onPress={() => onRestore(file)} size={18} />
+        <IconButton
+          color="textSecondary"
+          icon={RotateCcw}
+          label={t('trash.restoreFile', { name })}
+          onPress={() => onRestore(file)}
+          size={18}
+        />
       }
     />
   )
@@ -54,14 +66,27 @@ export function TrashView(props: TrashViewProps): ReactElement {
     <Screen
       actions={
         hasFiles && (
-          <Button color="danger" isLoading={props.isEmptying} label={t('trash.emptyAction')} onPress={props.onEmptyTrash} size="small" variant="plain" />
+          <Button
+            color="danger"
+            isLoading={props.isEmptying}
+            label={t('trash.emptyAction')}
+            onPress={props.onEmptyTrash}
+            size="small"
+            variant="plain"
+          />
         )
       }
       onBack={props.onBack}
       title={t('trash.title')}
     >
       <PagedList
-        empty={<EmptyState icon={Trash} message={t('trash.emptyMessage')} title={t('trash.emptyTitle')} />}
+        empty={
+          <EmptyState
+            icon={Trash}
+            message={t('trash.emptyMessage')}
+            title={t('trash.emptyTitle')}
+          />
+        }
         getKey={({ id }) => id}
         header={
           hasFiles && (

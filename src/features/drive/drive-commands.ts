@@ -1,9 +1,8 @@
 import { randomUUID } from 'expo-crypto'
-import { router } from 'expo-router'
 import Users from 'lucide-react-native/icons/users'
 
 import { getErrorMessage } from '@/api/error-message'
-import { copyFile, type DriveFile, listGroups, saveAttachments } from '@/api/generated'
+import { copyFile, type DriveFile, listGroups } from '@/api/generated'
 import { promptText, showActionSheet } from '@/components/ui/dialogs'
 import { showToast, showUndoToast } from '@/components/ui/toast-store'
 import type { PickedFile } from '@/device/file-pickers'
@@ -12,7 +11,14 @@ import { enqueueUpload } from '@/features/uploads/upload-queue'
 import { i18n } from '@/i18n/i18n'
 
 import { type Breadcrumb, type FileLocation, MAX_NAME_LENGTH } from './drive-model'
-import { createFolder, moveFiles, renameFile, restoreFiles, trashFiles, undoMove } from './drive-mutations'
+import {
+  createFolder,
+  moveFiles,
+  renameFile,
+  restoreFiles,
+  trashFiles,
+  undoMove,
+} from './drive-mutations'
 import { useDrivePreferences } from './drive-preferences'
 
 const sortings = [
@@ -103,19 +109,6 @@ export function showCopyToGroupMenu(file: DriveFile): void {
         label: group.name,
         onPress: () => copyToRoot(file, group),
       })),
-    })
-  }, showDriveError)
-}
-
-/** The server links the stored attachments into the drive, so nothing is uploaded. */
-export function saveAttachmentsToDrive(mailId: string): void {
-  saveAttachments({ path: { id: mailId }, body: {} }).then(({ data: { items } }) => {
-    showToast({
-      message: i18n.t('drive:attachments.saved', { count: items.length }),
-      action: {
-        label: i18n.t('drive:attachments.view'),
-        onPress: () => router.push(`/drive-folders/${items[0]?.parentId ?? ''}`),
-      },
     })
   }, showDriveError)
 }

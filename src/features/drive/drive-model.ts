@@ -31,13 +31,19 @@ export function getDisplayName({ name, role }: DriveFile, t: TFunction<'drive'>)
 }
 
 /** Approximates the server's order, for a row that is shown before the server has answered. */
-export function compareFiles(first: DriveFile, second: DriveFile, { sort, order }: Sorting): number {
+export function compareFiles(
+  first: DriveFile,
+  second: DriveFile,
+  { sort, order }: Sorting,
+): number {
   const difference = {
     name: first.name.localeCompare(second.name),
     date: Date.parse(first.createdAt) - Date.parse(second.createdAt),
     size: first.sizeBytes - second.sizeBytes,
   }[sort]
-  return Number(second.isFolder) - Number(first.isFolder) || (order === 'asc' ? difference : -difference)
+  return (
+    Number(second.isFolder) - Number(first.isFolder) || (order === 'asc' ? difference : -difference)
+  )
 }
 
 export function toViewableFile({ id, name, mime, sizeBytes, hasThumbnail }: DriveFile): RemoteFile {
@@ -55,8 +61,11 @@ export function countDaysUntilPurge(deletedAt: string): number {
   return Math.max(1, TRASH_RETENTION_DAYS - differenceInCalendarDays(Date.now(), deletedAt))
 }
 
-/** Adds `file` to the selection, or removes it when it is already there. */
-export function toggleFile(selectedFiles: DriveFile[], file: DriveFile): DriveFile[] {
-  const otherFiles = selectedFiles.filter(({ id }) => id !== file.id)
-  return otherFiles.length < selectedFiles.length ? otherFiles : [...selectedFiles, file]
+/** Returns the code with which the server would refuse `operation` on `files`, if it would. */
+export function findRefusalCode(
+  operation: 'move' | 'delete',
+  files: DriveFile[],
+): 'notFileOwner' | 'systemFolder' | undefined {
+  if (files.some(({ canModify }) => !canModify)) return 'notFileOwner'
+  return operation === 'move' && files.some(({ role }) => role) ? 'systemFolder' : undefined
 }

@@ -122,7 +122,10 @@ export function moveFiles(files: DriveFile[], parentId: string | undefined): voi
 /** Moves each file back to the folder that its `parentId` still names. */
 export function undoMove(files: DriveFile[]): void {
   for (const parentId of new Set(files.map((file) => file.parentId))) {
-    moveFiles(files.filter((file) => file.parentId === parentId), parentId)
+    moveFiles(
+      files.filter((file) => file.parentId === parentId),
+      parentId,
+    )
   }
 }
 
@@ -135,7 +138,10 @@ export function trashFiles(files: DriveFile[]): void {
 export function restoreFiles(files: DriveFile[]): void {
   enqueueForFiles('restoreFiles', files, (queryClient) => {
     updateListings(queryClient, 'listTrash', excludeFiles(files))
-    placeFiles(queryClient, files.map((file) => ({ ...file, deletedAt: undefined })))
+    placeFiles(
+      queryClient,
+      files.map((file) => ({ ...file, deletedAt: undefined })),
+    )
   })
 }
 

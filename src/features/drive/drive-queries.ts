@@ -1,10 +1,10 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { getErrorCode } from '@/api/api-error'
 import { getAuthorizedSource } from '@/api/client'
-import type { DriveFile, ListFilesData } from '@/api/generated'
+import type { DriveFile, DriveFilePage, ListFilesData } from '@/api/generated'
 import {
   getFileDetailsOptions,
   listFilesInfiniteOptions,
@@ -29,9 +29,9 @@ export function useFileListing(query: ListingQuery): FileListing {
   const listing = useInfiniteQuery({
     ...listFilesInfiniteOptions({ query: { ...query, ...sorting } }),
     initialPageParam: {},
-    getNextPageParam: (page) => page.nextCursor,
+    getNextPageParam: (page: DriveFilePage) => page.nextCursor,
     // While a search loads, the rows of the previous text stay in place.
-    placeholderData: (previousData) => (query.q ? previousData : undefined),
+    placeholderData: query.q ? keepPreviousData : undefined,
   })
   if (getErrorCode(listing.error) === 'notFound') {
     return { files: [], state: { status: 'ready' }, isMissing: true }

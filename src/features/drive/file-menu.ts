@@ -30,10 +30,22 @@ function listSharingActions(file: DriveFile, context: FileMenuContext): SheetAct
     label: i18n.t('drive:actions.sendCopy'),
     onPress: () => void shareFile(context.services, toViewableFile(file)),
   }
-  const shareLink = { icon: Link, label: i18n.t('drive:actions.shareLink'), onPress: context.onShareLink }
+  const shareLink = {
+    icon: Link,
+    label: i18n.t('drive:actions.shareLink'),
+    onPress: context.onShareLink,
+  }
   const copy = file.groupId
-    ? { icon: CloudDownload, label: i18n.t('drive:actions.copyToDrive'), onPress: () => copyToRoot(file) }
-    : { icon: Users, label: i18n.t('drive:actions.copyToGroup'), onPress: () => showCopyToGroupMenu(file) }
+    ? {
+        icon: CloudDownload,
+        label: i18n.t('drive:actions.copyToDrive'),
+        onPress: () => copyToRoot(file),
+      }
+    : {
+        icon: Users,
+        label: i18n.t('drive:actions.copyToGroup'),
+        onPress: () => showCopyToGroupMenu(file),
+      }
   return file.canModify ? [sendCopy, shareLink, copy] : [sendCopy, copy]
 }
 

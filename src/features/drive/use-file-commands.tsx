@@ -1,5 +1,4 @@
 import { router } from 'expo-router'
-import CircleCheck from 'lucide-react-native/icons/circle-check'
 import FolderPlus from 'lucide-react-native/icons/folder-plus'
 import Trash from 'lucide-react-native/icons/trash'
 import { type ReactNode, useState } from 'react'
@@ -29,7 +28,7 @@ interface FileCommands {
 export function useFileCommands(
   location: FileLocation,
   rootName: string,
-  startSelection: (files: DriveFile[]) => void,
+  selectFile: (file: DriveFile) => void,
 ): FileCommands {
   const { t } = useTranslation('drive')
   const services = useServices()
@@ -46,17 +45,27 @@ export function useFileCommands(
     sheets: (
       <>
         {filesToMove && (
-          <MovePickerContainer files={filesToMove} location={location} onClose={() => setFilesToMove(null)} rootName={rootName} />
+          <MovePickerContainer
+            files={filesToMove}
+            location={location}
+            onClose={() => setFilesToMove(null)}
+            rootName={rootName}
+          />
         )}
         {linkedFile && <FileLinkContainer file={linkedFile} onClose={() => setLinkedFile(null)} />}
       </>
     ),
-    showUploadMenu: () => showActionSheet({ title: t('uploadFrom'), actions: getPickActions(uploadFrom) }),
+    showUploadMenu: () =>
+      showActionSheet({ title: t('uploadFrom'), actions: getPickActions(uploadFrom) }),
     showFolderMenu: () =>
       showActionSheet({
         actions: [
-          { icon: CircleCheck, label: t('select'), onPress: () => startSelection([]) },
-          { icon: FolderPlus, label: t('newFolder'), onPress: () => void promptNewFolder(location) },
+          
+          {
+            icon: FolderPlus,
+            label: t('newFolder'),
+            onPress: () => void promptNewFolder(location),
+          },
           { icon: Trash, label: t('trash.title'), onPress: openTrash },
         ],
       }),
@@ -64,7 +73,7 @@ export function useFileCommands(
       showFileMenu(file, {
         services,
         onMove: () => setFilesToMove([file]),
-        onSelect: () => startSelection([file]),
+        onSelect: () => selectFile(file),
         onShareLink: () => setLinkedFile(file),
       }),
     showMovePicker: setFilesToMove,

@@ -42,8 +42,19 @@ function InvitationRow({
         title={group.name}
       />
       <View style={styles.answers}>
-        <Button accessibilityLabel={t('invitation.acceptNamed', { name: group.name })} label={t('invitation.accept')} onPress={() => onAccept(id)} size="small" />
-        <Button accessibilityLabel={t('invitation.declineNamed', { name: group.name })} label={t('invitation.decline')} onPress={() => onDecline(id)} size="small" variant="secondary" />
+        <Button
+          accessibilityLabel={t('invitation.acceptNamed', { name: group.name })}
+          label={t('invitation.accept')}
+          onPress={() => onAccept(id)}
+          size="small"
+        />
+        <Button
+          accessibilityLabel={t('invitation.declineNamed', { name: group.name })}
+          label={t('invitation.decline')}
+          onPress={() => onDecline(id)}
+          size="small"
+          variant="secondary"
+        />
       </View>
     </View>
   )
@@ -54,7 +65,11 @@ export function GroupListView(props: GroupListViewProps): ReactElement {
   const items = [...props.invitations, ...props.groups]
   const createAction = { icon: Plus, label: t('newGroup'), onPress: props.onCreate }
   return (
-    <Screen floatingButton={items.length > 0 && <FloatingButton {...createAction} />} title={t('drive:title')} toolbar={props.segmentedControl}>
+    <Screen
+      floatingButton={items.length > 0 && <FloatingButton {...createAction} />}
+      title={t('drive:title')}
+      toolbar={props.segmentedControl}
+    >
       <PagedList
         empty={
           <EmptyState
@@ -88,5 +103,11 @@ export function GroupListView(props: GroupListViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingBottom: spacing.md, paddingLeft: 68 },
+  answers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingBottom: spacing.md,
+    paddingLeft: 68,
+  },
 })

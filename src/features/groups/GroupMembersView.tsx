@@ -30,7 +30,13 @@ export interface GroupMembersViewProps extends GroupDetails {
   onDelete: () => void
 }
 
-function MemberList({ group, members, pendingMembers, userId, ...props }: GroupMembersViewProps): ReactElement {
+function MemberList({
+  group,
+  members,
+  pendingMembers,
+  userId,
+  ...props
+}: GroupMembersViewProps): ReactElement {
   const { t } = useTranslation('groups')
   return (
     <RowGroup separatorInset={68} title={t('memberCount', { count: members.length })}>
@@ -46,7 +52,13 @@ function MemberList({ group, members, pendingMembers, userId, ...props }: GroupM
             trailing={
               group.role === 'owner' &&
               !isSelf && (
-                <IconButton color="textSecondary" icon={UserMinus} label={t('remove.named', { phone })} onPress={() => props.onRemoveMember(member)} size={18} />
+                <IconButton
+                  color="textSecondary"
+                  icon={UserMinus}
+                  label={t('remove.named', { phone })}
+                  onPress={() => props.onRemoveMember(member)}
+                  size={18}
+                />
               )
             }
           />
@@ -60,7 +72,13 @@ function MemberList({ group, members, pendingMembers, userId, ...props }: GroupM
           subtitleColor="accentNotes"
           title={formatPhoneNumber(phone)}
           trailing={
-            <IconButton color="textSecondary" icon={X} label={t('invite.withdrawNamed', { phone: formatPhoneNumber(phone) })} onPress={() => props.onWithdraw(id)} size={18} />
+            <IconButton
+              color="textSecondary"
+              icon={X}
+              label={t('invite.withdrawNamed', { phone: formatPhoneNumber(phone) })}
+              onPress={() => props.onWithdraw(id)}
+              size={18}
+            />
           }
         />
       ))}

@@ -16,14 +16,21 @@ export interface GroupUnavailableViewProps {
 }
 
 /** Replaces a group's screen while the group is loading, unreachable or gone. */
-export function GroupUnavailableView({ state, onBack, onShowGroups }: GroupUnavailableViewProps): ReactElement {
+export function GroupUnavailableView({
+  state,
+  onBack,
+  onShowGroups,
+}: GroupUnavailableViewProps): ReactElement {
   const { t } = useTranslation('groups')
   return (
     <Screen onBack={onBack}>
       <Card isFilling>
         {state.status === 'loading' && <SkeletonRows />}
         {(state.status === 'offline' || state.status === 'error') && (
-          <ErrorState isOffline={state.status === 'offline'} onRetry={() => void state.onRefresh?.()} />
+          <ErrorState
+            isOffline={state.status === 'offline'}
+            onRetry={() => void state.onRefresh?.()}
+          />
         )}
         {state.status === 'ready' && (
           <EmptyState

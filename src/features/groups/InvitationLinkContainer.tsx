@@ -15,7 +15,11 @@ function closeInvitation(): void {
 }
 
 function Invitation({ code }: { code: string }): ReactElement {
-  const preview = useQuery({ ...previewGroupLinkOptions({ path: { code } }), staleTime: 0, meta: { persist: false } })
+  const preview = useQuery({
+    ...previewGroupLinkOptions({ path: { code } }),
+    staleTime: 0,
+    meta: { persist: false },
+  })
   const joining = useMutation({
     mutationFn: async (group: GroupPreview) => {
       if (!group.isMember && !(await applyChange(joinGroup({ path: { code } })))) return

@@ -25,7 +25,12 @@ export interface InvitationLinkViewProps {
   onClose: () => void
 }
 
-function GroupSummary({ group, isJoining, onJoin, onClose }: InvitationLinkViewProps & { group: GroupPreview }): ReactElement {
+function GroupSummary({
+  group,
+  isJoining,
+  onJoin,
+  onClose,
+}: InvitationLinkViewProps & { group: GroupPreview }): ReactElement {
   const { t } = useTranslation('groups')
   const inviter = t('invitation.from', { phone: formatPhoneNumber(group.ownerPhone) })
   return (
@@ -42,8 +47,14 @@ function GroupSummary({ group, isJoining, onJoin, onClose }: InvitationLinkViewP
           {t(group.isMember ? 'invitation.alreadyMember' : 'invitation.explanation')}
         </Text>
       </View>
-      <Button isLoading={isJoining} label={t(group.isMember ? 'invitation.open' : 'invitation.accept')} onPress={() => onJoin(group)} />
-      {!group.isMember && <Button label={t('invitation.decline')} onPress={onClose} variant="secondary" />}
+      <Button
+        isLoading={isJoining}
+        label={t(group.isMember ? 'invitation.open' : 'invitation.accept')}
+        onPress={() => onJoin(group)}
+      />
+      {!group.isMember && (
+        <Button label={t('invitation.decline')} onPress={onClose} variant="secondary" />
+      )}
     </View>
   )
 }
@@ -54,7 +65,9 @@ export function InvitationLinkView(props: InvitationLinkViewProps): ReactElement
   return (
     <Sheet isOpen onClose={onClose} title={t('invitation.title')}>
       {status === 'loading' && <SkeletonRows rowCount={3} />}
-      {(status === 'offline' || status === 'error') && <ErrorState isOffline={status === 'offline'} onRetry={props.onRetry} />}
+      {(status === 'offline' || status === 'error') && (
+        <ErrorState isOffline={status === 'offline'} onRetry={props.onRetry} />
+      )}
       {status === 'ready' && group && <GroupSummary {...props} group={group} />}
       {status === 'ready' && !group && (
         <EmptyState
@@ -70,5 +83,10 @@ export function InvitationLinkView(props: InvitationLinkViewProps): ReactElement
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  summary: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.lg, paddingTop: spacing.sm },
+  summary: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.lg,
+    paddingTop: spacing.sm,
+  },
 })

@@ -111,7 +111,10 @@ export async function confirmLinkReset({ id }: Group): Promise<void> {
   }
 }
 
-export async function confirmMemberRemoval({ id }: Group, { userId, phone }: GroupMember): Promise<void> {
+export async function confirmMemberRemoval(
+  { id }: Group,
+  { userId, phone }: GroupMember,
+): Promise<void> {
   const isConfirmed = await confirmAction({
     title: t('remove.title', { phone: formatPhoneNumber(phone) }),
     message: t('remove.message'),
@@ -128,7 +131,8 @@ export async function confirmLeaving({ id, name }: Group, userId: string): Promi
     confirmLabel: t('leave.confirm'),
     isDestructive: true,
   })
-  if (isConfirmed) await applyChange(removeGroupMember({ path: { id, userId } }).then(returnToGroupList))
+  if (isConfirmed)
+    await applyChange(removeGroupMember({ path: { id, userId } }).then(returnToGroupList))
 }
 
 export async function confirmGroupDeletion({ id, name }: Group): Promise<void> {

@@ -33,7 +33,10 @@ const rowActions = {
   removed: undefined,
 } as const
 
-function UploadRow({ upload, ...props }: UploadListViewProps & { upload: QueuedUpload }): ReactElement {
+function UploadRow({
+  upload,
+  ...props
+}: UploadListViewProps & { upload: QueuedUpload }): ReactElement {
   const { t } = useTranslation('uploads')
   const { formatSize } = useFormatters()
   const { name, state } = upload
@@ -65,7 +68,12 @@ function UploadRow({ upload, ...props }: UploadListViewProps & { upload: QueuedU
               size={18}
             />
           )}
-          <IconButton icon={X} label={t('removeFile', { name })} onPress={() => props.onRemove([upload])} size={18} />
+          <IconButton
+            icon={X}
+            label={t('removeFile', { name })}
+            onPress={() => props.onRemove([upload])}
+            size={18}
+          />
         </>
       }
     />
@@ -88,7 +96,11 @@ export function UploadListView(props: UploadListViewProps): ReactElement {
           <Button label={t('retryAll')} onPress={() => props.onResume(failedUploads)} />
         )}
         {unfinishedUploads.length > 1 && (
-          <Button label={t('cancelAll')} onPress={() => props.onRemove(unfinishedUploads)} variant="secondary" />
+          <Button
+            label={t('cancelAll')}
+            onPress={() => props.onRemove(unfinishedUploads)}
+            variant="secondary"
+          />
         )}
       </View>
     </Sheet>

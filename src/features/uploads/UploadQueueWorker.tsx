@@ -39,7 +39,9 @@ function clearFinishedBatch(count: number): void {
 /** Runs the upload queue while a user is signed in. */
 export function UploadQueueWorker(): null {
   const { files } = useServices()
-  const unsentCount = useUploadStore((uploads) => Object.values(uploads).filter(isUnsentFile).length)
+  const unsentCount = useUploadStore(
+    (uploads) => Object.values(uploads).filter(isUnsentFile).length,
+  )
   const finishedCount = useUploadStore(countFinishedBatch)
   useReportUnsentWork('uploads', unsentCount)
   useEffect(() => startUploadWorker(files), [files])

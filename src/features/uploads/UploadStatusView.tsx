@@ -45,7 +45,12 @@ function ProgressCard({
   return (
     <Card>
       <View style={styles.row}>
-        <Pressable accessibilityHint={t('showAll')} onPress={onShowAll} role="button" style={styles.texts}>
+        <Pressable
+          accessibilityHint={t('showAll')}
+          onPress={onShowAll}
+          role="button"
+          style={styles.texts}
+        >
           <Text numberOfLines={1} style={styles.title} variant="secondary" weight="medium">
             {status === 'uploading' ? uploadingTitle : t(status)}
           </Text>
@@ -80,12 +85,20 @@ function ProblemCard({ uploads, onShowAll, onRemove }: UploadStatusViewProps): R
         subtitle={[...new Set(uploads.map(getProblemMessage))].join(' · ')}
         subtitleColor={color}
         title={
-          uploads.length > 1 ? t('problemCount', { count: uploads.length }) : (uploads[0]?.name ?? '')
+          uploads.length > 1
+            ? t('problemCount', { count: uploads.length })
+            : (uploads[0]?.name ?? '')
         }
         titleLineCount={1}
         trailing={
           <View style={styles.dismiss}>
-            <IconButton color="textSecondary" icon={X} label={t('dismiss')} onPress={() => onRemove(uploads)} size={18} />
+            <IconButton
+              color="textSecondary"
+              icon={X}
+              label={t('dismiss')}
+              onPress={() => onRemove(uploads)}
+              size={18}
+            />
           </View>
         }
       />
@@ -106,8 +119,19 @@ export function UploadStatusView(props: UploadStatusViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', paddingLeft: spacing.lg, paddingRight: spacing.xs },
-  texts: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: spacing.sm, minHeight: minTouchSize },
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  texts: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    minHeight: minTouchSize,
+  },
   title: { flex: 1 },
   bar: { marginTop: -spacing.xs, paddingBottom: spacing.md, paddingHorizontal: spacing.lg },
   dismiss: { marginRight: -spacing.sm },

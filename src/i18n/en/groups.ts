@@ -49,7 +49,8 @@ export const groups = {
   remove: {
     named: 'Remove {{phone}}',
     title: 'Remove {{phone}}?',
-    message: 'They lose access at once, and the invitation link is reset. Their files stay in the group.',
+    message:
+      'They lose access at once, and the invitation link is reset. Their files stay in the group.',
   },
   leave: {
     action: 'Leave group',

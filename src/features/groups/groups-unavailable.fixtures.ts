@@ -1,0 +1,10 @@
+import { defineFixtures, noop } from '@/lib/fixtures'
+
+import { GroupUnavailableView } from './GroupUnavailableView'
+
+const props = { onBack: noop, onShowGroups: noop }
+
+export const fixtures = defineFixtures(GroupUnavailableView, {
+  removed: { ...props, state: { status: 'ready' } },
+  error: { ...props, state: { status: 'error' } },
+})
