@@ -55,7 +55,12 @@ export class MemoryMediaStorage implements UploadApi {
     }
   }
 
-  async uploadPart(id: string, partNumber: number, bytes: Uint8Array, signal: AbortSignal): Promise<void> {
+  async uploadPart(
+    id: string,
+    partNumber: number,
+    bytes: Uint8Array,
+    signal: AbortSignal,
+  ): Promise<void> {
     signal.throwIfAborted()
     const upload = this.getUpload(id)
     if (partNumber < 1 || partNumber > this.countParts(upload)) {

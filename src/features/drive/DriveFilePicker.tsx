@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 import type { DriveFile } from '@/api/generated'
 import { useSelection } from '@/lib/use-selection'
 
-
 import { getThumbnailSource, useFileListing, useFolderNavigation } from './drive-queries'
 import { PickerView } from './PickerView'
 
@@ -40,9 +39,7 @@ function OpenPicker({ onPick, onClose }: DriveFilePickerProps): ReactElement {
       listState={listing.state}
       onClose={onClose}
       onOpenBreadcrumb={openBreadcrumb}
-      onPress={(file) =>
-        file.isFolder ? openFolder(file) : selection.toggle(file)
-      }
+      onPress={(file) => (file.isFolder ? openFolder(file) : selection.toggle(file))}
       selectedIds={selection.ids}
       title={t('picker.attachTitle')}
     />

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router'
 import FileIcon from 'lucide-react-native/icons/file'
-import { type ReactElement, type ReactNode,  useState } from 'react'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useIsOnline } from '@/api/connectivity'
@@ -20,7 +20,6 @@ import { getThumbnailSource, useFileListing, useFolderNavigation } from './drive
 import { type BrowsedGroup, FileBrowserView } from './FileBrowserView'
 import { useFileCommands } from './use-file-commands'
 import { useFilePane } from './use-file-pane'
-
 
 interface FileBrowserProps {
   /** Without it, the browser shows the user's own drive. */
@@ -55,9 +54,9 @@ export function FileBrowserContainer({
   const isOnline = useIsOnline()
 
   const isInSubfolder = folderId !== undefined && folderId !== initialFolderId
-  const canGoBack =  searchText !== null || isInSubfolder
+  const canGoBack = searchText !== null || isInSubfolder
   function goBack(): void {
-     if (searchText !== null) setSearchText(null)
+    if (searchText !== null) setSearchText(null)
     else openBreadcrumb(Math.max(breadcrumbs.length - 2, 0))
   }
   useBackHandler(useIsFocused() && canGoBack && selection.ids.size === 0, goBack)

@@ -85,7 +85,7 @@ function EmptyFolder(props: FileBrowserViewProps): ReactElement {
 
 function useSelectionChrome(props: FileBrowserViewProps): ScreenChrome {
   const { t } = useTranslation()
-  
+
   const actions = [
     { icon: FolderInput, label: t('move'), onPress: props.onMoveSelection },
     { icon: Trash, label: t('delete'), onPress: props.onDeleteSelection, isDestructive: true },
@@ -97,7 +97,7 @@ function useSelectionChrome(props: FileBrowserViewProps): ScreenChrome {
     actions: (
       <Button label={t('selectAll')} onPress={props.onSelectAll} size="small" variant="plain" />
     ),
-    footer: <SelectionBar actions={actions}  />,
+    footer: <SelectionBar actions={actions} />,
   }
 }
 

@@ -18,6 +18,7 @@ import { getListState } from '@/lib/list-state'
 import { showDriveError } from './drive-commands'
 import { getDisplayName } from './drive-model'
 import { purgeFiles, restoreFiles } from './drive-mutations'
+import { joinPages } from './drive-queries'
 import { TrashView } from './TrashView'
 
 const t = i18n.getFixedT(null, 'drive')
@@ -57,6 +58,7 @@ export function TrashContainer({ groupId }: { groupId?: string }): ReactElement 
     ...listTrashInfiniteOptions({ query: { groupId } }),
     initialPageParam: {},
     getNextPageParam: (page: DriveFilePage) => page.nextCursor,
+    select: joinPages,
   })
   // It is never queued offline: sent later, it would also delete files that the user has not seen.
   const emptyTrash = useMutation({
@@ -76,7 +78,7 @@ export function TrashContainer({ groupId }: { groupId?: string }): ReactElement 
   }
   return (
     <TrashView
-      files={trash.data?.pages.flatMap((page) => page.items) ?? []}
+      files={trash.data ?? []}
       isEmptying={emptyTrash.isPending}
       listState={getListState(trash)}
       onBack={() => router.back()}

@@ -19,7 +19,11 @@ const moveProps: PickerViewProps = {
 
 export const fixtures = defineFixtures(PickerView, {
   move: moveProps,
-  noFolders: { ...moveProps, files: [], breadcrumbs: [{ name: 'My drive' }, { folderId: 'contracts', name: 'Contracts' }] },
+  noFolders: {
+    ...moveProps,
+    files: [],
+    breadcrumbs: [{ name: 'My drive' }, { folderId: 'contracts', name: 'Contracts' }],
+  },
   attach: {
     ...moveProps,
     title: 'Attach from drive',

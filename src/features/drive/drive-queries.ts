@@ -1,4 +1,9 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -24,20 +29,24 @@ interface FileListing {
   isMissing: boolean
 }
 
+export function joinPages({ pages }: InfiniteData<DriveFilePage>): DriveFile[] {
+  return pages.flatMap(({ items }) => items)
+}
+
 export function useFileListing(query: ListingQuery): FileListing {
   const sorting = useDrivePreferences((preferences) => preferences.sorting)
   const listing = useInfiniteQuery({
     ...listFilesInfiniteOptions({ query: { ...query, ...sorting } }),
     initialPageParam: {},
     getNextPageParam: (page: DriveFilePage) => page.nextCursor,
+    select: joinPages,
     // While a search loads, the rows of the previous text stay in place.
     placeholderData: query.q ? keepPreviousData : undefined,
   })
   if (getErrorCode(listing.error) === 'notFound') {
     return { files: [], state: { status: 'ready' }, isMissing: true }
   }
-  const files = listing.data?.pages.flatMap((page) => page.items) ?? []
-  return { files, state: getListState(listing), isMissing: false }
+  return { files: listing.data ?? [], state: getListState(listing), isMissing: false }
 }
 
 export interface FolderNavigation {

@@ -18,7 +18,14 @@ function UsageCard(props: ComponentProps<typeof StorageUsageView>): ReactElement
   )
 }
 
-const usage = { quotaBytes: 20 * GB, usedBytes: 12.4 * GB, driveBytes: 8.5 * GB, mailBytes: 2.4 * GB, notesBytes: 1.1 * GB, vaultBytes: 0.4 * GB }
+const usage = {
+  quotaBytes: 20 * GB,
+  usedBytes: 12.4 * GB,
+  driveBytes: 8.5 * GB,
+  mailBytes: 2.4 * GB,
+  notesBytes: 1.1 * GB,
+  vaultBytes: 0.4 * GB,
+}
 
 export const fixtures = defineFixtures(UsageCard, {
   used: { usage },

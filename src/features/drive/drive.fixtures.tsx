@@ -20,7 +20,9 @@ export function SampleSegments({ value }: { value: 'files' | 'groups' }): ReactE
 }
 
 function renderUploads(uploads: QueuedUpload[], isOnline = true): ReactElement {
-  return <UploadStatusView {...uploadProps} isOnline={isOnline} onShowAll={noop} uploads={uploads} />
+  return (
+    <UploadStatusView {...uploadProps} isOnline={isOnline} onShowAll={noop} uploads={uploads} />
+  )
 }
 
 export const browserProps: FileBrowserViewProps = {
@@ -72,9 +74,16 @@ export const fixtures = defineFixtures(
     selecting: { ...browserProps, selectedIds },
     selectingInGrid: { ...browserProps, layout: 'grid', selectedIds },
     longNames: { ...browserProps, breadcrumbs, files: longNames },
-    storageFull: { ...browserProps, uploadStatus: renderUploads([sampleUploads.paused, sampleUploads.storageFull]) },
+    storageFull: {
+      ...browserProps,
+      uploadStatus: renderUploads([sampleUploads.paused, sampleUploads.storageFull]),
+    },
     duplicate: { ...browserProps, uploadStatus: renderUploads([sampleUploads.duplicate]) },
-    offline: { ...browserProps, isOffline: true, uploadStatus: renderUploads([sampleUploads.queued], false) },
+    offline: {
+      ...browserProps,
+      isOffline: true,
+      uploadStatus: renderUploads([sampleUploads.queued], false),
+    },
     search: { ...browserProps, files: sampleFiles.slice(0, 2), query: 'la', searchText: 'la' },
     noResults: { ...withoutFiles, query: 'passport', searchText: 'passport' },
     empty: withoutFiles,

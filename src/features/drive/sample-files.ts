@@ -55,5 +55,7 @@ export function drawLandscape(skyColor: string, hillColor: string): ContentSourc
 
 export function getSampleThumbnail({ hasThumbnail, mime }: DriveFile): ContentSource | undefined {
   if (!hasThumbnail) return undefined
-  return mime === 'image/jpeg' ? drawLandscape('#fed7aa', '#9a5b3c') : drawLandscape('#bae6fd', '#3f7d6b')
+  return mime === 'image/jpeg'
+    ? drawLandscape('#fed7aa', '#9a5b3c')
+    : drawLandscape('#bae6fd', '#3f7d6b')
 }

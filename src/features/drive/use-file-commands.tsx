@@ -60,7 +60,6 @@ export function useFileCommands(
     showFolderMenu: () =>
       showActionSheet({
         actions: [
-          
           {
             icon: FolderPlus,
             label: t('newFolder'),

@@ -11,4 +11,7 @@ const props = {
   onBack: noop,
 }
 
-export const fixtures = defineFixtures(FileBrowserView, { files: props, empty: { ...props, files: [] } })
+export const fixtures = defineFixtures(FileBrowserView, {
+  files: props,
+  empty: { ...props, files: [] },
+})

@@ -27,5 +27,10 @@ const props: GroupMembersViewProps = {
 
 export const fixtures = defineFixtures(GroupMembersView, {
   owner: props,
-  member: { ...props, group: { ...sampleGroup, role: 'member' }, pendingMembers: [], userId: 'second' },
+  member: {
+    ...props,
+    group: { ...sampleGroup, role: 'member' },
+    pendingMembers: [],
+    userId: 'second',
+  },
 })

@@ -6,12 +6,34 @@ import { GroupListView, type GroupListViewProps } from './GroupListView'
 
 const createdAt = getPastTime({ days: 12 })
 
-export const sampleGroup: Group = { id: 'family', name: 'Family', ownerId: 'user', role: 'owner', memberCount: 3, createdAt }
+export const sampleGroup: Group = {
+  id: 'family',
+  name: 'Family',
+  ownerId: 'user',
+  role: 'owner',
+  memberCount: 3,
+  createdAt,
+}
 
-export const samplePreview: GroupPreview = { id: 'hiking', name: 'Weekend hikes', ownerPhone: '+8613900139000', memberCount: 8, isMember: false }
+export const samplePreview: GroupPreview = {
+  id: 'hiking',
+  name: 'Weekend hikes',
+  ownerPhone: '+8613900139000',
+  memberCount: 8,
+  isMember: false,
+}
 
 const props: GroupListViewProps = {
-  groups: [sampleGroup, { ...sampleGroup, id: 'launch', name: '第一季度新品发布项目组', role: 'member', memberCount: 14 }],
+  groups: [
+    sampleGroup,
+    {
+      ...sampleGroup,
+      id: 'launch',
+      name: '第一季度新品发布项目组',
+      role: 'member',
+      memberCount: 14,
+    },
+  ],
   invitations: [{ id: 'invitation', group: samplePreview, createdAt }],
   listState: { status: 'ready' },
   segmentedControl: <SampleSegments value="groups" />,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import type { Attachment, TriageAction } from '@/api/generated'
 import { showToast } from '@/components/ui/toast-store'
 import { useServices } from '@/device/services'
+import { SaveAttachmentsButton } from '@/features/drive/SaveAttachmentsButton'
 import { runTriage } from '@/features/mail/triage'
 import { useFolders } from '@/features/mail/use-folders'
 import { openFiles } from '@/features/viewer/open-file'
@@ -57,6 +58,7 @@ export function ReaderContainer({
   return (
     <ReaderView
       {...openMail}
+      attachmentAction={<SaveAttachmentsButton mailId={mailId} />}
       onBack={hasBackButton ? onClose : undefined}
       onCompose={(mode) => router.push({ pathname: '/compose', params: { mode, mailId } })}
       onOpenAttachment={openAttachment}

@@ -261,7 +261,12 @@ it('interrupts backup for an upload of the user', async () => {
 
 it('holds an upload until its folder exists on the server', async () => {
   const options = { body: { id: 'folder' } }
-  await pendingMutations.putRecord('1', { sequenceNumber: 1, operation: 'createDriveFolder', options, topics: [] })
+  await pendingMutations.putRecord('1', {
+    sequenceNumber: 1,
+    operation: 'createDriveFolder',
+    options,
+    topics: [],
+  })
   await enqueue('nested', 'nested', { target: { parentId: 'folder' } })
   await enqueue('report', 'report')
   await waitForUpload('report')

@@ -23,7 +23,11 @@ function createUpload(name: string, fields: Partial<QueuedUpload>): QueuedUpload
 }
 
 export const sampleUploads = {
-  uploading: createUpload('Site visit.mp4', { state: 'uploading', sizeBytes: 296 * MB, uploadedBytes: 184 * MB }),
+  uploading: createUpload('Site visit.mp4', {
+    state: 'uploading',
+    sizeBytes: 296 * MB,
+    uploadedBytes: 184 * MB,
+  }),
   paused: createUpload('Interview.m4a', { state: 'paused', uploadedBytes: 8 * MB }),
   queued: createUpload('预算表.xlsx', {}),
   done: createUpload('Sunset.jpg', { state: 'done', uploadedBytes: 24 * MB }),

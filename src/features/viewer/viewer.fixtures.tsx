@@ -5,12 +5,23 @@ import { AudioControls } from './AudioControls'
 import { FileViewerView, type FileViewerViewProps } from './FileViewerView'
 import type { FileContent } from './use-file-content'
 
-function createProps(name: string, content: FileContent, sizeBytes = 3_250_000): FileViewerViewProps {
+function createProps(
+  name: string,
+  content: FileContent,
+  sizeBytes = 3_250_000,
+): FileViewerViewProps {
   return {
     file: { name, mime: '', sizeBytes, apiPath: '' },
     content,
     renderMedia: () => (
-      <AudioControls durationMs={1_140_000} onPause={noop} onPlay={noop} onSeek={noop} positionMs={392_000} state="playing" />
+      <AudioControls
+        durationMs={1_140_000}
+        onPause={noop}
+        onPlay={noop}
+        onSeek={noop}
+        positionMs={392_000}
+        state="playing"
+      />
     ),
     onBack: noop,
     onShare: noop,
@@ -25,7 +36,13 @@ export const imageViewerProps: FileViewerViewProps = {
   position: { index: 1, fileCount: 6, onChange: noop },
 }
 
-const lines = ['Packing list', '', '- Passport', '- Train tickets, car 5, seat 12F', '- 雨伞和充电器']
+const lines = [
+  'Packing list',
+  '',
+  '- Passport',
+  '- Train tickets, car 5, seat 12F',
+  '- 雨伞和充电器',
+]
 
 export const fixtures = defineFixtures(FileViewerView, {
   image: imageViewerProps,
