@@ -1,3 +1,5 @@
+import '../preview/chinese-fonts.css'
+
 import { type ReactElement, useSyncExternalStore } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context'

@@ -1,4 +1,4 @@
-import { splitByMatches } from './text-match'
+import { splitByMatches, trimToFirstMatch } from './text-match'
 
 it.each([
   ['case', 'Q1 Launch plan', 'launch', 'Q1 [Launch] plan'],
@@ -13,4 +13,12 @@ it.each([
     .join('')
 
   expect(actual).toBe(expected)
+})
+
+it.each([
+  ['Signed copy attached. Thanks for the quick review.', '…the quick review.'],
+  ['The review moved.', 'The review moved.'],
+  ['Signed copy attached, with thanks.', 'Signed copy attached, with thanks.'],
+])('trims "%s" to its first match', (text, expected) => {
+  expect(trimToFirstMatch(text, 'review')).toBe(expected)
 })

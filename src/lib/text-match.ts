@@ -37,3 +37,18 @@ export function splitByMatches(text: string, query: string): TextSegment[] {
   })
   return segments
 }
+
+const LEADING_CHARACTER_COUNT = 12
+
+/** Shortens the text before the first match of `query`, so that the match fits in one line. */
+export function trimToFirstMatch(text: string, query: string): string {
+  const [first, second] = splitByMatches(text, query)
+  if (!first || first.isMatch || !second) return text
+  const characters = Array.from(first.text)
+  if (characters.length <= LEADING_CHARACTER_COUNT) return text
+  const leadingText = characters
+    .slice(-LEADING_CHARACTER_COUNT)
+    .join('')
+    .replace(/^[a-z]* /i, '')
+  return `…${leadingText}${text.slice(first.text.length)}`
+}

@@ -24,12 +24,19 @@ export function ScreenHeader({
   onBack,
   backIcon = 'back',
   actions,
-}: ScreenHeaderProps): ReactElement | null {
+  hasToolbar,
+}: ScreenHeaderProps & { hasToolbar: boolean }): ReactElement | null {
   const { t } = useTranslation()
   if (!title && !onBack && !actions) return null
 
   return (
-    <View style={[styles.header, onBack ? styles.compact : styles.large]}>
+    <View
+      style={[
+        styles.header,
+        onBack ? styles.compact : styles.large,
+        hasToolbar && styles.aboveToolbar,
+      ]}
+    >
       {onBack && (
         <IconButton
           icon={backIcon === 'back' ? ChevronLeft : X}
@@ -70,6 +77,8 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: 52, paddingLeft: spacing.xs },
   large: { minHeight: 60, paddingLeft: spacing.lg },
+  // Both kinds get one height, so that entering a selection mode does not shift the list.
+  aboveToolbar: { minHeight: 68, paddingBottom: spacing.sm },
   titles: { flex: 1 },
   actions: { alignItems: 'center', flexDirection: 'row' },
 })

@@ -53,7 +53,7 @@ export function Screen({
       style={styles.screen}
     >
       <View style={[styles.screen, safeAreaStyle]}>
-        <ScreenHeader {...headerProps} />
+        <ScreenHeader {...headerProps} hasToolbar={!!toolbar} />
         {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
         <View style={styles.body}>
           {isScrollable ? (

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
-import { minTouchSize } from '@/theme/tokens'
+import { minTouchSize, spacing } from '@/theme/tokens'
 
 import type { IconAction } from './action'
+import { Card } from './card'
 import { Icon } from './icon'
 import { PressableScale } from './pressable-scale'
 import { Text } from './text'
@@ -16,7 +17,7 @@ interface SelectionBarProps {
 /** The commands for the selected rows. Pass it as the `footer` of a `Screen`. */
 export function SelectionBar({ actions, disabled }: SelectionBarProps): ReactElement {
   return (
-    <View role="toolbar" style={[styles.bar, disabled && styles.disabled]}>
+    <Card role="toolbar" testID="selection-bar" style={[styles.bar, disabled && styles.disabled]}>
       {actions.map(({ icon, label, onPress, isDestructive }) => {
         const color = isDestructive ? 'danger' : 'textPrimary'
         return (
@@ -34,12 +35,17 @@ export function SelectionBar({ actions, disabled }: SelectionBarProps): ReactEle
           </PressableScale>
         )
       })}
-    </View>
+    </Card>
   )
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row' },
+  bar: {
+    flexDirection: 'row',
+    marginBottom: -spacing.sm,
+    marginHorizontal: -spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   disabled: { opacity: 0.4 },
   action: { alignItems: 'center', flex: 1, gap: 3, minHeight: minTouchSize, paddingTop: 3 },
 })

@@ -44,6 +44,9 @@ export function InboxView(props: InboxViewProps): ReactElement {
     props
   const { t } = useTranslation(['inbox', 'common'])
   const { t: translateMail } = useTranslation('mail')
+  const mailboxName = mailbox
+    ? getMailboxName(translateMail, mailbox)
+    : translateMail('folders.inbox')
   const screenProps =
     selection.ids.size > 0
       ? {
@@ -56,7 +59,7 @@ export function InboxView(props: InboxViewProps): ReactElement {
           footer: <MailSelectionBar mails={selection.items} onTriage={onTriage} />,
         }
       : {
-          title: mailbox ? getMailboxName(translateMail, mailbox) : translateMail('folders.inbox'),
+          title: props.search ? t('common:search') : mailboxName,
           subtitle: accountLabel,
           actions: accountSwitcher,
           floatingButton: !props.search && (

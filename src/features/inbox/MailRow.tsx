@@ -19,6 +19,7 @@ import {
 } from '@/features/mail/mail-labels'
 import { getDeleteAction, getReadAction } from '@/features/mail/triage-model'
 import { useTriageControl } from '@/features/mail/use-triage-control'
+import { trimToFirstMatch } from '@/lib/text-match'
 import { useFormatters } from '@/lib/use-formatters'
 import { radius, spacing } from '@/theme/tokens'
 import { createThemedStyles } from '@/theme/use-theme'
@@ -117,7 +118,7 @@ function MailRowContent({ mail, query, tag, isSelecting, isSelected }: MailRowPr
           <HighlightedText
             {...lineProps}
             color="textTertiary"
-            text={mail.snippet}
+            text={query ? trimToFirstMatch(mail.snippet, query) : mail.snippet}
             variant="secondary"
           />
         </View>

@@ -53,6 +53,7 @@ export function AttachmentList({ attachments, action, onOpen }: AttachmentListPr
 const useStyles = createThemedStyles((colors) => ({
   list: { gap: 6 },
   header: {
+    alignContent: 'center',
     alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -54,7 +54,7 @@ export function parseMailDocumentMessage(data: string): MailDocumentMessage {
 function createStyleSheet(colors: Colors, fontScale: number): string {
   return `
 html { background: ${colors.surface}; color: ${colors.textPrimary}; -webkit-text-size-adjust: 100% }
-body { margin: 0; font: ${16 * fontScale}px/1.5 -apple-system, system-ui, Roboto, sans-serif }
+body { margin: 0; font: ${16 * fontScale}px/1.5 -apple-system, Roboto, 'Noto Sans CJK SC', sans-serif }
 #frame { position: fixed; inset: 0; overflow: auto; scrollbar-width: none }
 #frame > div { overflow: hidden }
 #frame > div > div { display: flow-root; transform-origin: 0 0; overflow-wrap: break-word }

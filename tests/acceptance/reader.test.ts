@@ -1,0 +1,112 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { Dimensions } from 'react-native'
+
+import { searchMails } from '@/api/generated'
+import { getMailQueryKey } from '@/api/generated/@tanstack/react-query.gen'
+import { queryClient } from '@/api/query-client'
+
+import { launchSignedIn, pressButton, restartApp, setNetwork } from './support/app'
+import { findMailRow, launchWithMails, waitForServerMails } from './support/mail'
+
+/** A snippet ends before the marker, so only the Reader shows it. */
+const budgetMail = { subject: 'Budget', text: `${'Figures follow. '.repeat(20)}End of body` }
+
+async function openBudgetMail() {
+  fireEvent.press(await findMailRow('Budget'))
+  return screen.findByText(/End of body/)
+}
+
+it('marks an opened mail as read', async () => {
+  const user = await launchWithMails(budgetMail)
+
+  await openBudgetMail()
+
+  await waitForServerMails(user, [{ read: true }])
+})
+
+it('returns to the list with the mail unread after Mark unread', async () => {
+  const user = await launchWithMails(budgetMail)
+  await openBudgetMail()
+  await waitForServerMails(user, [{ read: true }])
+
+  await pressButton('Mark unread')
+
+  expect(await screen.findByRole('button', { name: /^Unread, .*Budget/ })).toBeOnTheScreen()
+  await waitForServerMails(user, [{ read: false }])
+})
+
+it('lists a starred mail under Starred', async () => {
+  await launchWithMails(budgetMail)
+  await openBudgetMail()
+
+  await pressButton('Star')
+  await pressButton('Back')
+  await pressButton('Starred')
+
+  await screen.findByRole('heading', { name: 'Starred' })
+  expect(await findMailRow('Budget')).toBeOnTheScreen()
+})
+
+it('moves a mail to the chosen folder', async () => {
+  const user = await launchWithMails(budgetMail)
+  await openBudgetMail()
+
+  await pressButton('More')
+  await pressButton('Move')
+  await pressButton('Spam')
+
+  await waitForServerMails(user, [{ folder: 'spam' }])
+})
+
+it('opens an attachment', async () => {
+  await launchWithMails({
+    ...budgetMail,
+    attachments: [{ filename: 'notes.txt', content: 'Travel is 8% over' }],
+  })
+  await openBudgetMail()
+
+  await pressButton(/notes\.txt/)
+
+  expect(await screen.findByText('Travel is 8% over')).toBeOnTheScreen()
+})
+
+it('opens another mail of the conversation', async () => {
+  const messageId = '<question@harbour.example>'
+  await launchWithMails(
+    { subject: 'Question', text: 'What is the total?', messageId },
+    { ...budgetMail, inReplyTo: messageId, references: messageId },
+  )
+  await openBudgetMail()
+
+  await pressButton(/What is the total/)
+
+  expect(await screen.findByRole('heading', { name: 'Question' })).toBeOnTheScreen()
+})
+
+it('opens a never opened mail after an offline cold start', async () => {
+  const { client } = await launchWithMails(budgetMail)
+  const [{ id = '' } = {}] = (await searchMails({ client })).data.items
+  await waitFor(() =>
+    expect(queryClient.getQueryData(getMailQueryKey({ path: { id } }))).toBeDefined(),
+  )
+  await setNetwork('offline')
+
+  await restartApp()
+
+  expect(await openBudgetMail()).toBeOnTheScreen()
+})
+
+it('explains a link to a mail that no longer exists', async () => {
+  await launchSignedIn({ location: '/mail/00000000-0000-4000-8000-000000000000' })
+
+  expect(await screen.findByText('This mail is gone')).toBeOnTheScreen()
+})
+
+it('shows the mail beside the list on a tablet', async () => {
+  Dimensions.set({ window: { width: 834, height: 1112, scale: 2, fontScale: 1 } })
+  await launchWithMails(budgetMail)
+
+  await openBudgetMail()
+
+  expect(await findMailRow('Budget')).toBeOnTheScreen()
+})
