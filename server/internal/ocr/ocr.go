@@ -1,0 +1,115 @@
+// Package ocr reads Chinese and English text from photos, with libvips and Tesseract.
+package ocr
+
+import (
+	"bytes"
+	"context"
+	"errors"
+	"image"
+	"image/png"
+	"regexp"
+	"runtime"
+	"strconv"
+	"time"
+
+	"dialpost.example/server/internal/apperror"
+	"dialpost.example/server/internal/subprocess"
+)
+
+const (
+	// MaxImageBytes is the size of the largest image that ExtractText accepts.
+	MaxImageBytes = 25 << 20
+	maxPixelCount = 110_000_000
+	// An image is scaled down to about this many pixels, whatever its shape, so a long screenshot stays legible.
+	workingPixelCount = 4_000_000
+	programTimeout    = time.Minute
+)
+
+// The refusals of ExtractText.
+var (
+	ErrImageTooLarge    = apperror.New(apperror.TooLarge, "imageTooLarge", "image exceeds 25 MiB or 110 megapixels")
+	ErrUnsupportedImage = apperror.New(apperror.Unprocessable, "unsupportedImage", "file is not a decodable image")
+	ErrNoTextFound      = apperror.New(apperror.Unprocessable, "noTextFound", "image contains no legible text")
+	ErrUnavailable      = apperror.New(apperror.Unavailable, "scanUnavailable", "libvips or Tesseract is not installed")
+)
+
+var (
+	vipsEnvironment   = []string{"VIPS_BLOCK_UNTRUSTED=1", "VIPS_CONCURRENCY=1"}
+	dimensionsPattern = regexp.MustCompile(`(\d+)x(\d+) `)
+)
+
+// Scanner extracts text from images, a bounded number at a time.
+type Scanner struct {
+	runner    *subprocess.Runner
+	semaphore chan struct{}
+}
+
+// NewScanner returns a Scanner that uses at most half of the CPUs.
+func NewScanner() *Scanner {
+	concurrency := max(1, runtime.GOMAXPROCS(0)/2)
+	return &Scanner{subprocess.NewRunner(concurrency, programTimeout), make(chan struct{}, concurrency)}
+}
+
+// ExtractText returns the lines of text in an image file, or one of this package's refusals.
+func (s *Scanner) ExtractText(ctx context.Context, content []byte) (string, error) {
+	if len(content) > MaxImageBytes {
+		return "", ErrImageTooLarge
+	}
+	// The semaphore also covers the preparation in this process, which holds several copies of the image.
+	select {
+	case s.semaphore <- struct{}{}:
+		defer func() { <-s.semaphore }()
+	case <-ctx.Done():
+		return "", ctx.Err()
+	}
+
+	text, err := s.scanImage(ctx, content)
+	if errors.Is(err, subprocess.ErrNotInstalled) {
+		return "", ErrUnavailable
+	}
+	return text, err
+}
+
+func (s *Scanner) scanImage(ctx context.Context, content []byte) (string, error) {
+	photo, err := s.decodeImage(ctx, content)
+	if subprocess.IsExitError(err) {
+		return "", ErrUnsupportedImage
+	} else if err != nil {
+		return "", err
+	}
+
+	text, err := s.readText(ctx, preparePage(photo))
+	if err == nil && text == "" {
+		return "", ErrNoTextFound
+	}
+	return text, err
+}
+
+// decodeImage returns the image upright (by its EXIF orientation) and at the working size. It reads the
+// dimensions first, so a small file that declares a huge image is refused before any pixel is decoded.
+func (s *Scanner) decodeImage(ctx context.Context, content []byte) (image.Image, error) {
+	runVips := func(name string, args ...string) ([]byte, error) {
+		command := subprocess.Command{Name: name, Args: args, Env: vipsEnvironment, Stdin: bytes.NewReader(content)}
+		return s.runner.CaptureOutput(ctx, command)
+	}
+	header, err := runVips("vipsheader", "stdin")
+	if err != nil {
+		return nil, err
+	}
+	dimensions := dimensionsPattern.FindSubmatch(header)
+	if dimensions == nil {
+		return nil, ErrUnsupportedImage
+	}
+	width, _ := strconv.ParseFloat(string(dimensions[1]), 64) // The pattern admits only digits.
+	height, _ := strconv.ParseFloat(string(dimensions[2]), 64)
+	if width*height > maxPixelCount {
+		return nil, ErrImageTooLarge
+	}
+
+	longSide := strconv.Itoa(computeWorkingLongSide(width, height))
+	encoded, err := runVips("vips", "thumbnail_source", "[descriptor=0]", ".png[compression=1,strip]", longSide)
+	if err != nil {
+		return nil, err
+	}
+	return png.Decode(bytes.NewReader(encoded))
+}

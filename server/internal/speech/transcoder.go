@@ -1,0 +1,66 @@
+package speech
+
+import (
+	"context"
+	"encoding/binary"
+	"io"
+	"runtime"
+	"slices"
+	"strconv"
+	"strings"
+	"time"
+
+	"dialpost.example/server/internal/subprocess"
+)
+
+const (
+	ffmpegQuietArgs = "-hide_banner -loglevel error"
+	ffmpegPCMArgs   = "-f s16le -ar 16000 -ac 1"
+	// The allowlist leaves out playlists and other formats that make ffmpeg open further files or URLs.
+	ffmpegInputArgs = "-protocol_whitelist file -format_whitelist aac,aiff,amr,asf,caf,flac,matroska,mov,mp3,ogg,wav"
+	// A constant bit rate lets every player seek to the exact time without an index.
+	ffmpegMP3Args = "-f mp3 -codec:a libmp3lame -b:a 32k"
+)
+
+// Transcoder converts audio with ffmpeg.
+type Transcoder struct {
+	runner *subprocess.Runner
+}
+
+// NewTranscoder returns a Transcoder that uses at most half of the CPUs.
+func NewTranscoder() *Transcoder {
+	const timeout = 30 * time.Minute
+	return &Transcoder{runner: subprocess.NewRunner(max(1, runtime.GOMAXPROCS(0)/2), timeout)}
+}
+
+// DecodeFile writes at most maxDuration of the file's audio to pcm. It takes a path because an M4A file
+// cannot be decoded without seeking.
+func (t *Transcoder) DecodeFile(ctx context.Context, path string, maxDuration time.Duration, pcm io.Writer) error {
+	args := slices.Concat(
+		strings.Fields(ffmpegQuietArgs+" "+ffmpegInputArgs),
+		[]string{"-i", "file:" + path, "-t", strconv.Itoa(int(maxDuration.Seconds()))},
+		strings.Fields(ffmpegPCMArgs+" pipe:1"),
+	)
+	return t.runner.Run(ctx, subprocess.Command{Name: "ffmpeg", Args: args, Stdout: pcm})
+}
+
+// EncodeMP3 compresses pcm to an eighth of its size.
+func (t *Transcoder) EncodeMP3(ctx context.Context, pcm io.Reader, mp3 io.Writer) error {
+	args := strings.Fields(ffmpegQuietArgs + " " + ffmpegPCMArgs + " -i pipe:0 " + ffmpegMP3Args + " pipe:1")
+	return t.runner.Run(ctx, subprocess.Command{Name: "ffmpeg", Args: args, Stdin: pcm, Stdout: mp3})
+}
+
+// WAVHeaderBytes is the size of the header that BuildWAVHeader returns.
+const WAVHeaderBytes = 44
+
+// BuildWAVHeader returns the header that makes pcmBytes of PCM a WAV file.
+func BuildWAVHeader(pcmBytes uint32) []byte {
+	const formatBytes, formatPCM, channelCount, bytesPerSample = 16, 1, 1, 2
+	order := binary.LittleEndian
+	header := order.AppendUint32([]byte("RIFF"), WAVHeaderBytes-8+pcmBytes)
+	header = order.AppendUint32(append(header, "WAVEfmt "...), formatBytes)
+	header = order.AppendUint16(order.AppendUint16(header, formatPCM), channelCount)
+	header = order.AppendUint32(order.AppendUint32(header, SampleRate), SampleRate*bytesPerSample)
+	header = order.AppendUint16(order.AppendUint16(header, bytesPerSample), 8*bytesPerSample)
+	return order.AppendUint32(append(header, "data"...), pcmBytes)
+}
