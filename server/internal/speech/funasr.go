@@ -1,6 +1,7 @@
 package speech
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -9,7 +10,6 @@ import (
 	"time"
 
 	"github.com/gorilla/websocket"
-	"golang.org/x/sync/errgroup"
 )
 
 const (
@@ -41,11 +41,22 @@ func (f FunASR) Recognize(ctx context.Context, pcm io.Reader, handleUpdate func(
 	connection.SetReadLimit(funASRMaxMessageBytes)
 
 	stream := funASRStream{connection: connection, timeout: f.Timeout}
-	group, ctx := errgroup.WithContext(ctx)
+	ctx, cancel := context.WithCancelCause(ctx)
+	defer cancel(nil)
 	context.AfterFunc(ctx, func() { _ = connection.Close() })
-	group.Go(func() error { return stream.sendAudio(pcm) })
-	group.Go(func() error { return stream.receiveResults(handleUpdate) })
-	return group.Wait()
+	// A failure is reported at once, without waiting for the sender, which may be blocked on pcm.
+	go func() {
+		if err := stream.sendAudio(pcm); err != nil {
+			cancel(err)
+		}
+	}()
+	if err := stream.receiveResults(handleUpdate); err != nil {
+		return cmp.Or(context.Cause(ctx), err)
+	}
+	if !stream.isAudioEnded.Load() {
+		return errors.New("FunASR ended the stream before the end of the audio")
+	}
+	return nil
 }
 
 type funASRStream struct {

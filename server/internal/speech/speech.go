@@ -61,6 +61,7 @@ type Update struct {
 // Recognizer is a speech-to-text engine.
 type Recognizer interface {
 	// Recognize streams pcm to the engine until EOF and calls handleUpdate, from one goroutine at a time, as
-	// results arrive. It stops at handleUpdate's first error, and returns it.
+	// results arrive. It stops at handleUpdate's first error, and returns it. After an error, one
+	// read of pcm may still be under way.
 	Recognize(ctx context.Context, pcm io.Reader, handleUpdate func(Update) error) error
 }

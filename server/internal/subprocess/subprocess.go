@@ -55,7 +55,7 @@ func (r *Runner) Run(ctx context.Context, command Command) error {
 	defer cancel()
 
 	var stderr prefixWriter
-	process := exec.CommandContext(ctx, command.Name, command.Args...) //nolint:gosec // Callers name fixed programs.
+	process := exec.CommandContext(ctx, command.Name, command.Args...)
 	process.Env = append([]string{"PATH=" + os.Getenv("PATH"), "HOME=" + os.Getenv("HOME")}, command.Env...)
 	process.Stdin, process.Stdout, process.Stderr = command.Stdin, command.Stdout, &stderr
 	process.WaitDelay = pipeCloseDelay

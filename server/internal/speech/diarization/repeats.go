@@ -7,7 +7,7 @@ const (
 	repeatBlockFrames = 40
 	// maxRepeatDistance is the mean squared distance between the frames of two copies of a sound. It allows
 	// for a shift of half a frame; two utterances of one word are much further apart.
-	maxRepeatDistance = 8.0
+	maxRepeatDistance = 16.0
 )
 
 // dropRepeats returns phrases without the speech that is a copy of earlier audio in frames, such as a clip
