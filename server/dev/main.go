@@ -56,6 +56,9 @@ func prepareEnvironment(ctx context.Context) (map[string]string, error) {
 		"DEV_ADDR":     "127.0.0.1:8025",
 		"LOG_LEVEL":    "warn",
 	}
+	if os.Getenv("FUNASR_URL") == "" {
+		environment["SPEECH_ENGINE"] = "pocketsphinx"
+	}
 	maps.Copy(environment, env.ToMap(os.Environ()))
 	databaseName, err := devserver.EnsureDatabase(ctx, environment["DATABASE_URL"])
 	if err != nil || environment["DEV_DATA_DIR"] != "" {

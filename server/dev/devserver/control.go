@@ -68,6 +68,7 @@ func (s *Server) setOutages(_ *gin.Context, isDownByName map[string]bool) error 
 	for name, service := range map[string]*standin.HTTPService{
 		"sms":     &s.StandIns.SMS.HTTPService,
 		"ai":      &s.StandIns.LLM.HTTPService,
+		"speech":  &s.StandIns.FunASR.HTTPService,
 		"carrier": &s.StandIns.Carrier.HTTPService,
 	} {
 		service.IsDown.Store(isDownByName[name])

@@ -21,6 +21,7 @@ type StandIns struct {
 	Provider *standin.Provider
 	Relay    *standin.Relay
 	LLM      *standin.LLM
+	FunASR   *standin.FunASR
 	Push     *standin.Push
 }
 
@@ -31,6 +32,7 @@ func StartStandIns(dataDirectory string) (*StandIns, error) {
 		SMS:     standin.StartSMS(),
 		Carrier: standin.StartCarrier(),
 		LLM:     standin.StartLLM(),
+		FunASR:  standin.StartFunASR(),
 		Push:    standin.NewPush(),
 	}
 	var err error
@@ -54,6 +56,7 @@ func (s *StandIns) Close() {
 	s.SMS.Close()
 	s.Carrier.Close()
 	s.LLM.Close()
+	s.FunASR.Close()
 	s.Provider.Close()
 	s.Relay.Close()
 }
@@ -77,6 +80,7 @@ func (s *StandIns) GetSettings() map[string]string {
 		"S3_ACCESS_KEY_ID":            s.S3.Config.AccessKeyID,
 		"S3_SECRET_ACCESS_KEY":        s.S3.Config.SecretAccessKey,
 		"SMS_GATEWAY_URL":             s.SMS.URL,
+		"FUNASR_URL":                  s.FunASR.GetWebSocketURL(),
 		"LLM_URL":                     s.LLM.URL + "/v1",
 		"LLM_MODEL":                   "stand-in",
 		"CARRIER_GATEWAY_URL":         s.Carrier.URL,

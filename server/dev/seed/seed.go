@@ -42,6 +42,7 @@ func Run(ctx context.Context, instance *app.App) error {
 		s.addIMAPAccount,
 		s.addSupport,
 		s.addPerks,
+		s.addNotes,
 	} {
 		if err := step(ctx); err != nil {
 			return fmt.Errorf("seed: %w", err)

@@ -44,6 +44,7 @@ func (a *App) Run(ctx context.Context, listeners Listeners, apiMiddleware ...gin
 	group.Go(func() error { return a.Events.Run(ctx) })
 	group.Go(func() error { return a.Jobs.Run(ctx) })
 	group.Go(func() error { return a.IMAP.Run(ctx) })
+	group.Go(func() error { return a.Notes.Run(ctx) })
 	group.Go(func() error { return ServeHTTP(ctx, listeners.HTTP, apiHandler) })
 	group.Go(func() error { return lmtp.Serve(ctx, listeners.LMTP, a.Mails) })
 	group.Go(func() error { return ServeHTTP(ctx, listeners.Console, a.newConsole(ctx.Done()).NewHandler()) })

@@ -27,6 +27,7 @@ func (a *App) buildServices(options Options) {
 	a.buildDriveServices(smsClient)
 	a.buildCustomerServices(carrierClient)
 	a.buildOutgoingService()
+	a.buildNoteService()
 }
 
 // setUpUser creates what every user has, in the transaction of their first sign-in.

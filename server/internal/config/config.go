@@ -22,6 +22,7 @@ import (
 	"dialpost.example/server/internal/gateway"
 	"dialpost.example/server/internal/outgoing"
 	"dialpost.example/server/internal/provider"
+	"dialpost.example/server/internal/speech"
 )
 
 const minSecretLength = 32
@@ -52,6 +53,7 @@ type Config struct {
 	Auth     auth.Config
 	Blob     blob.Config
 	Outgoing outgoing.Config
+	Speech   speech.Config
 	Provider provider.Config
 	LLM      ai.Config
 	SMS      gateway.Client `envPrefix:"SMS_GATEWAY_"`
@@ -85,6 +87,7 @@ func (c *Config) validate() error {
 		checkRule(isHTTPURL(c.Blob.Endpoint), "S3_ENDPOINT must be an http or https URL"),
 		checkRule(c.Outgoing.Relay.Port >= 1 && c.Outgoing.Relay.Port <= 65535, "RELAY_PORT must be between 1 and 65535"),
 		checkRule(c.Outgoing.DailyRecipientLimit > 0, "SEND_DAILY_RECIPIENT_LIMIT must be positive"),
+		c.Speech.Validate(),
 		checkRule(isHTTPURL(c.SMS.URL), "SMS_GATEWAY_URL must be an http or https URL"),
 		checkRule(c.LLM.URL == "" || isHTTPURL(c.LLM.URL), "LLM_URL must be an http or https URL"),
 		checkRule(c.LLM.URL == "" || c.LLM.Model != "", "LLM_MODEL must be set with LLM_URL"),

@@ -9,6 +9,7 @@ import (
 	"dialpost.example/server/internal/group"
 	"dialpost.example/server/internal/imapsync"
 	"dialpost.example/server/internal/mail"
+	"dialpost.example/server/internal/note"
 	"dialpost.example/server/internal/outgoing"
 	"dialpost.example/server/internal/sharelink"
 	"dialpost.example/server/internal/support"
@@ -28,6 +29,7 @@ type Services struct {
 
 	Drive  *drive.Service
 	Groups *group.Service
+	Notes  *note.Service
 
 	AI      *ai.Service
 	Billing *billing.Service
