@@ -42,7 +42,9 @@ CREATE TABLE imap_messages (
     UNIQUE (folder_id, uid)
 );
 CREATE INDEX imap_messages_account ON imap_messages (account_id, is_pending);
-CREATE INDEX imap_messages_key ON imap_messages (folder_id, message_key);
+CREATE INDEX imap_messages_message_key ON imap_messages (message_key);
+CREATE INDEX imap_messages_envelope_key ON imap_messages (envelope_key);
+CREATE INDEX imap_messages_copies ON imap_messages (folder_id) WHERE uid IS NULL OR is_sent_copy;
 CREATE INDEX imap_messages_pending_folder ON imap_messages (pending_folder_id) WHERE pending_folder_id IS NOT NULL;
 
 -- +goose Down

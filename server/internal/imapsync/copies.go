@@ -125,7 +125,8 @@ func resolveFolderCopies(tx *gorm.DB, folderID uuid.UUID) (changeCount int, err 
 			coalesce(other.id, 0) AS duplicate_id, coalesce(other.uid, 0) AS duplicate_uid, other.mail_id AS duplicate_mail_id
 		FROM imap_messages own LEFT JOIN imap_messages other ON other.folder_id = own.folder_id AND other.id <> own.id
 			AND other.uid IS NOT NULL AND other.mail_id IS NOT NULL AND NOT other.is_sent_copy
-			AND other.message_key = own.message_key AND (own.is_sent_copy OR other.envelope_key = own.envelope_key)
+			AND (other.message_key = own.message_key OR other.envelope_key = own.envelope_key)
+			AND (own.is_sent_copy OR (other.message_key, other.envelope_key) = (own.message_key, own.envelope_key))
 		WHERE own.folder_id = ? AND (own.uid IS NULL OR own.is_sent_copy) AND (NOT own.is_sent_copy OR other.id IS NOT NULL)`,
 		folderID).Scan(&pairs).Error
 	usedDuplicateIDs := map[int64]bool{0: true}

@@ -26,7 +26,7 @@ type folder struct {
 	queuedUIDs []imap.UID
 	// hasAbsentMessages records a download that returned no body. The next poll then scans in full.
 	hasAbsentMessages bool
-	// hasUnresolvedCopies is set by a scan that found changes, and cleared by resolveCopies.
+	// hasUnresolvedCopies asks resolveCopies to check the folder.
 	hasUnresolvedCopies bool
 }
 

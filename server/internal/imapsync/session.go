@@ -124,6 +124,7 @@ func (s *session) scheduleScans(ctx context.Context) error {
 			target.lastScan, target.hasAbsentMessages = nil, false
 		}
 		target.isScanDue = true
+		target.hasUnresolvedCopies = target.hasUnresolvedCopies || isRequested && target.role == mail.RoleSent
 		target.mayHaveFlagChanges = target.mayHaveFlagChanges || isFullPollDue || target.role == mail.RoleInbox
 	}
 	s.nextPollAt = now.Add(pollInterval)
@@ -138,6 +139,7 @@ func (s *session) waitForChange(ctx context.Context) error {
 	// A change that precedes this SELECT is found by the scan, and a later one is announced.
 	select {
 	case <-s.remoteSignal:
+		s.folders[0].mayHaveFlagChanges = true
 	default:
 	}
 	if err := s.scanInbox(ctx); err != nil || s.countQueuedMessages() > 0 {
