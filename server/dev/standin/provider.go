@@ -116,6 +116,11 @@ func (p *Provider) Dial(ctx context.Context, publicAddress string) (net.Conn, er
 	return new(net.Dialer).DialContext(ctx, "tcp", listener.Addr().String())
 }
 
+// GetSMTPAddress returns the loopback address of the SMTP server with implicit TLS, for another process.
+func (p *Provider) GetSMTPAddress() string {
+	return p.listeners["smtp."+ProviderDomain+":465"].Addr().String()
+}
+
 // NewConnector returns a connector that sends .example hosts to the stand-in, and treats any other
 // host as production does.
 func (p *Provider) NewConnector(policy provider.Config) (*provider.Connector, error) {

@@ -93,7 +93,7 @@ func TestSyncDoesNotUndoAPendingChange(t *testing.T) {
 		if strings.HasPrefix(command, "UID FETCH") {
 			starMail()
 		}
-		return answerMatching("STORE", "* OK never completed")(command)
+		return answerMatching("^UID STORE", "* OK never completed")(command)
 	}})
 
 	f.remote.addFlag("INBOX", "a", imap.FlagSeen)
@@ -142,7 +142,7 @@ func TestRefusedCopyKeepsTheMailOnBothSides(t *testing.T) {
 
 func TestRefusedFlagIsUndoneLocally(t *testing.T) {
 	f := newSyncedFixture(t, "a")
-	f.proxy.setScript(script{answerCommand: answerMatching("STORE", "TAG NO [NOPERM] read-only")})
+	f.proxy.setScript(script{answerCommand: answerMatching("^UID STORE", "TAG NO [NOPERM] read-only")})
 
 	f.Triage(mail.ActionStar, f.getMailID("Inbox", "a"))
 
