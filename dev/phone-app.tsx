@@ -7,6 +7,7 @@ import { DialpostApp } from '@/root/DialpostApp'
 
 import { getDevServerUrls } from './dev-server-urls'
 import { insertTestSim, standInCarrier } from './stand-ins/carrier'
+import { createFakePush } from './fakePush'
 
 // The dev server runs on the computer that serves this bundle.
 const { apiUrl } = getDevServerUrls(new URL(`http://${Constants.expoConfig?.hostUri}`).hostname)
@@ -14,6 +15,7 @@ const { apiUrl } = getDevServerUrls(new URL(`http://${Constants.expoConfig?.host
 const services: DeviceServices = {
   ...nativeServices,
   carrier: standInCarrier,
+  push: createFakePush(),
 }
 
 insertTestSim()

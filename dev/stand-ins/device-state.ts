@@ -2,6 +2,7 @@ import { create } from 'zustand'
 
 import type { AppLifecycleState } from '@/device/app-lifecycle'
 import type { NetworkType } from '@/device/network'
+import type { LocalNotification } from '@/device/notifications'
 
 export type PermissionName = 'camera' | 'contacts' | 'microphone' | 'notifications' | 'photos'
 export type PermissionAnswer = 'granted' | 'limited' | 'denied'
@@ -17,6 +18,7 @@ interface DeviceState {
   /** The E.164 number of the fake SIM, or null when the carrier offers no token. */
   simPhone: string | null
   clipboardText: string
+  notifications: LocalNotification[]
   openedUrls: string[]
   /** The last link with which another app opened this one. */
   incomingUrl: string
@@ -36,6 +38,7 @@ export const useDeviceState = create<DeviceState>(() => ({
   },
   simPhone: null,
   clipboardText: '',
+  notifications: [],
   openedUrls: [],
   incomingUrl: '',
   sharedItems: [],

@@ -9,6 +9,8 @@ import { standInMedia } from './media'
 import { standInNetwork } from './network'
 import { standInSecureStorage } from './secure-storage'
 import { standInShareSheet } from './share-sheet'
+import { createFakePush } from '../fakePush'
+import { standInNotifications } from './notifications'
 
 async function recordOpenedUrl(url: string): Promise<void> {
   useDeviceState.setState(({ openedUrls }) => ({ openedUrls: [...openedUrls, url] }))
@@ -21,6 +23,7 @@ export function createStandInServices(): DeviceServices {
       getState: () => useDeviceState.getState().lifecycleState,
       subscribe: (listener) => subscribeToDeviceField('lifecycleState', listener),
     },
+    captureView: () => Promise.reject(new Error('nothing is drawn without a screen')),
     carrier: standInCarrier,
     clipboard: { setText: async (text) => useDeviceState.setState({ clipboardText: text }) },
     deviceName: 'Simulated phone',
@@ -34,7 +37,9 @@ export function createStandInServices(): DeviceServices {
     },
     media: standInMedia,
     network: standInNetwork,
+    notifications: standInNotifications,
     pickers: standInFilePickers,
+    push: createFakePush(),
     secureStorage: standInSecureStorage,
     shareSheet: standInShareSheet,
   }

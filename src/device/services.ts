@@ -12,10 +12,14 @@ import type { Media } from './media'
 import type { Network } from './network'
 import type { SecureStorage } from './secure-storage'
 import type { ShareSheet } from './share-sheet'
+import type { Notifications } from './notifications'
+import type { PushGateway } from './push-gateway'
+import type { CaptureView } from './view-capture'
 
 /** Every device capability that the app uses. The entry point supplies the implementations. */
 export interface DeviceServices {
   appLifecycle: AppLifecycle
+  captureView: CaptureView
   carrier: Carrier
   clipboard: Clipboard
   /** The model name that identifies this device in the list of sessions. */
@@ -26,7 +30,9 @@ export interface DeviceServices {
   links: Links
   media: Media
   network: Network
+  notifications: Notifications
   pickers: FilePickers
+  push: PushGateway
   secureStorage: SecureStorage
   shareSheet: ShareSheet
 }

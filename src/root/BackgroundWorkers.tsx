@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 
+import { AlertWorker } from '@/features/alerts/AlertWorker'
 import { OutboxWorker } from '@/features/outbox/OutboxWorker'
 import { UploadQueueWorker } from '@/features/uploads/UploadQueueWorker'
 
@@ -10,6 +11,7 @@ export function BackgroundWorkers(): ReactElement {
   return (
     <>
       <SyncWorker />
+      <AlertWorker />
       <UploadQueueWorker />
       <OutboxWorker />
     </>

@@ -13,9 +13,13 @@ import { nativeMedia } from './media'
 import { nativeNetwork } from './network'
 import { nativeSecureStorage } from './secure-storage'
 import { nativeShareSheet } from './share-sheet'
+import { nativeNotifications } from './notifications'
+import { nativePushGateway } from './push-gateway'
+import { captureNativeView } from './view-capture'
 
 export const nativeServices: DeviceServices = {
   appLifecycle: nativeAppLifecycle,
+  captureView: captureNativeView,
   carrier: nativeCarrier,
   clipboard: nativeClipboard,
   deviceName: modelName ?? '',
@@ -25,7 +29,9 @@ export const nativeServices: DeviceServices = {
   links: nativeLinks,
   media: nativeMedia,
   network: nativeNetwork,
+  notifications: nativeNotifications,
   pickers: nativeFilePickers,
+  push: nativePushGateway,
   secureStorage: nativeSecureStorage,
   shareSheet: nativeShareSheet,
 }

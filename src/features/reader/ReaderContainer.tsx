@@ -8,6 +8,7 @@ import { useServices } from '@/device/services'
 import { SaveAttachmentsButton } from '@/features/drive/SaveAttachmentsButton'
 import { runTriage } from '@/features/mail/triage'
 import { useFolders } from '@/features/mail/use-folders'
+import { ShareMailContainer } from '@/features/sharing/ShareMailContainer'
 import { openFiles } from '@/features/viewer/open-file'
 
 import { parseMailLink } from './reader-model'
@@ -65,6 +66,7 @@ export function ReaderContainer({
       onOpenLink={openLink}
       onOpenMail={onOpenMail}
       onTriage={triageMail}
+      shareAction={openMail.mail && <ShareMailContainer mail={openMail.mail} />}
     />
   )
 }

@@ -74,6 +74,8 @@ interface MailDocumentOptions extends Pick<Mail, 'bodyHtml' | 'hasOwnColors'> {
   isDark?: boolean
   isActualSize?: boolean
   fontScale?: number
+  /** Moves the content up by this many points, to show one tile of a screenshot. */
+  offsetTop?: number
 }
 
 /** Wraps a sanitised body in a page whose policy admits no request and no script but `pageScript`. */
@@ -85,6 +87,7 @@ export function createMailDocument({
   isDark = false,
   isActualSize = false,
   fontScale = 1,
+  offsetTop = 0,
 }: MailDocumentOptions): string {
   const policy = [
     "default-src 'none'",
@@ -105,5 +108,5 @@ export function createMailDocument({
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
 <style>${createStyleSheet(colors, fontScale)}</style>
 <script nonce="${nonce}">addEventListener('DOMContentLoaded', () => {${pageScript}})</script>
-</head><body><div id="frame"${isActualSize ? '' : ' data-fit'}><div><div>${bodyHtml}</div></div></div></body></html>`
+</head><body><div id="frame" style="top: ${-offsetTop}px"${isActualSize ? '' : ' data-fit'}><div><div>${bodyHtml}</div></div></div></body></html>`
 }

@@ -1,0 +1,36 @@
+export const sharing = {
+  title: 'Share this mail',
+  mailLink: 'Mail link',
+  mailLinkHint: 'Opens in any browser for 7 days',
+  attachments: 'Attachments',
+  fileCount_one: '{{count}} file',
+  fileCount_other: '{{count}} files',
+  noAttachments: 'This mail has none',
+  chooseAttachment: 'Choose a file to share',
+  screenshot: {
+    title: 'Screenshot',
+    hint: 'The whole mail as one image',
+    capturing: 'Making the screenshot',
+    tooLong: 'This mail is too long for one image',
+    failed: 'Couldn’t make the screenshot',
+    useLink: 'Share a link instead',
+  },
+  link: {
+    access: {
+      mail: 'Anyone with the link can read this mail and download its attachments until {{date}}.',
+      file: 'Anyone with the link can download this file until {{date}}.',
+    },
+    share: 'Share link',
+    copy: 'Copy link',
+    revoke: 'Revoke link',
+    revokeTitle: 'Revoke this link?',
+    revokeMessage: 'People who have it will no longer be able to open “{{title}}”.',
+    revoked: 'The link no longer works',
+  },
+  list: {
+    title: 'Shared links',
+    expiry: 'Until {{date}}',
+    emptyTitle: 'No active links',
+    emptyMessage: 'When you share a mail or a file by link, you can copy or revoke the link here.',
+  },
+} as const
