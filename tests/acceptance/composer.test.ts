@@ -1,0 +1,105 @@
+import { act, screen, waitFor } from '@testing-library/react-native'
+
+import { getMail } from '@/api/generated'
+
+import { useDeviceState } from '../../dev/stand-ins/device-state'
+import { setNextPickedFiles } from '../../dev/stand-ins/file-pickers'
+import { launchSignedIn, pressButton, restartApp, server, setNetwork, typeText } from './support/app'
+import { listServerMails, typeBody, waitForSubjects, writeMail } from './support/composer'
+
+it('check 5: Send via messenger shares a link that shows the mail, without a recipient', async () => {
+  await launchSignedIn()
+  await writeMail({ body: 'Meet at the harbour' })
+
+  await pressButton('Send via messenger')
+
+  await screen.findByText('Kept in Sent. The link works for 7 days.')
+  const [shared] = useDeviceState.getState().sharedItems
+  const page = await fetch(shared?.kind === 'link' ? shared.url : '')
+  expect(await page.text()).toContain('Meet at the harbour')
+})
+
+it('sends a mail with an attachment to a phone number', async () => {
+  const recipient = await server.createUser()
+  await launchSignedIn()
+  await writeMail({ to: recipient.phone })
+  setNextPickedFiles([{ name: '预算表.csv', mime: 'text/csv', content: 'travel,108' }])
+  await pressButton('Take a photo')
+  await screen.findByText('预算表.csv')
+
+  await pressButton('Send')
+
+  await waitForSubjects(recipient, 'inbox', ['Budget'])
+  const [{ id = '' } = {}] = await listServerMails(recipient, 'inbox')
+  const { data: mail } = await getMail({ client: recipient.client, path: { id } })
+  expect(mail).toMatchObject({ snippet: 'Here are the figures', attachments: [{ name: '预算表.csv', sizeBytes: 10 }] })
+})
+
+it('replies to the Reply-To address with the original quoted', async () => {
+  const user = await launchSignedIn()
+  await server.deliverMail({ to: user.homeAddress, subject: 'Plan', text: 'Is Thursday fine', replyTo: 'team@harbour.example' })
+  await pressButton(/Plan/)
+  await pressButton('Reply')
+  await typeBody('Yes')
+
+  await pressButton('Send')
+
+  await waitForSubjects(user, 'sent', ['Re: Plan'])
+  const { items } = await server.callControl('/relay')
+  expect(items).toEqual([
+    expect.objectContaining({ recipients: ['team@harbour.example'], raw: expect.stringContaining('Is Thursday fine') }),
+  ])
+})
+
+it('suggests a past correspondent', async () => {
+  const user = await launchSignedIn()
+  await server.deliverMail({ to: user.homeAddress, subject: 'Plan' })
+  await pressButton('Write')
+
+  await typeText('To', 'may')
+  await pressButton(/^Maya Chen/)
+
+  expect(await screen.findByRole('button', { name: 'Maya Chen <maya@harbour.example>' })).toBeTruthy()
+})
+
+it('marks an invalid recipient and keeps the mail open', async () => {
+  await launchSignedIn()
+  await writeMail({ to: 'maya@harbour' })
+
+  await pressButton('Send')
+
+  await screen.findByText('One of the recipients isn’t a valid address.')
+  expect(screen.getByRole('button', { name: 'maya@harbour, not a valid address' })).toBeTruthy()
+})
+
+it('saves the draft to the server when the app goes to the background', async () => {
+  const user = await launchSignedIn()
+  await writeMail({})
+
+  await act(async () => useDeviceState.setState({ lifecycleState: 'background' }))
+
+  await waitForSubjects(user, 'drafts', ['Budget'])
+})
+
+it('saves the draft while the composer stays open', async () => {
+  const user = await launchSignedIn()
+
+  await writeMail({})
+
+  await screen.findByText('Draft saved')
+  await waitForSubjects(user, 'drafts', ['Budget'])
+})
+
+it('reopens a draft written offline after a restart', async () => {
+  await launchSignedIn()
+  await screen.findByText('No mail yet')
+  await setNetwork('offline')
+  await writeMail({ subject: 'Train notes' })
+  await pressButton('Close')
+  await restartApp()
+
+  await pressButton('Drafts')
+  await pressButton(/Train notes/)
+
+  await waitFor(() => expect(screen.getByLabelText('Subject').props.value).toBe('Train notes'))
+})
