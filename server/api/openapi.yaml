@@ -46,6 +46,41 @@ paths:
       responses:
         '101': {description: The WebSocket is open}
         default: {$ref: '#/components/responses/Problem'}
+  /me/export/{kind}:
+    get:
+      operationId: exportData
+      summary: Download the user's home mail, drive files or notes as a ZIP archive
+      description: >-
+        Mail is one mbox file per folder, and a note is a text file. The vault, the trash of the drive and the mail of other providers are left out. A failure breaks the connection, so a partial archive never looks complete.
+      tags: [auth]
+      parameters:
+        - {name: kind, in: path, required: true, schema: {$ref: '#/components/schemas/ExportKind'}}
+      responses:
+        '200':
+          description: The archive
+          content:
+            application/zip:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/Problem'}
+  /me/deletion:
+    post:
+      operationId: deleteMe
+      summary: Delete the account and all of its data
+      description: >-
+        A group that the user owns passes to its longest-standing member, without the user's files. Problem codes: `invalidPhone`, `phoneMismatch`.
+      tags: [auth]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [phone]
+              properties:
+                phone: {type: string, maxLength: 64, description: 'The account''s number, typed as a confirmation.'}
+      responses:
+        '204': {description: The account is deleted}
+        default: {$ref: '#/components/responses/Problem'}
   /ai/beta:
     post:
       operationId: joinAiBeta
@@ -346,6 +381,7 @@ paths:
         default: {$ref: '#/components/responses/Problem'}
     post:
       operationId: createUpload
+      x-transfer: true
       summary: Start or resume an upload
       description: >-
         Reserves quota. A repeat with the same id returns the upload's progress. Errors: 413 storageFull; 409 duplicateFile, whose problem names the existing file in existingId; 409 uploadMismatch when id belongs to other content. An upload expires 7 days after its last part.
@@ -365,6 +401,7 @@ paths:
   /files/{id}/parts/{n}:
     put:
       operationId: uploadPart
+      x-transfer: true
       summary: Store one 8 MiB part
       description: >-
         Parts count from 1, and may be sent concurrently and repeated. An empty file has no parts. Errors: 400 partSizeMismatch, 400 invalidPartNumber, 404 when the upload has ended.
@@ -385,6 +422,7 @@ paths:
   /files/{id}/complete:
     post:
       operationId: completeUpload
+      x-transfer: true
       summary: Verify an upload and make the file visible
       description: >-
         A repeat is harmless. Errors: 409 partsMissing keeps the upload; 400 checksumMismatch and 409 duplicateFile delete it.
@@ -412,6 +450,7 @@ paths:
   /files/{id}:
     get:
       operationId: downloadFile
+      x-transfer: true
       summary: Read the content of a file
       tags: [files]
       parameters:
@@ -1797,6 +1836,7 @@ components:
       type: string
       description: Marks an event that deserves an alert.
       enum: [received, signedIn]
+    ExportKind: {type: string, enum: [mail, files, notes]}
     AiTone: {type: string, enum: [friendly, formal, brief]}
     AiMailRequest:
       type: object

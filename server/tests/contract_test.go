@@ -107,3 +107,24 @@ func TestReadinessFailsWithoutRedis(t *testing.T) {
 
 	assert.Equal(t, http.StatusServiceUnavailable, requireProblem(t, client, "GET /readyz", nil).Status)
 }
+
+func TestRequestsAreCappedPerUser(t *testing.T) {
+	client := signInNewUser(t, startServer(t, map[string]string{"REQUESTS_PER_MINUTE": "3"}))
+
+	for range 3 {
+		requireSuccess(t, client, "GET /me", nil)
+	}
+
+	assert.Equal(t, "tooManyRequests", requireProblem(t, client, "GET /me", nil).Code)
+}
+
+func TestWebSocketsAreCappedPerUser(t *testing.T) {
+	client := signInNewUser(t, startServer(t))
+
+	for range 20 {
+		openEvents(t, client)
+	}
+
+	_, err := client.OpenEvents(t.Context())
+	assert.ErrorContains(t, err, "bad handshake")
+}

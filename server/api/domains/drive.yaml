@@ -26,6 +26,7 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
     post:
       operationId: createUpload
+      x-transfer: true
       summary: Start or resume an upload
       description: >-
         Reserves quota. A repeat with the same id returns the upload's progress. Errors: 413 storageFull;
@@ -47,6 +48,7 @@ paths:
   /files/{id}/parts/{n}:
     put:
       operationId: uploadPart
+      x-transfer: true
       summary: Store one 8 MiB part
       description: >-
         Parts count from 1, and may be sent concurrently and repeated. An empty file has no parts.
@@ -68,6 +70,7 @@ paths:
   /files/{id}/complete:
     post:
       operationId: completeUpload
+      x-transfer: true
       summary: Verify an upload and make the file visible
       description: >-
         A repeat is harmless. Errors: 409 partsMissing keeps the upload; 400 checksumMismatch and
@@ -96,6 +99,7 @@ paths:
   /files/{id}:
     get:
       operationId: downloadFile
+      x-transfer: true
       summary: Read the content of a file
       tags: [files]
       parameters:

@@ -23,7 +23,11 @@ const usage = `usage: dialpost COMMAND
   serve                   apply the migrations, then run the server
   migrate                 apply the migrations and exit
   operator add NAME       create a support console login, and print its password
-  operator remove NAME    delete that login`
+  operator remove NAME    delete that login
+  account list-detached PHONE
+                          list the accounts that lost a number
+  account restore ID PHONE
+                          give a detached account its owner's current number`
 
 // command runs against an instance whose migrations have been applied.
 type command func(ctx context.Context, instance *app.App, arguments []string) error
@@ -31,6 +35,7 @@ type command func(ctx context.Context, instance *app.App, arguments []string) er
 var commands = map[string]command{
 	"serve":    serve,
 	"migrate":  reportMigration,
+	"account":  manageAccount,
 	"operator": manageOperator,
 }
 

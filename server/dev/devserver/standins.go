@@ -74,6 +74,7 @@ func (s *StandIns) GetSettings() map[string]string {
 		"SESSION_SECRET":              "development-only-session-secret-0123456789",
 		"ENCRYPTION_KEYS":             "1:dGVzdC1rZXktdGVzdC1rZXktdGVzdC1rZXktdGVzdCE=",
 		"SIGN_IN_HOURLY_LIMIT_PER_IP": "1000000",
+		"REQUESTS_PER_MINUTE":         "100000000",
 		"REDIS_URL":                   "redis://" + s.Redis.Addr(),
 		"S3_ENDPOINT":                 s.S3.Config.Endpoint,
 		"S3_BUCKET":                   s.S3.Config.Bucket,

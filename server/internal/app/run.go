@@ -13,6 +13,7 @@ import (
 
 	"dialpost.example/server/internal/httpapi"
 	"dialpost.example/server/internal/lmtp"
+	"dialpost.example/server/internal/ratelimit"
 )
 
 const (
@@ -34,7 +35,11 @@ func (a *App) Run(ctx context.Context, listeners Listeners, apiMiddleware ...gin
 		TrustedProxies: a.Config.TrustedProxies,
 		StallTimeout:   a.Config.StallTimeout,
 		CheckReadiness: a.checkReadiness,
-		Stopping:       ctx,
+		RequestLimiter: &ratelimit.LocalLimiter{
+			Rule:  ratelimit.Rule{Name: "requests", Limit: a.Config.RequestsPerMinute, Window: time.Minute, Code: "tooManyRequests"},
+			Clock: a.Clock,
+		},
+		Stopping: ctx,
 	}
 	apiHandler, err := api.NewHandler(apiMiddleware...)
 	if err != nil {

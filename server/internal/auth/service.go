@@ -46,4 +46,6 @@ type Service struct {
 	OnUserCreated func(tx *gorm.DB, created user.User) error
 	// OnUserDetached runs in the transaction that takes a number from its account.
 	OnUserDetached func(tx *gorm.DB, userID uuid.UUID) error
+	// OnUserRestored runs in the transaction that gives a detached account a number.
+	OnUserRestored func(tx *gorm.DB, restored user.User) error
 }

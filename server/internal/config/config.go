@@ -36,14 +36,15 @@ type Config struct {
 	PublicURL string     `env:"PUBLIC_URL,notEmpty"`
 	LogLevel  slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 
-	HTTPAddress    string         `env:"HTTP_ADDR" envDefault:":8443"`
-	LMTPAddress    string         `env:"LMTP_ADDR" envDefault:"127.0.0.1:2424"`
-	ConsoleAddress string         `env:"CONSOLE_ADDR" envDefault:"127.0.0.1:8090"`
-	MetricsAddress string         `env:"METRICS_ADDR" envDefault:"127.0.0.1:9090"`
-	TLSCertFile    string         `env:"TLS_CERT_FILE"`
-	TLSKeyFile     string         `env:"TLS_KEY_FILE"`
-	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
-	StallTimeout   time.Duration  `env:"STALL_TIMEOUT" envDefault:"60s"`
+	HTTPAddress       string         `env:"HTTP_ADDR" envDefault:":8443"`
+	LMTPAddress       string         `env:"LMTP_ADDR" envDefault:"127.0.0.1:2424"`
+	ConsoleAddress    string         `env:"CONSOLE_ADDR" envDefault:"127.0.0.1:8090"`
+	MetricsAddress    string         `env:"METRICS_ADDR" envDefault:"127.0.0.1:9090"`
+	TLSCertFile       string         `env:"TLS_CERT_FILE"`
+	TLSKeyFile        string         `env:"TLS_KEY_FILE"`
+	TrustedProxies    []netip.Prefix `env:"TRUSTED_PROXIES"`
+	RequestsPerMinute int            `env:"REQUESTS_PER_MINUTE" envDefault:"12000"`
+	StallTimeout      time.Duration  `env:"STALL_TIMEOUT" envDefault:"60s"`
 
 	DatabaseURL            string             `env:"DATABASE_URL,notEmpty"`
 	DatabaseMaxConnections int                `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
@@ -79,6 +80,7 @@ func (c *Config) validate() error {
 		checkRule((c.TLSCertFile == "") == (c.TLSKeyFile == ""), "TLS_CERT_FILE and TLS_KEY_FILE must be set together"),
 		checkRule(c.TLSCertFile != "" || len(c.TrustedProxies) > 0,
 			"set TLS_CERT_FILE and TLS_KEY_FILE, or name the proxy that terminates TLS in TRUSTED_PROXIES"),
+		checkRule(c.RequestsPerMinute > 0, "REQUESTS_PER_MINUTE must be positive"),
 		checkRule(c.StallTimeout > 0, "STALL_TIMEOUT must be positive"),
 		checkRule(c.DatabaseMaxConnections >= 4, "DATABASE_MAX_CONNECTIONS must be at least 4"),
 		checkRule(redisErr == nil, "REDIS_URL must be a redis or rediss URL"),

@@ -72,6 +72,13 @@ func (b *Bus) Subscribe(ctx context.Context, userID uuid.UUID) (events <-chan Ev
 	}
 }
 
+// CountSubscribers returns the number of the user's subscriptions on this instance.
+func (b *Bus) CountSubscribers(userID uuid.UUID) int {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	return len(b.subscribers[channelPrefix+userID.String()])
+}
+
 func (b *Bus) addSubscriber(channel string, subscriber chan Event) (isFirst bool) {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()

@@ -42,7 +42,11 @@ func getUserID(ctx context.Context) uuid.UUID {
 }
 
 func getClientIP(ctx context.Context) netip.Addr {
-	address, _ := netip.ParseAddr(getGinContext(ctx).ClientIP()) // Gin returns only valid addresses.
+	return parseClientIP(getGinContext(ctx))
+}
+
+func parseClientIP(c *gin.Context) netip.Addr {
+	address, _ := netip.ParseAddr(c.ClientIP()) // Gin returns only valid addresses.
 	return address
 }
 

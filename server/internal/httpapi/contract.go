@@ -15,6 +15,7 @@ import (
 
 	"dialpost.example/server/api"
 	"dialpost.example/server/internal/apperror"
+	"dialpost.example/server/internal/ratelimit"
 )
 
 const defaultMaxBodyBytes = 1 << 20
@@ -23,9 +24,11 @@ var errMalformedRequest = apperror.New(apperror.Invalid, "invalidRequest", "requ
 
 // operation is what the contract says about one route.
 type operation struct {
-	route        *routers.Route
-	isPublic     bool
-	hasJSONBody  bool
+	route       *routers.Route
+	isPublic    bool
+	hasJSONBody bool
+	// isTransfer marks an operation that moves file content, whose speed is never capped.
+	isTransfer   bool
 	maxBodyBytes int64
 }
 
@@ -46,6 +49,7 @@ var loadOperations = sync.OnceValues(func() (map[string]operation, error) {
 				route:        &routers.Route{Spec: spec, Path: path, PathItem: item, Method: method, Operation: definition},
 				isPublic:     definition.Security != nil && len(*definition.Security) == 0,
 				hasJSONBody:  definition.RequestBody != nil && definition.RequestBody.Value.Content["application/json"] != nil,
+				isTransfer:   definition.Extensions["x-transfer"] == true,
 				maxBodyBytes: defaultMaxBodyBytes,
 			}
 			if limit, ok := definition.Extensions["x-max-body-bytes"].(float64); ok {
@@ -57,17 +61,13 @@ var loadOperations = sync.OnceValues(func() (map[string]operation, error) {
 	return operations, nil
 })
 
-// enforceContract checks the token, then the body's size, then the schemas.
+// enforceContract checks the token and the rate, then the body's size, then the schemas.
 func (s *Server) enforceContract(operations map[string]operation) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		operation := operations[c.Request.Method+" "+c.FullPath()]
-		if !operation.isPublic {
-			session, err := s.Auth.Authenticate(c.Request.Context(), getBearerToken(c.Request))
-			if err != nil {
-				writeProblem(c, err)
-				return
-			}
-			c.Set(sessionKey, session)
+		if err := s.admitCaller(c, operation); err != nil {
+			writeProblem(c, err)
+			return
 		}
 		if c.Request.ContentLength > operation.maxBodyBytes {
 			writeProblem(c, &http.MaxBytesError{Limit: operation.maxBodyBytes})
@@ -80,6 +80,21 @@ func (s *Server) enforceContract(operations map[string]operation) gin.HandlerFun
 			writeProblem(c, err)
 		}
 	}
+}
+
+func (s *Server) admitCaller(c *gin.Context, operation operation) error {
+	if operation.isPublic {
+		return s.RequestLimiter.Take(ratelimit.GetNetwork(parseClientIP(c)))
+	}
+	session, err := s.Auth.Authenticate(c.Request.Context(), getBearerToken(c.Request))
+	if err != nil {
+		return err
+	}
+	c.Set(sessionKey, session)
+	if operation.isTransfer {
+		return nil
+	}
+	return s.RequestLimiter.Take(session.UserID.String())
 }
 
 // getBearerToken also reads the WebSocket subprotocols, since browsers cannot set a header there.

@@ -23,10 +23,12 @@ const (
 	pongTimeout       = 75 * time.Second
 	writeTimeout      = 10 * time.Second
 	socketBufferBytes = 256
+	maxSocketsPerUser = 20
 )
 
 var (
-	errNotWebSocket = apperror.New(apperror.Invalid, "invalidRequest", "request is not a WebSocket upgrade")
+	errNotWebSocket   = apperror.New(apperror.Invalid, "invalidRequest", "request is not a WebSocket upgrade")
+	errTooManySockets = apperror.New(apperror.RateLimited, "tooManyRequests", "a user may hold 20 WebSockets on one instance")
 
 	openSocketCount = promauto.NewGauge(prometheus.GaugeOpts{Name: "dialpost_open_websockets", Help: "Open live-update WebSockets."})
 
@@ -44,6 +46,9 @@ func (s *Server) StreamEvents(ctx context.Context, _ generated.StreamEventsReque
 	c := getGinContext(ctx)
 	if !websocket.IsWebSocketUpgrade(c.Request) {
 		return nil, errNotWebSocket
+	}
+	if s.Events.CountSubscribers(getUserID(ctx)) >= maxSocketsPerUser {
+		return nil, errTooManySockets
 	}
 	c.Status(http.StatusSwitchingProtocols)
 	// Upgrade answers a failure itself. The handler returns at once, which frees the request's buffers.

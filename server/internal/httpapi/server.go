@@ -15,6 +15,7 @@ import (
 	"dialpost.example/server/internal/blob"
 	"dialpost.example/server/internal/event"
 	"dialpost.example/server/internal/httpapi/generated"
+	"dialpost.example/server/internal/ratelimit"
 )
 
 // Server implements every operation of the contract.
@@ -27,6 +28,8 @@ type Server struct {
 	TrustedProxies []netip.Prefix
 	// StallTimeout is how long a client may send or accept nothing in the middle of a request.
 	StallTimeout time.Duration
+	// RequestLimiter counts requests per user, or per IP address for a public operation.
+	RequestLimiter *ratelimit.LocalLimiter
 	// CheckReadiness returns an error when a dependency does not answer.
 	CheckReadiness func(ctx context.Context) error
 	// Stopping ends when the instance starts to shut down, which closes its WebSockets.

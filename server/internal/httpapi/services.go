@@ -6,6 +6,7 @@ import (
 	"dialpost.example/server/internal/auth"
 	"dialpost.example/server/internal/billing"
 	"dialpost.example/server/internal/drive"
+	"dialpost.example/server/internal/export"
 	"dialpost.example/server/internal/group"
 	"dialpost.example/server/internal/imapsync"
 	"dialpost.example/server/internal/mail"
@@ -18,8 +19,9 @@ import (
 
 // Services are the domain services that the handlers call.
 type Services struct {
-	Auth  *auth.Service
-	Users *user.Service
+	Auth    *auth.Service
+	Exports *export.Service
+	Users   *user.Service
 
 	Mails    *mail.Service
 	Links    *sharelink.Service

@@ -83,6 +83,12 @@ func (s *Service) CreateHomeAccount(tx *gorm.DB, owner user.User) error {
 	return CreateAccount(tx, &Account{UserID: owner.ID, Kind: KindHome, Address: address})
 }
 
+// UpdateHomeAddress makes the home mailbox follow its owner's new number.
+func (s *Service) UpdateHomeAddress(tx *gorm.DB, owner user.User) error {
+	address := phone.FormatHomeAddress(owner.Phone, s.HomeDomain)
+	return tx.Model(&Account{}).Where("user_id = ? AND kind = ?", owner.ID, KindHome).Update("address", address).Error
+}
+
 // FindHomeAccount returns the account that receives mail for address, which may have a +tag after its number,
 // or ErrMailboxNotFound. It follows the number, so a detached user receives nothing.
 func (s *Service) FindHomeAccount(ctx context.Context, address string) (Account, error) {

@@ -22,6 +22,11 @@ type Rule struct {
 	Code string
 }
 
+func (r Rule) newRefusal(wait time.Duration) error {
+	detail := fmt.Sprintf("the limit of %s is %d per %s", r.Name, r.Limit, r.Window)
+	return apperror.New(apperror.RateLimited, r.Code, detail).WithRetryAfter(wait)
+}
+
 // Limiter applies rules. To count inside a transaction, make a Limiter whose DB is that transaction.
 type Limiter struct {
 	DB    *gorm.DB
@@ -54,8 +59,7 @@ func (l *Limiter) TakeMany(ctx context.Context, rule Rule, subject string, reque
 	if err != nil {
 		return err
 	}
-	detail := fmt.Sprintf("%s is limited to %d per %s", rule.Name, rule.Limit, rule.Window)
-	return apperror.New(apperror.RateLimited, rule.Code, detail).WithRetryAfter(windowEnd.Sub(now))
+	return rule.newRefusal(windowEnd.Sub(now))
 }
 
 // DeleteExpired removes the counters whose window has ended.

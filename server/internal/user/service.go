@@ -45,6 +45,8 @@ func GetByPhone(ctx context.Context, db *gorm.DB, phone string) (User, error) {
 type Service struct {
 	DB     *gorm.DB
 	Events *event.Bus
+	// BeforeDelete hands over what other users share with an account that is about to be deleted.
+	BeforeDelete func(ctx context.Context, id uuid.UUID) error
 }
 
 // Settings is a partial update: a nil field keeps its value.
