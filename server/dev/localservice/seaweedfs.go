@@ -5,9 +5,11 @@ import (
 	"errors"
 	"os"
 	"path/filepath"
+	"strconv"
 	"strings"
 
 	"github.com/aws/aws-sdk-go-v2/service/s3"
+	"golang.org/x/sync/errgroup"
 
 	"dialpost.example/server/internal/blob"
 )
@@ -59,18 +61,27 @@ func StartSeaweedFS(ctx context.Context, directory string) (*SeaweedFS, error) {
 	return store, store.Start(ctx)
 }
 
-// checkWritable creates the bucket and stores an object, since the S3 port opens before the volumes do.
+// checkWritable creates the bucket and stores several objects at once. The S3 port opens before the volumes do,
+// and for its first 15 s the store takes single writes but fails concurrent ones.
 func (s *SeaweedFS) checkWritable(ctx context.Context) error {
+	const concurrentWriteCount = 24
 	if err := NewPortCheck(strings.TrimPrefix(s.Config.Endpoint, "http://"))(ctx); err != nil {
 		return err
 	}
 	client := blob.NewClient(s.Config)
-	bucket, key := &s.Config.Bucket, new("readiness")
+	bucket := &s.Config.Bucket
 	_, createErr := client.CreateBucket(ctx, &s3.CreateBucketInput{Bucket: bucket})
-	content := strings.NewReader(strings.Repeat("x", 1<<20))
-	if _, err := client.PutObject(ctx, &s3.PutObjectInput{Bucket: bucket, Key: key, Body: content}); err != nil {
-		return errors.Join(createErr, err)
+	var group errgroup.Group
+	for index := range concurrentWriteCount {
+		group.Go(func() error {
+			key := new("readiness-" + strconv.Itoa(index))
+			content := strings.NewReader(strings.Repeat("x", 1<<10))
+			if _, err := client.PutObject(ctx, &s3.PutObjectInput{Bucket: bucket, Key: key, Body: content}); err != nil {
+				return errors.Join(createErr, err)
+			}
+			_, err := client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: bucket, Key: key})
+			return err
+		})
 	}
-	_, err := client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: bucket, Key: key})
-	return err
+	return group.Wait()
 }
