@@ -1,8 +1,6 @@
 package lmtp
 
 import (
-	"bufio"
-	"bytes"
 	"context"
 	"crypto/sha256"
 	"errors"
@@ -15,6 +13,7 @@ import (
 	"github.com/google/uuid"
 
 	"dialpost.example/server/internal/mail"
+	"dialpost.example/server/internal/mimeparse"
 	"dialpost.example/server/internal/quota"
 )
 
@@ -62,8 +61,7 @@ func (s *session) LMTPData(reader io.Reader, statuses smtp.StatusCollector) erro
 	if err != nil {
 		return toReply(s.ctx, err)
 	}
-	// A malformed header still yields the fields before the fault.
-	header, _ := textproto.NewReader(bufio.NewReader(bytes.NewReader(raw))).ReadMIMEHeader()
+	header := mimeparse.ParseHeader(raw).Header
 	role := mail.RoleInbox
 	if isSpam(header) {
 		role = mail.RoleSpam

@@ -22,6 +22,7 @@ func getConversation(t *testing.T, fixture *mailtest.Fixture, mailID uuid.UUID) 
 }
 
 func TestConversationFollowsRepliesInAnyOrderOfArrival(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	lastID := fixture.Deliver(buildReply("d", "c"))
 	fixture.Deliver(buildReply("b", "a"))
@@ -32,6 +33,7 @@ func TestConversationFollowsRepliesInAnyOrderOfArrival(t *testing.T) {
 }
 
 func TestConversationBridgesAMissingMailByReferences(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	firstID := fixture.Deliver(mailtest.Message{Subject: "First", Headers: []string{"Message-ID: <a@x>"}})
 	fixture.Deliver(mailtest.Message{Subject: "Third", Headers: []string{"Message-ID: <c@x>", "References: <a@x> <b@x>"}})
@@ -40,6 +42,7 @@ func TestConversationBridgesAMissingMailByReferences(t *testing.T) {
 }
 
 func TestConversationOmitsTrashedMail(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	firstID := fixture.Deliver(buildReply("b", "a"))
 	fixture.Triage(mail.ActionTrash, fixture.Deliver(buildReply("c", "b")))
@@ -48,6 +51,7 @@ func TestConversationOmitsTrashedMail(t *testing.T) {
 }
 
 func TestMailsWithoutMessageIDsAreSeparateConversations(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	firstID := fixture.Deliver(mailtest.Message{Subject: "First"})
 	fixture.Deliver(mailtest.Message{Subject: "Second"})

@@ -17,6 +17,7 @@ func suggestContacts(t *testing.T, fixture *mailtest.Fixture, text string) []mai
 }
 
 func TestSuggestionsPutPeopleWrittenToFirst(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	fixture.DeliverTo(fixture.Home, mail.RoleSent, mailtest.Message{To: "Maya Chen <maya@studio.example>"})
 	fixture.Deliver(mailtest.Message{From: "Mark <mark@shop.example>"})
@@ -27,6 +28,7 @@ func TestSuggestionsPutPeopleWrittenToFirst(t *testing.T) {
 }
 
 func TestSuggestionLearnsANameOnce(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	fixture.DeliverTo(fixture.Home, mail.RoleSent, mailtest.Message{To: "jing@tea.example"})
 	fixture.Deliver(mailtest.Message{From: "陈静 <jing@tea.example>"})
@@ -36,6 +38,7 @@ func TestSuggestionLearnsANameOnce(t *testing.T) {
 }
 
 func TestSuggestionsOmitSpamAndUnattendedSenders(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	fixture.DeliverTo(fixture.Home, mail.RoleSpam, mailtest.Message{From: "prize@lottery.example"})
 	fixture.Deliver(mailtest.Message{From: "no-reply@shop.example"})

@@ -20,6 +20,7 @@ func saveDraft(t *testing.T, fixture *mailtest.Fixture, draftID uuid.UUID, subje
 }
 
 func TestSavingADraftAgainReplacesIt(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	draftID := saveDraft(t, fixture, uuid.New(), "First")
 
@@ -29,6 +30,7 @@ func TestSavingADraftAgainReplacesIt(t *testing.T) {
 }
 
 func TestSearchFindsADraftByItsLatestText(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	draftID := saveDraft(t, fixture, uuid.New(), "First")
 	fixture.Clock.Advance(time.Minute)
@@ -40,6 +42,7 @@ func TestSearchFindsADraftByItsLatestText(t *testing.T) {
 }
 
 func TestDraftCannotReplaceAReceivedMailOrAnotherUsersDraft(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 
 	for _, mailID := range []uuid.UUID{fixture.Deliver(mailtest.Message{}), saveDraft(t, fixture.WithNewUser(), uuid.New(), "Private")} {
@@ -50,6 +53,7 @@ func TestDraftCannotReplaceAReceivedMailOrAnotherUsersDraft(t *testing.T) {
 }
 
 func TestDraftIsNotArchived(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 
 	fixture.Triage(mail.ActionArchive, saveDraft(t, fixture, uuid.New(), "Unsent"))

@@ -25,6 +25,7 @@ func getUsedBytes(t *testing.T, fixture *mailtest.Fixture) int64 {
 }
 
 func TestDeliverKeepsTheRawMessage(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	message := mailtest.Message{Subject: "Plan"}
 	mailID := fixture.Deliver(message)
@@ -38,6 +39,7 @@ func TestDeliverKeepsTheRawMessage(t *testing.T) {
 }
 
 func TestDeliverStoresAttachmentContent(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	mailID := fixture.Deliver(mailtest.Message{Files: []mailtest.File{{Name: "a.pdf", Content: "first"}, {Name: "预算.pdf", Content: "second"}}})
 
@@ -50,6 +52,7 @@ func TestDeliverStoresAttachmentContent(t *testing.T) {
 }
 
 func TestDeliverKeepsAMessageThatIsNotMail(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	mailID := uuid.New()
 
@@ -59,6 +62,7 @@ func TestDeliverKeepsAMessageThatIsNotMail(t *testing.T) {
 }
 
 func TestDeliverSkipsAStoredID(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	message := mailtest.Message{Subject: "Once"}
 	mailID := fixture.Deliver(message)
@@ -70,6 +74,7 @@ func TestDeliverSkipsAStoredID(t *testing.T) {
 }
 
 func TestDeliverAnnouncesInboxMailButNotSpam(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	events, unsubscribe := fixture.Events.Subscribe(t.Context(), fixture.User.ID)
 	defer unsubscribe()
@@ -86,6 +91,7 @@ func TestDeliverAnnouncesInboxMailButNotSpam(t *testing.T) {
 }
 
 func TestIMAPMailUsesNoQuota(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 
 	fixture.DeliverTo(fixture.CreateIMAPAccount("wei@work.example"), mail.RoleInbox, mailtest.Message{})
@@ -94,6 +100,7 @@ func TestIMAPMailUsesNoQuota(t *testing.T) {
 }
 
 func TestIngestStoresNothingWhenTheCallbackFails(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	batch := []mail.Incoming{{Raw: mailtest.Message{}.Encode(), FolderID: fixture.GetFolderID(fixture.Home, mail.RoleInbox)}}
 	expected := errors.New("callback failed")
@@ -105,6 +112,7 @@ func TestIngestStoresNothingWhenTheCallbackFails(t *testing.T) {
 }
 
 func TestIngestRefusesAFolderOfAnotherAccount(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	other := fixture.WithNewUser()
 	batch := []mail.Incoming{{Raw: mailtest.Message{}.Encode(), FolderID: other.GetFolderID(other.Home, mail.RoleInbox)}}
@@ -115,6 +123,7 @@ func TestIngestRefusesAFolderOfAnotherAccount(t *testing.T) {
 }
 
 func TestDatabaseHoldsNoMailText(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	fixture.Deliver(mailtest.Message{
 		From: "secret <secret@studio.example>", To: "secret@dialpost.example", Subject: "secret", HTML: "secret",
@@ -130,6 +139,7 @@ func TestDatabaseHoldsNoMailText(t *testing.T) {
 }
 
 func TestRenderBodyEmbedsInlineImages(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	detail := fixture.GetMail(fixture.Deliver(mailtest.Message{
 		HTML: `<img src="cid:logo">`, Files: []mailtest.File{{Name: "logo.png", ContentID: "logo", Content: "pixels"}},
@@ -143,6 +153,7 @@ func TestRenderBodyEmbedsInlineImages(t *testing.T) {
 }
 
 func TestRenderBodyBoundsARepeatedImage(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	detail := fixture.GetMail(fixture.Deliver(mailtest.Message{
 		HTML:  strings.Repeat(`<img src="cid:photo">`, 100),
@@ -156,6 +167,7 @@ func TestRenderBodyBoundsARepeatedImage(t *testing.T) {
 }
 
 func TestOversizedInlineImageIsListedAsAFile(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 
 	mailID := fixture.Deliver(mailtest.Message{

@@ -15,6 +15,7 @@ import (
 )
 
 func TestFolderPagesCoverMailOfOneInstantOnce(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	inboxID := fixture.GetFolderID(fixture.Home, mail.RoleInbox)
 	var batch []mail.Incoming
@@ -50,6 +51,7 @@ func readAllPages(t *testing.T, getPage func(database.PageRequest) (database.Pag
 }
 
 func TestAllInboxesAreMergedNewestFirst(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	work := fixture.CreateIMAPAccount("wei@work.example")
 	for index, account := range []mail.Account{work, fixture.Home, work, work, work} {
@@ -66,6 +68,7 @@ func TestAllInboxesAreMergedNewestFirst(t *testing.T) {
 }
 
 func TestFoldersAreListedByRoleWithUnreadCounts(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	fixture.Deliver(mailtest.Message{})
 	fixture.Triage(mail.ActionMarkRead, fixture.Deliver(mailtest.Message{}))
@@ -82,6 +85,7 @@ func TestFoldersAreListedByRoleWithUnreadCounts(t *testing.T) {
 }
 
 func TestAccountCountsOnlyUnreadInboxMail(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	fixture.Deliver(mailtest.Message{})
 	fixture.DeliverTo(fixture.Home, mail.RoleSpam, mailtest.Message{})
@@ -93,6 +97,7 @@ func TestAccountCountsOnlyUnreadInboxMail(t *testing.T) {
 }
 
 func TestDisplayNameIsOneLine(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 
 	actual, err := fixture.Mails.UpdateIdentity(t.Context(), fixture.User.ID, fixture.Home.ID, " Wang\r\nFang ", "Best,\nFang")
@@ -103,6 +108,7 @@ func TestDisplayNameIsOneLine(t *testing.T) {
 }
 
 func TestFindHomeAccountAcceptsSpellingsOfTheAddress(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	number, _, _ := strings.Cut(fixture.Home.Address, "@")
 
@@ -115,6 +121,7 @@ func TestFindHomeAccountAcceptsSpellingsOfTheAddress(t *testing.T) {
 }
 
 func TestDetachedUserHasNoMailbox(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	require.NoError(t, fixture.DB.Exec("UPDATE users SET phone = NULL, detached_at = ?", fixture.Clock.Now()).Error)
 

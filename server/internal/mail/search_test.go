@@ -24,6 +24,7 @@ func searchSubjects(t *testing.T, fixture *mailtest.Fixture, text string) []stri
 }
 
 func TestSearchCoversEveryField(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	fixture.Deliver(mailtest.Message{Subject: "Other"})
 	fixture.Deliver(mailtest.Message{
@@ -37,6 +38,7 @@ func TestSearchCoversEveryField(t *testing.T) {
 }
 
 func TestSearchPagesNewestFirst(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	for index := range 5 {
 		fixture.Deliver(mailtest.Message{Subject: fmt.Sprint(index), HTML: "invoice"})
@@ -46,6 +48,7 @@ func TestSearchPagesNewestFirst(t *testing.T) {
 }
 
 func TestSearchFilters(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	work := fixture.CreateIMAPAccount("wei@work.example")
 	fixture.Deliver(mailtest.Message{Subject: "Unread"})
@@ -65,6 +68,7 @@ func TestSearchFilters(t *testing.T) {
 }
 
 func TestSearchForPunctuationFindsNothing(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	fixture.Deliver(mailtest.Message{})
 
@@ -72,6 +76,7 @@ func TestSearchForPunctuationFindsNothing(t *testing.T) {
 }
 
 func TestSearchOmitsAnotherUsersMail(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	fixture.WithNewUser().Deliver(mailtest.Message{Subject: "Private"})
 
@@ -80,6 +85,7 @@ func TestSearchOmitsAnotherUsersMail(t *testing.T) {
 }
 
 func TestSearchShowsTheMatchOfALongBody(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	fixture.Deliver(mailtest.Message{HTML: "<p>" + strings.Repeat("Filler text. ", 50) + "</p><p>The gate code is 4711.</p>"})
 
@@ -89,6 +95,7 @@ func TestSearchShowsTheMatchOfALongBody(t *testing.T) {
 }
 
 func TestSearchReturnsALabelledMailOnce(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	account := fixture.CreateIMAPAccount("wei@labels.example")
 	raw := mailtest.Message{Subject: "Labelled"}.Encode()

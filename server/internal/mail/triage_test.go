@@ -15,6 +15,7 @@ import (
 )
 
 func TestTriageLeavesMailInTheExpectedFolder(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	for name, testCase := range map[string]struct {
 		actions  []mail.Action
@@ -40,6 +41,7 @@ func TestTriageLeavesMailInTheExpectedFolder(t *testing.T) {
 }
 
 func TestMarkUnreadReversesMarkRead(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	mailID := fixture.Deliver(mailtest.Message{})
 	fixture.Triage(mail.ActionMarkRead, mailID)
@@ -51,6 +53,7 @@ func TestMarkUnreadReversesMarkRead(t *testing.T) {
 }
 
 func TestTrashUsesEachMailsOwnAccount(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	work := fixture.CreateIMAPAccount("wei@work.example")
 	workMailID := fixture.DeliverTo(work, mail.RoleInbox, mailtest.Message{})
@@ -62,6 +65,7 @@ func TestTrashUsesEachMailsOwnAccount(t *testing.T) {
 }
 
 func TestMoveToAnotherAccountIsRefused(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	folderID := fixture.GetFolderID(fixture.CreateIMAPAccount("wei@work.example"), mail.RoleInbox)
 	request := mail.TriageRequest{MailIDs: []uuid.UUID{fixture.Deliver(mailtest.Message{})}, Action: mail.ActionMove, FolderID: &folderID}
@@ -72,6 +76,7 @@ func TestMoveToAnotherAccountIsRefused(t *testing.T) {
 }
 
 func TestTriageOfAnotherUsersMailIsNotFound(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	request := mail.TriageRequest{MailIDs: []uuid.UUID{fixture.WithNewUser().Deliver(mailtest.Message{})}, Action: mail.ActionTrash}
 
@@ -81,6 +86,7 @@ func TestTriageOfAnotherUsersMailIsNotFound(t *testing.T) {
 }
 
 func TestHookSeesOnlyMailThatChanges(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	readID, unreadID := fixture.Deliver(mailtest.Message{}), fixture.Deliver(mailtest.Message{})
 	fixture.Triage(mail.ActionMarkRead, readID)
@@ -96,6 +102,7 @@ func TestHookSeesOnlyMailThatChanges(t *testing.T) {
 }
 
 func TestFailedHookCancelsTheChange(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	mailID := fixture.Deliver(mailtest.Message{})
 	fixture.Mails.OnChange = func(*gorm.DB, mail.Change) error { return errors.New("hook failed") }
@@ -107,6 +114,7 @@ func TestFailedHookCancelsTheChange(t *testing.T) {
 }
 
 func TestRepeatedDeleteForeverReleasesQuotaOnce(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	kept := mailtest.Message{Subject: "Kept"}
 	fixture.Deliver(kept)
@@ -119,6 +127,7 @@ func TestRepeatedDeleteForeverReleasesQuotaOnce(t *testing.T) {
 }
 
 func TestEmptyTrashDeletesOnlyTrash(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 	fixture.Deliver(mailtest.Message{Subject: "Kept"})
 	fixture.DeliverTo(fixture.Home, mail.RoleTrash, mailtest.Message{Subject: "Deleted"})
@@ -129,6 +138,7 @@ func TestEmptyTrashDeletesOnlyTrash(t *testing.T) {
 }
 
 func TestInboxCannotBeEmptied(t *testing.T) {
+	t.Parallel()
 	fixture := mailtest.New(t)
 
 	err := fixture.Mails.EmptyFolder(t.Context(), fixture.User.ID, fixture.GetFolderID(fixture.Home, mail.RoleInbox))
