@@ -48,6 +48,8 @@ type Provider struct {
 type ProviderMailbox struct {
 	*imapmemserver.User
 	password atomic.Pointer[string]
+	// connections is the set of logged-in net.Conn values.
+	connections sync.Map
 }
 
 // StartProvider starts the servers on free loopback ports.
@@ -63,8 +65,8 @@ func StartProvider() (*Provider, error) {
 	tlsConfig := &tls.Config{Certificates: []tls.Certificate{keyPair}}
 	p := &Provider{Certificate: certificate, listeners: map[string]net.Listener{}, mailboxes: map[string]*ProviderMailbox{}}
 	p.imapServer = imapserver.New(&imapserver.Options{
-		NewSession: func(*imapserver.Conn) (imapserver.Session, *imapserver.GreetingData, error) {
-			return &providerIMAPSession{provider: p}, nil, nil
+		NewSession: func(connection *imapserver.Conn) (imapserver.Session, *imapserver.GreetingData, error) {
+			return &providerIMAPSession{provider: p, connection: connection}, nil, nil
 		},
 		Caps:      imap.CapSet{imap.CapIMAP4rev1: {}, imap.CapMove: {}, imap.CapUIDPlus: {}},
 		TLSConfig: tlsConfig,
@@ -175,6 +177,14 @@ func newProviderMailbox(address string) *ProviderMailbox {
 // SetPassword applies to later logins.
 func (m *ProviderMailbox) SetPassword(password string) {
 	m.password.Store(&password)
+}
+
+// EndSessions disconnects the mailbox's IMAP clients.
+func (m *ProviderMailbox) EndSessions() {
+	for connection := range m.connections.Range {
+		_ = connection.(net.Conn).Close()
+	}
+	m.connections.Clear()
 }
 
 // AddMessage stores raw in the folder, which it creates if needed.

@@ -16,7 +16,8 @@ import (
 type providerIMAPSession struct {
 	// UserSession is nil before the login.
 	*imapmemserver.UserSession
-	provider *Provider
+	provider   *Provider
+	connection *imapserver.Conn
 }
 
 func (s *providerIMAPSession) Login(address, password string) error {
@@ -24,6 +25,7 @@ func (s *providerIMAPSession) Login(address, password string) error {
 	if mailbox == nil {
 		return imapserver.ErrAuthFailed
 	}
+	mailbox.connections.Store(s.connection.NetConn(), true)
 	s.UserSession = imapmemserver.NewUserSession(mailbox.User)
 	return nil
 }

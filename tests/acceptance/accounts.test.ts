@@ -1,0 +1,142 @@
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { router } from 'expo-router'
+
+import { addAccount, listAccounts } from '@/api/generated'
+import { suggestValues, toAccountConnection } from '@/features/accounts/connection-model'
+
+import type { TestUser } from '../support/test-server'
+import { launchSignedIn, pressButton, server, typeText } from './support/app'
+
+const providerPassword = 'dialpost-dev'
+const providerSubject = 'Photos from the reunion'
+
+function getProviderAddress(user: TestUser) {
+  return user.homeAddress.replace(/@.*/, '@post.example')
+}
+
+async function getAccounts(user: TestUser) {
+  return (await listAccounts({ client: user.client })).data.items
+}
+
+/** Launches the Inbox of a user who has one mail at home, and a second account with sample mail. */
+async function launchWithTwoAccounts() {
+  const user = await server.createUser()
+  const address = getProviderAddress(user)
+  const values = { ...suggestValues(address, undefined), password: providerPassword }
+  const body = { id: crypto.randomUUID(), address, connection: toAccountConnection(values) }
+  await addAccount({ client: user.client, body })
+  await server.deliverMail({ to: user.homeAddress, subject: 'Sent to my number', html: 'Hello' })
+  await launchSignedIn({ user })
+  await screen.findByText('Sent to my number')
+  return { user, address, accountId: body.id }
+}
+
+async function submitNewAccount(password: string) {
+  const user = await launchSignedIn()
+  await pressButton('Add account')
+  await typeText('Mail address', getProviderAddress(user))
+  await typeText('Password', password)
+  await pressButton('Test and add')
+  return user
+}
+
+it('check 3: a bad password is reported, and nothing is saved until the test passes', async () => {
+  const user = await submitNewAccount('wrong')
+
+  expect(await screen.findByText(/didn’t accept this user name or password/)).toBeOnTheScreen()
+  expect(await getAccounts(user)).toHaveLength(1)
+
+  await typeText('Password', providerPassword)
+  await pressButton('Test and add')
+
+  expect(await screen.findByText(providerSubject)).toBeOnTheScreen()
+  expect(await getAccounts(user)).toHaveLength(2)
+})
+
+it('check 4: after a switch, the Inbox lists only the selected account’s mail', async () => {
+  await launchWithTwoAccounts()
+  expect(screen.queryByText(providerSubject)).not.toBeOnTheScreen()
+
+  await pressButton(/^Switch to .*@post\.example/)
+
+  expect(await screen.findByText(providerSubject)).toBeOnTheScreen()
+  expect(screen.queryByText('Sent to my number')).not.toBeOnTheScreen()
+})
+
+it('lists the mail of every account under All inboxes', async () => {
+  await launchWithTwoAccounts()
+
+  await pressButton(/^Switch account/)
+  await pressButton(/All inboxes/)
+
+  expect(await screen.findByText(providerSubject)).toBeOnTheScreen()
+  expect(screen.getByText('Sent to my number')).toBeOnTheScreen()
+})
+
+it('offers no password form for Outlook', async () => {
+  await launchSignedIn({ location: '/accounts/new' })
+
+  await typeText('Mail address', 'jo@hotmail.com')
+
+  expect(await screen.findByText('Outlook can’t be added')).toBeOnTheScreen()
+  expect(screen.queryByLabelText('Password')).not.toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: 'Test and add' })).not.toBeOnTheScreen()
+})
+
+it('accepts a pasted host with spaces, capitals and a port', async () => {
+  const user = await launchSignedIn()
+  await pressButton('Add account')
+  await typeText('Mail address', getProviderAddress(user))
+  await typeText('Password', providerPassword)
+
+  await typeText('Incoming server', ' IMAP.Post.Example:143 ')
+  await pressButton('Test and add')
+
+  expect(await screen.findByText(providerSubject)).toBeOnTheScreen()
+})
+
+it('asks before it discards a half-filled form', async () => {
+  await launchSignedIn()
+  await pressButton('Add account')
+  await typeText('Mail address', 'jo@corp.example')
+
+  await pressButton('Back')
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen()
+})
+
+it('shows the re-enter banner until the new password is saved', async () => {
+  const { address } = await launchWithTwoAccounts()
+  await server.callControl('/provider-password', { address, password: 'changed' })
+
+  await pressButton('Re-enter')
+  await typeText('Password', 'changed')
+  await pressButton('Test and save')
+
+  await screen.findByText('Sent to my number')
+  await waitFor(() => expect(screen.queryByText(/no longer works/)).not.toBeOnTheScreen())
+})
+
+it('saves an account’s name and signature', async () => {
+  const { user, accountId } = await launchWithTwoAccounts()
+  await act(async () => router.push(`/accounts/${accountId}`))
+
+  await typeText('Your name', 'Jo Lee')
+  await typeText('Signature', 'Jo\nHarbour')
+  await pressButton('Save')
+
+  await screen.findByText('Saved')
+  expect((await getAccounts(user))[1]).toMatchObject({ displayName: 'Jo Lee', signature: 'Jo\nHarbour' })
+})
+
+it('returns to the home account when the selected account is removed', async () => {
+  const { user, accountId } = await launchWithTwoAccounts()
+  await pressButton(/^Switch to .*@post\.example/)
+  await act(async () => router.push(`/accounts/${accountId}`))
+
+  await pressButton('Remove account')
+  await pressButton('Remove')
+
+  expect(await screen.findByText('Sent to my number')).toBeOnTheScreen()
+  expect(await getAccounts(user)).toHaveLength(1)
+})
