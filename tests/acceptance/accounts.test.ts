@@ -126,7 +126,10 @@ it('saves an account’s name and signature', async () => {
   await pressButton('Save')
 
   await screen.findByText('Saved')
-  expect((await getAccounts(user))[1]).toMatchObject({ displayName: 'Jo Lee', signature: 'Jo\nHarbour' })
+  expect((await getAccounts(user))[1]).toMatchObject({
+    displayName: 'Jo Lee',
+    signature: 'Jo\nHarbour',
+  })
 })
 
 it('returns to the home account when the selected account is removed', async () => {

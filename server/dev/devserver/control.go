@@ -21,6 +21,7 @@ func (s *Server) newControlHandler() http.Handler {
 	router.POST("/outages", handleCommand(s.setOutages))
 	router.POST("/quota", handleCommand(s.setQuota))
 	router.POST("/mails", handleCommand(s.deliverMail))
+	router.POST("/provider-password", handleCommand(s.changeProviderPassword))
 	return router
 }
 
@@ -75,6 +76,7 @@ func (s *Server) setOutages(_ *gin.Context, isDownByName map[string]bool) error 
 	}
 	s.StandIns.LLM.FailsMidStream.Store(isDownByName["aiMidStream"])
 	s.StandIns.Relay.IsDown.Store(isDownByName["relay"])
+	s.StandIns.Provider.IsDown.Store(isDownByName["provider"])
 	return nil
 }
 
@@ -89,4 +91,17 @@ func (s *Server) setQuota(c *gin.Context, command quotaCommand) error {
 		return err
 	}
 	return s.App.DB.WithContext(c).Exec("UPDATE users SET storage_quota_bytes = ? WHERE phone = ?", command.QuotaBytes, number).Error
+}
+
+type providerPasswordCommand struct {
+	Address  string `json:"address"`
+	Password string `json:"password"`
+}
+
+// changeProviderPassword also ends the mailbox's sessions, as a real provider does.
+func (s *Server) changeProviderPassword(_ *gin.Context, command providerPasswordCommand) error {
+	mailbox := s.StandIns.Provider.GetMailbox(command.Address)
+	mailbox.SetPassword(command.Password)
+	mailbox.EndSessions()
+	return nil
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import type { MailSummary, TriageAction } from '@/api/generated'
 import { showToast } from '@/components/ui/toast-store'
 import { useServices } from '@/device/services'
+import { useAccountSlots } from '@/features/accounts/use-account-slots'
 import { getFolderName } from '@/features/mail/mail-labels'
 import { runEmptyFolder, runTriage } from '@/features/mail/triage'
 import { isFlagAction } from '@/features/mail/triage-model'
@@ -36,7 +37,8 @@ export function MailboxContainer({
   const { t } = useTranslation('inbox')
   const { t: translateMail } = useTranslation('mail')
   const { clipboard } = useServices()
-  const { accounts, account, isAllInboxes } = useAccountSelection()
+  const { accounts, account } = useAccountSelection()
+  const { accountLabel, accountSwitcher, accountBanner, checkProviders } = useAccountSlots()
   const folders = useFolders()
   const { mailboxes, mailbox, loadState, selectMailbox } = useMailboxes()
   const { search, searchSource, setSearch } = useMailSearch(account?.id)
@@ -74,6 +76,11 @@ export function MailboxContainer({
     void runTriage({ mails, action, folders, onConfirmed })
   }
 
+  async function refreshMails(): Promise<void> {
+    checkProviders()
+    await list.state.onRefresh?.()
+  }
+
   async function copyAddress(address: string): Promise<void> {
     await clipboard.setText(address)
     showToast({ message: t('addressCopied') })
@@ -81,10 +88,20 @@ export function MailboxContainer({
 
   return (
     <InboxView
-      accountLabel={isAllInboxes ? t('allInboxes') : account?.address}
-      banner={<OutboxBannerContainer />}
+      accountLabel={accountLabel}
+      accountSwitcher={accountSwitcher}
+      banner={
+        <>
+          {accountBanner}
+          <OutboxBannerContainer />
+        </>
+      }
       getMailTag={getMailTag}
-      list={source ? list : { mails: [], state: loadState }}
+      list={
+        source
+          ? { ...list, state: { ...list.state, onRefresh: refreshMails } }
+          : { mails: [], state: loadState }
+      }
       mailbox={mailbox}
       mailboxes={mailboxes}
       onChangeSearch={setSearch}
