@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { DialpostApp } from '@/root/DialpostApp'
 
@@ -12,10 +13,10 @@ insertTestSim()
 
 export default function PreviewApp(): ReactElement {
   return (
-    <>
+    <View style={StyleSheet.absoluteFill}>
       <DialpostApp apiUrl={serverUrls.apiUrl} services={previewServices} />
       <DevicePanel />
       <TextMessageBanner />
-    </>
+    </View>
   )
 }

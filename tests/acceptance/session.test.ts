@@ -14,6 +14,7 @@ import {
   launchSignedIn,
   pressButton,
   restartApp,
+  server,
   services,
   setNetwork,
 } from './support/app'
@@ -158,4 +159,18 @@ it('offers a way to the Inbox from an unknown link', async () => {
   await pressButton('Go to Inbox')
 
   expect(await screen.findByText('No mail yet')).toBeOnTheScreen()
+})
+
+it('recovers from a screen that throws', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {})
+  services.HtmlView = () => {
+    throw new Error('render failure')
+  }
+  const { homeAddress } = await launchSignedIn()
+  await server.deliverMail({ to: homeAddress, subject: 'Minutes', html: '<p>Hello</p>' })
+  await pressButton(/Minutes/)
+
+  await pressButton('Reopen Dialpost')
+
+  expect(await screen.findByRole('heading', { name: 'Inbox' })).toBeOnTheScreen()
 })

@@ -17,6 +17,9 @@ import { FailureBanner } from './FailureBanner'
 import type { SignInFailure } from './sign-in-model'
 import { columnStyles } from './sign-in-styles'
 
+// The whole number still fits the field on the narrowest phone.
+const MAX_DIGIT_SCALE = 1.3
+
 interface SignInViewProps {
   phoneText: string
   homeAddress?: string
@@ -40,7 +43,8 @@ export function SignInView(props: SignInViewProps): ReactElement {
   )
   return (
     <Screen footer={footer} isScrollable>
-      <View style={[columnStyles.content, styles.content]}>
+      <View style={styles.topSpace} />
+      <View style={columnStyles.content}>
         <BrandMark />
         <View style={columnStyles.heading}>
           <Text role="heading" variant="largeTitle">
@@ -69,11 +73,12 @@ function PhoneField(props: SignInViewProps): ReactElement {
         inputMode="tel"
         isLabelHidden
         label={t('phoneLabel')}
+        maxFontSizeMultiplier={MAX_DIGIT_SCALE}
         onChangeText={onChangePhone}
         onSubmitEditing={onSubmit}
         placeholder={t('phoneLabel')}
         prefix={
-          <Text color="textTertiary" style={styles.digits}>
+          <Text color="textTertiary" maxFontSizeMultiplier={MAX_DIGIT_SCALE} style={styles.digits}>
             {COUNTRY_PREFIX}
           </Text>
         }
@@ -94,7 +99,8 @@ function PhoneField(props: SignInViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.xl },
+  // The space shrinks on a small screen, so that the field stays visible.
+  topSpace: { flexGrow: 1, maxHeight: 72, minHeight: spacing.lg },
   phoneField: { gap: spacing.md },
   digits: { fontFamily: fontFamilies.mono, fontSize: 18 },
   input: { minHeight: 54 },

@@ -13,22 +13,46 @@ const props = {
   onBack: noop,
 }
 
+// A getter reads each message after the gallery has set the language.
 export const fixtures = defineFixtures(CodeView, {
   typing: { ...props, code: '482' },
   verifying: { ...props, code: '482913', pendingRequest: 'verify' },
   wrong: {
     ...props,
-    failure: { kind: 'input', message: i18n.t('signIn:wrongCode', { count: 3 }) },
+    failure: {
+      kind: 'input',
+      get message(): string {
+        return i18n.t('signIn:wrongCode', { count: 3 })
+      },
+    },
   },
-  locked: { ...props, failure: { kind: 'locked', message: i18n.t('signIn:errors.codeLocked') } },
+  locked: {
+    ...props,
+    failure: {
+      kind: 'locked',
+      get message(): string {
+        return i18n.t('signIn:errors.codeLocked')
+      },
+    },
+  },
   expired: {
     ...props,
     resendWaitSeconds: 0,
-    failure: { kind: 'input', message: i18n.t('signIn:errors.codeExpired') },
+    failure: {
+      kind: 'input',
+      get message(): string {
+        return i18n.t('signIn:errors.codeExpired')
+      },
+    },
   },
   timeout: {
     ...props,
     code: '482913',
-    failure: { kind: 'retryable', message: i18n.t('app:errors.timeout') },
+    failure: {
+      kind: 'retryable',
+      get message(): string {
+        return i18n.t('app:errors.timeout')
+      },
+    },
   },
 })

@@ -12,7 +12,11 @@ it.each([
   ['Your code is 482913. 5 minutes left.', '482913'],
   ['code', ''],
 ])('extracts the code from %j', (text, expected) => {
-  expect(extractCode(text)).toBe(expected)
+  expect(extractCode(text, '')).toBe(expected)
+})
+
+it('replaces typed digits with an autofilled code', () => {
+  expect(extractCode('48482913', '48')).toBe('482913')
 })
 
 it('groups the digits of a pasted number', () => {

@@ -41,9 +41,16 @@ export function formatPhoneInput(text: string): string {
   return phone ? formatPhoneNumber(phone) : text
 }
 
-/** Returns the code in typed digits, or in a pasted text message that has other numbers too. */
-export function extractCode(text: string): string {
-  const digitRuns: string[] = text.normalize('NFKC').match(/\d+/g) ?? []
-  const completeCode = digitRuns.find((digits) => digits.length === CODE_LENGTH)
-  return completeCode ?? digitRuns.join('').slice(0, CODE_LENGTH)
+function findDigitRuns(text: string): string[] {
+  return text.normalize('NFKC').match(/\d+/g) ?? []
+}
+
+/**
+ * Returns the code in the field's new `text`. A complete code that was pasted or autofilled replaces
+ * `previousCode`, also when it is inside a text message with other numbers.
+ */
+export function extractCode(text: string, previousCode: string): string {
+  const insertedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : text
+  const completeCode = findDigitRuns(insertedText).find(({ length }) => length === CODE_LENGTH)
+  return completeCode ?? findDigitRuns(text).join('').slice(0, CODE_LENGTH)
 }

@@ -12,6 +12,7 @@ const empty = {
 }
 const typed = { ...empty, phoneText: '138 0013 8000', homeAddress: '13800138000@dialpost.example' }
 
+// A getter reads each message after the gallery has set the language.
 export const fixtures = defineFixtures(SignInView, {
   empty,
   typed,
@@ -19,15 +20,30 @@ export const fixtures = defineFixtures(SignInView, {
   invalid: {
     ...empty,
     phoneText: '138 0013',
-    failure: { kind: 'input', message: i18n.t('signIn:errors.invalidPhone') },
+    failure: {
+      kind: 'input',
+      get message(): string {
+        return i18n.t('signIn:errors.invalidPhone')
+      },
+    },
   },
   unreachable: {
     ...typed,
-    failure: { kind: 'retryable', message: i18n.t('app:errors.unreachable') },
+    failure: {
+      kind: 'retryable',
+      get message(): string {
+        return i18n.t('app:errors.unreachable')
+      },
+    },
   },
   refused: {
     ...typed,
-    failure: { kind: 'refused', message: i18n.t('signIn:errors.tooManyCodes') },
+    failure: {
+      kind: 'refused',
+      get message(): string {
+        return i18n.t('signIn:errors.tooManyCodes')
+      },
+    },
   },
   expired: { ...empty, hasSessionExpired: true },
 })

@@ -55,7 +55,7 @@ export function useCodeEntry({ phone, resendAt: initialResendAt }: SentCode): Co
     failure: error ? describeFailure(error) : undefined,
     pendingRequest: isPending ? variables.kind : undefined,
     changeCode: (text) => {
-      const nextCode = extractCode(text)
+      const nextCode = extractCode(text, code)
       if (isPending || nextCode === code) return
       setCode(nextCode)
       if (nextCode.length === CODE_LENGTH) mutate({ kind: 'verify', code: nextCode })

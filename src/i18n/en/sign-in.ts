@@ -3,7 +3,7 @@ export const signIn = {
   subtitle: 'Mail, files and notes in one place. No password.',
   phoneLabel: 'Phone number',
   oneTap: 'One-tap sign-in',
-  oneTapHint: 'We text you a code if your carrier can’t confirm the number.',
+  oneTapHint: 'If your carrier can’t confirm it, we text you a code.',
   sessionExpired: 'You were signed out. Sign in again to continue.',
   codeTitle: 'Enter the code',
   codeSent: 'We texted a 6-digit code to',

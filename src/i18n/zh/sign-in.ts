@@ -2,10 +2,10 @@ import type { Translation } from '../translation'
 
 export const signIn: Translation<'signIn'> = {
   title: '手机号\n就是你的邮箱',
-  subtitle: '邮件、文件、笔记，一处搞定，无需密码。',
+  subtitle: '邮件、文件、笔记，无需密码。',
   phoneLabel: '手机号',
   oneTap: '一键登录',
-  oneTapHint: '运营商无法验证号码时，我们会发送短信验证码。',
+  oneTapHint: '无法验证本机号码时，将发送短信验证码。',
   sessionExpired: '登录已失效，请重新登录。',
   codeTitle: '输入验证码',
   codeSent: '6 位验证码已发送至',
