@@ -1,10 +1,17 @@
-import { act, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
-import { getMail } from '@/api/generated'
+import { getMail, listAccounts, updateAccountIdentity } from '@/api/generated'
 
 import { useDeviceState } from '../../dev/stand-ins/device-state'
 import { setNextPickedFiles } from '../../dev/stand-ins/file-pickers'
-import { launchSignedIn, pressButton, restartApp, server, setNetwork, typeText } from './support/app'
+import {
+  launchSignedIn,
+  pressButton,
+  restartApp,
+  server,
+  setNetwork,
+  typeText,
+} from './support/app'
 import { listServerMails, typeBody, waitForSubjects, writeMail } from './support/composer'
 
 it('check 5: Send via messenger shares a link that shows the mail, without a recipient', async () => {
@@ -32,12 +39,20 @@ it('sends a mail with an attachment to a phone number', async () => {
   await waitForSubjects(recipient, 'inbox', ['Budget'])
   const [{ id = '' } = {}] = await listServerMails(recipient, 'inbox')
   const { data: mail } = await getMail({ client: recipient.client, path: { id } })
-  expect(mail).toMatchObject({ snippet: 'Here are the figures', attachments: [{ name: '预算表.csv', sizeBytes: 10 }] })
+  expect(mail).toMatchObject({
+    snippet: 'Here are the figures',
+    attachments: [{ name: '预算表.csv', sizeBytes: 10 }],
+  })
 })
 
 it('replies to the Reply-To address with the original quoted', async () => {
   const user = await launchSignedIn()
-  await server.deliverMail({ to: user.homeAddress, subject: 'Plan', text: 'Is Thursday fine', replyTo: 'team@harbour.example' })
+  await server.deliverMail({
+    to: user.homeAddress,
+    subject: 'Plan',
+    text: 'Is Thursday fine',
+    replyTo: 'team@harbour.example',
+  })
   await pressButton(/Plan/)
   await pressButton('Reply')
   await typeBody('Yes')
@@ -47,8 +62,45 @@ it('replies to the Reply-To address with the original quoted', async () => {
   await waitForSubjects(user, 'sent', ['Re: Plan'])
   const { items } = await server.callControl('/relay')
   expect(items).toEqual([
-    expect.objectContaining({ recipients: ['team@harbour.example'], raw: expect.stringContaining('Is Thursday fine') }),
+    expect.objectContaining({
+      recipients: ['team@harbour.example'],
+      raw: expect.stringContaining('Is Thursday fine'),
+    }),
   ])
+})
+
+it('signs a new mail with the name and signature of the account', async () => {
+  const [user, recipient] = [await server.createUser(), await server.createUser()]
+  const [{ id = '' } = {}] = (await listAccounts({ client: user.client })).data.items
+  const body = { displayName: 'Yu Lan', signature: 'Lan, Finance' }
+  await updateAccountIdentity({ client: user.client, path: { id }, body })
+  await launchSignedIn({
+    user,
+    location: `/compose?to=${recipient.homeAddress}&subject=Notes&body=Hello`,
+  })
+
+  await pressButton('Send')
+
+  await waitForSubjects(recipient, 'inbox', ['Notes'])
+  expect(await listServerMails(recipient, 'inbox')).toMatchObject([
+    { fromName: 'Yu Lan', snippet: 'Hello Lan, Finance' },
+  ])
+})
+
+it('deletes a draft that was written and swiped away offline', async () => {
+  const user = await launchSignedIn()
+  await screen.findByText('No mail yet')
+  await setNetwork('offline')
+  await writeMail({ subject: 'Train notes' })
+  await pressButton('Close')
+  await pressButton('Drafts')
+
+  const row = await screen.findByRole('button', { name: /Train notes/ })
+  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'Delete' } })
+  await setNetwork('wifi')
+
+  await waitForSubjects(user, 'trash', ['Train notes'])
+  expect(await listServerMails(user, 'drafts')).toEqual([])
 })
 
 it('suggests a past correspondent', async () => {
@@ -59,7 +111,9 @@ it('suggests a past correspondent', async () => {
   await typeText('To', 'may')
   await pressButton(/^Maya Chen/)
 
-  expect(await screen.findByRole('button', { name: 'Maya Chen <maya@harbour.example>' })).toBeTruthy()
+  expect(
+    await screen.findByRole('button', { name: 'Maya Chen <maya@harbour.example>' }),
+  ).toBeTruthy()
 })
 
 it('marks an invalid recipient and keeps the mail open', async () => {

@@ -1,18 +1,19 @@
 import { router } from 'expo-router'
 import { useQuery } from '@tanstack/react-query'
-import { type ReactElement } from 'react'
+import AtSign from 'lucide-react-native/icons/at-sign'
+import Signature from 'lucide-react-native/icons/signature'
+import { type ReactElement, useState } from 'react'
 
 import type { Account, Composition } from '@/api/generated'
 import { getMailOptions } from '@/api/generated/@tanstack/react-query.gen'
 import { confirmAction, showActionSheet } from '@/components/ui/dialogs'
 import { showToast } from '@/components/ui/toast-store'
+import { DriveFilePicker } from '@/features/drive/DriveFilePicker'
 import { discardDraft } from '@/features/outbox/local-drafts'
 import { i18n } from '@/i18n/i18n'
 
-import { replaceSignature } from './body-html'
-import { getHomeDomain } from './composer-model'
 import { ComposerView } from './ComposerView'
-import { useAttachmentControls } from './use-attachment-controls'
+import { attachFiles, useAttachmentControls } from './use-attachment-controls'
 import { type Draft, useDraft } from './use-draft'
 import { useRecipientControls } from './use-recipient-controls'
 import { useSendActions } from './use-send-actions'
@@ -23,15 +24,23 @@ interface ComposerContainerProps {
   accounts: Account[]
 }
 
-function changeSender(draft: Draft, oldSignature: string, account: Account): void {
-  draft.updateContent(({ composition, bodyRevision }) => ({
-    composition: {
-      ...composition,
-      accountId: account.id,
-      bodyHtml: replaceSignature(composition.bodyHtml, oldSignature, account.signature),
-    },
-    bodyRevision: bodyRevision + 1,
+function showSenderSheet({ sender, changeSender }: Draft, accounts: Account[]): void {
+  const accountActions = accounts.map((account) => ({
+    label: account.address,
+    subtitle: account.displayName,
+    icon: AtSign,
+    isSelected: account === sender,
+    onPress: () => changeSender(account),
   }))
+  const identityAction = sender && {
+    label: i18n.t('composer:editIdentity'),
+    icon: Signature,
+    onPress: () => router.push(`/accounts/${sender.id}`),
+  }
+  showActionSheet({
+    title: i18n.t('composer:from'),
+    actions: identityAction ? [...accountActions, identityAction] : accountActions,
+  })
 }
 
 async function confirmDiscard(draft: Draft): Promise<void> {
@@ -59,28 +68,16 @@ export function ComposerContainer({
   initial,
   accounts,
 }: ComposerContainerProps): ReactElement {
-  const draft = useDraft(draftId, initial, getHomeDomain(accounts))
+  const draft = useDraft(draftId, initial, accounts)
+  const [isDrivePickerOpen, setIsDrivePickerOpen] = useState(false)
   const recipients = useRecipientControls(draft)
-  const attachments = useAttachmentControls(draft)
+  const attachments = useAttachmentControls(draft, () => setIsDrivePickerOpen(true))
   const sendActions = useSendActions(draft)
   const originalId = initial.original?.mailId ?? ''
   const { data: original } = useQuery({
     ...getMailOptions({ path: { id: originalId } }),
     enabled: originalId !== '',
   })
-  const sender = accounts.find(({ id }) => id === draft.composition.accountId)
-
-  function showSenderSheet(): void {
-    showActionSheet({
-      title: i18n.t('composer:from'),
-      actions: accounts.map((account) => ({
-        label: account.address,
-        subtitle: account.displayName,
-        isSelected: account === sender,
-        onPress: () => changeSender(draft, sender?.signature ?? '', account),
-      })),
-    })
-  }
 
   return (
     <>
@@ -97,10 +94,20 @@ export function ComposerContainer({
         recipients={recipients}
         saveState={draft.saveState}
         sender={{
-          address: sender?.address ?? '',
+          address: draft.sender?.address ?? '',
           hasAlternatives: accounts.length > 1,
-          onPress: showSenderSheet,
+          onPress: () => showSenderSheet(draft, accounts),
         }}
+      />
+      <DriveFilePicker
+        onClose={() => setIsDrivePickerOpen(false)}
+        onPick={(files) =>
+          attachFiles(
+            draft,
+            files.map((file) => ({ ...file, origin: 'drive' })),
+          )
+        }
+        isOpen={isDrivePickerOpen}
       />
     </>
   )

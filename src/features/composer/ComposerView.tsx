@@ -1,6 +1,6 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal'
-import { type ReactElement, type ReactNode, useState } from 'react'
+import { type ReactElement, type ReactNode, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native'
 
@@ -57,6 +57,13 @@ export function ComposerView(props: ComposerViewProps): ReactElement {
   const { t } = useTranslation('composer')
   const richText = useRichText()
   const [startsInBody] = useState(composition.to.length > 0)
+  const scrollRef = useRef<ScrollView>(null)
+  const attachmentCountRef = useRef(attachments.items.length)
+
+  function revealNewAttachment(): void {
+    if (attachments.items.length > attachmentCountRef.current) scrollRef.current?.scrollToEnd()
+    attachmentCountRef.current = attachments.items.length
+  }
 
   return (
     <Screen
@@ -76,7 +83,12 @@ export function ComposerView(props: ComposerViewProps): ReactElement {
     >
       {!!errorMessage && <Banner message={errorMessage} tone="error" />}
       <Card isFilling>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+          onContentSizeChange={revealNewAttachment}
+          ref={scrollRef}
+        >
           <ComposerHeaders
             autoFocus={!startsInBody}
             composition={composition}

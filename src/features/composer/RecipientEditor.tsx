@@ -135,6 +135,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   inputSlot: { flexBasis: 2, flexGrow: 1, justifyContent: 'center', minHeight: 32 },
-  activeInputSlot: { flexBasis: 160, flexShrink: 1 },
+  activeInputSlot: { flexBasis: 96, flexShrink: 1 },
   input: { fontSize: 15 },
 })

@@ -1,7 +1,16 @@
-import { appendText, convertTextToHtml, fromEditorHtml, normalizeLinkUrl, replaceSignature, toEditorHtml } from './body-html'
+import {
+  appendText,
+  convertTextToHtml,
+  fromEditorHtml,
+  normalizeLinkUrl,
+  replaceSignature,
+  toEditorHtml,
+} from './body-html'
 
 it('stores the lines of the editor without paragraph margins', () => {
-  expect(fromEditorHtml('<html>\n<p>Hi</p>\n<br>\n<p><b>Bye</b></p>\n</html>')).toBe('<div>Hi</div><br><div><b>Bye</b></div>')
+  expect(fromEditorHtml('<html>\n<p>Hi</p>\n<br>\n<p><b>Bye</b></p>\n</html>')).toBe(
+    '<div>Hi</div><br><div><b>Bye</b></div>',
+  )
 })
 
 it('gives the editor back its paragraphs', () => {
@@ -13,11 +22,15 @@ it('keeps markup in plain text as text', () => {
 })
 
 it('inserts text above the signature', () => {
-  expect(appendText('<br><br><div>Lan</div>', 'Hello', 'Lan')).toBe('<div>Hello</div><br><div>Lan</div>')
+  expect(appendText('<br><br><div>Lan</div>', 'Hello', 'Lan')).toBe(
+    '<div>Hello</div><br><div>Lan</div>',
+  )
 })
 
 it('swaps the signature of the previous sender', () => {
-  expect(replaceSignature('<div>Hi</div><br><div>Lan</div>', 'Lan', 'Yu Lan')).toBe('<div>Hi</div><br><div>Yu Lan</div>')
+  expect(replaceSignature('<div>Hi</div><br><div>Lan</div>', 'Lan', 'Yu Lan')).toBe(
+    '<div>Hi</div><br><div>Yu Lan</div>',
+  )
 })
 
 it('leaves an edited signature alone', () => {

@@ -1,17 +1,31 @@
 import type { ComposeMode, Mail } from '@/api/generated'
 import { sampleAccount, sampleMail } from '@/features/mail/sample-mails'
 
-import { addAttachments, createComposition, createResponse, findSendProblem } from './composer-model'
+import {
+  addAttachments,
+  createComposition,
+  createResponse,
+  findSendProblem,
+} from './composer-model'
 
 const megabyte = 1024 * 1024
 const toRecipients = (...addresses: string[]) => addresses.map((address) => ({ name: '', address }))
-const createFile = (id: string, sizeBytes: number) => ({ id, name: id, mime: '', sizeBytes, origin: 'drive' as const })
+const createFile = (id: string, sizeBytes: number) => ({
+  id,
+  name: id,
+  mime: '',
+  sizeBytes,
+  origin: 'drive' as const,
+})
 const respondTo = (fields: Partial<Mail>, mode: ComposeMode) =>
   createResponse(sampleAccount, { ...sampleMail, ...fields }, { mode, quoteHeader: '' })
 
 describe('createResponse', () => {
   it('replies to the sender only', () => {
-    expect(respondTo({}, 'reply')).toMatchObject({ to: [{ name: 'Lin Wei', address: 'lin.wei@harbour.example' }], cc: [] })
+    expect(respondTo({}, 'reply')).toMatchObject({
+      to: [{ name: 'Lin Wei', address: 'lin.wei@harbour.example' }],
+      cc: [],
+    })
   })
 
   it('honours Reply-To', () => {
@@ -29,7 +43,10 @@ describe('createResponse', () => {
       'replyAll',
     )
 
-    expect(actual.to.map(({ address }) => address)).toEqual(['lin.wei@harbour.example', 'zhou@harbour.example'])
+    expect(actual.to.map(({ address }) => address)).toEqual([
+      'lin.wei@harbour.example',
+      'zhou@harbour.example',
+    ])
     expect(actual.cc).toEqual(toRecipients('maya@harbour.example'))
   })
 
@@ -49,13 +66,20 @@ describe('createResponse', () => {
   })
 
   it('carries attachments only in a forward', () => {
-    expect(respondTo({}, 'forward').attachments.map(({ name }) => name)).toEqual(['Launch plan.pdf', '预算表.xlsx'])
+    expect(respondTo({}, 'forward').attachments.map(({ name }) => name)).toEqual([
+      'Launch plan.pdf',
+      '预算表.xlsx',
+    ])
     expect(respondTo({}, 'reply').attachments).toEqual([])
   })
 })
 
 it('links only the files that do not fit in 50 MB', () => {
-  const files = [createFile('a', 30 * megabyte), createFile('b', 30 * megabyte), createFile('c', megabyte)]
+  const files = [
+    createFile('a', 30 * megabyte),
+    createFile('b', 30 * megabyte),
+    createFile('c', megabyte),
+  ]
 
   const { attachments } = addAttachments(createComposition(sampleAccount, {}), files)
 
@@ -63,7 +87,8 @@ it('links only the files that do not fit in 50 MB', () => {
 })
 
 describe('findSendProblem', () => {
-  const createMembers = (count: number) => Array.from({ length: count }, (_, index) => `m${index}@x.example`)
+  const createMembers = (count: number) =>
+    Array.from({ length: count }, (_, index) => `m${index}@x.example`)
 
   it.each([
     ['noRecipients', []],
@@ -71,7 +96,9 @@ describe('findSendProblem', () => {
     ['tooManyRecipients', createMembers(101)],
     [null, createMembers(100)],
   ])('returns %s', (expected, addresses) => {
-    expect(findSendProblem(createComposition(sampleAccount, { to: toRecipients(...addresses) }))).toBe(expected)
+    expect(
+      findSendProblem(createComposition(sampleAccount, { to: toRecipients(...addresses) })),
+    ).toBe(expected)
   })
 
   it('refuses more than 50 MB of attachments', () => {

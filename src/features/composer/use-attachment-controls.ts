@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto'
+import HardDrive from 'lucide-react-native/icons/hard-drive'
 import { useShallow } from 'zustand/react/shallow'
 
 import type { OutgoingAttachment } from '@/api/generated'
@@ -46,6 +47,7 @@ function removeAttachment(draft: Draft, attachmentId: string): void {
 
 export function useAttachmentControls(
   draft: Draft,
+  onPickFromDrive: () => void,
 ): AttachmentControls {
   const { files } = useServices()
   const pickFiles = usePickFiles()
@@ -91,6 +93,7 @@ export function useAttachmentControls(
         title: i18n.t('composer:attach.title'),
         actions: [
           ...getPickActions((source) => void attachFromDevice(source)),
+          { label: i18n.t('composer:attach.drive'), icon: HardDrive, onPress: onPickFromDrive },
         ],
       }),
     onTakePhoto: () => void attachFromDevice('camera'),

@@ -1,16 +1,10 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useRef, useState } from 'react'
 
-import type { Composition } from '@/api/generated'
-import { showToast } from '@/components/ui/toast-store'
-import { useServices } from '@/device/services'
-import { localDrafts, saveLocalDraft, useOpenComposerCount } from '@/features/outbox/local-drafts'
-import { i18n } from '@/i18n/i18n'
-import { useSessionStore } from '@/session/session-store'
+import type { Account, Composition } from '@/api/generated'
 
-import { commitRecipientInput, type RecipientInput } from './composer-model'
-import type { SaveState } from './ComposerView'
-
-const autosaveIntervalMs = 10_000
+import { appendText, replaceSignature } from './body-html'
+import { commitRecipientInput, getHomeDomain, type RecipientInput } from './composer-model'
+import { type DraftSaving, useDraftSaving } from './use-draft-saving'
 
 interface DraftContent {
   composition: Composition
@@ -19,26 +13,20 @@ interface DraftContent {
 }
 
 /** The mail that is being written. */
-export interface Draft extends DraftContent {
+export interface Draft extends DraftContent, DraftSaving {
   id: string
   homeDomain: string
-  saveState: SaveState
+  sender: Account | undefined
   updateContent: (update: (content: DraftContent) => Partial<DraftContent>) => void
   updateComposition: (update: (composition: Composition) => Composition) => void
+  /** Adds plain text to the body, above the signature. */
+  insertText: (text: string) => void
+  changeSender: (account: Account) => void
   /** Returns the newest content, with any text in a recipient field as recipients. */
   getSnapshot: () => Composition
-  /** Stores the content if it has changed, and returns whether the user has changed it at all. */
-  saveChanges: () => boolean
-  /** Turns saving off once the draft is sent, and on again if that fails. */
-  setSavingEnabled: (isEnabled: boolean) => void
 }
 
-export function showSaveFailure(): void {
-  showToast({ message: i18n.t('composer:saveFailed') })
-}
-
-/** Holds a draft, and saves it every 10 seconds, on leaving the foreground and on unmounting. */
-export function useDraft(id: string, initial: Composition, homeDomain: string): Draft {
+export function useDraft(id: string, initial: Composition, accounts: Account[]): Draft {
   const [content, setContent] = useState<DraftContent>({
     composition: initial,
     recipientInput: null,
@@ -46,8 +34,9 @@ export function useDraft(id: string, initial: Composition, homeDomain: string): 
   })
   // Handlers that continue after an await read the newest content from here.
   const contentRef = useRef(content)
-  const savingRef = useRef({ isEnabled: true, isEdited: false, savedJson: JSON.stringify(initial) })
-  const syncState = localDrafts.useRecords((records) => records[id]?.state)
+  const homeDomain = getHomeDomain(accounts)
+  const sender = accounts.find((account) => account.id === content.composition.accountId)
+  const signature = sender?.signature ?? ''
 
   function updateContent(update: (current: DraftContent) => Partial<DraftContent>): void {
     contentRef.current = { ...contentRef.current, ...update(contentRef.current) }
@@ -62,52 +51,30 @@ export function useDraft(id: string, initial: Composition, homeDomain: string): 
     )
   }
 
-  function saveChanges(): boolean {
-    const saving = savingRef.current
-    const snapshot = getSnapshot()
-    const json = JSON.stringify(snapshot)
-    if (saving.isEnabled && json !== saving.savedJson && useSessionStore.getState().session) {
-      Object.assign(saving, { isEdited: true, savedJson: json })
-      saveLocalDraft(id, snapshot).catch(() => {
-        saving.savedJson = ''
-        showSaveFailure()
-      })
-    }
-    return saving.isEdited
+  function replaceBody(getChanges: (bodyHtml: string) => Partial<Composition>): void {
+    updateContent(({ composition, bodyRevision }) => ({
+      composition: { ...composition, ...getChanges(composition.bodyHtml) },
+      bodyRevision: bodyRevision + 1,
+    }))
   }
 
-  useAutosave(saveChanges)
+  const saving = useDraftSaving(id, initial, getSnapshot)
   return {
     ...content,
+    ...saving,
     id,
     homeDomain,
-    saveState:
-      syncState === undefined ? 'unsaved' : syncState === 'synced' ? 'saved' : 'savedLocally',
     updateContent,
     updateComposition: (update) =>
       updateContent(({ composition }) => ({ composition: update(composition) })),
+    sender,
+    insertText: (text) =>
+      replaceBody((bodyHtml) => ({ bodyHtml: appendText(bodyHtml, text, signature) })),
+    changeSender: (account) =>
+      replaceBody((bodyHtml) => ({
+        accountId: account.id,
+        bodyHtml: replaceSignature(bodyHtml, signature, account.signature),
+      })),
     getSnapshot,
-    saveChanges,
-    setSavingEnabled: (isEnabled) => {
-      savingRef.current.isEnabled = isEnabled
-    },
   }
-}
-
-function useAutosave(saveChanges: () => void): void {
-  const { appLifecycle } = useServices()
-  const saveLatest = useEffectEvent(saveChanges)
-  useEffect(() => {
-    useOpenComposerCount.setState((count) => count + 1, true)
-    const timer = setInterval(() => saveLatest(), autosaveIntervalMs)
-    const unsubscribe = appLifecycle.subscribe((state) => {
-      if (state !== 'active') saveLatest()
-    })
-    return () => {
-      clearInterval(timer)
-      unsubscribe()
-      saveLatest()
-      useOpenComposerCount.setState((count) => count - 1, true)
-    }
-  }, [appLifecycle])
 }

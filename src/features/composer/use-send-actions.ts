@@ -19,7 +19,8 @@ import { queueSend, undoPeriodMs } from '@/features/outbox/queued-sends'
 import { i18n } from '@/i18n/i18n'
 
 import { findSendProblem, isBlank, listRecipients } from './composer-model'
-import { type Draft, showSaveFailure } from './use-draft'
+import type { Draft } from './use-draft'
+import { showSaveFailure } from './use-draft-saving'
 
 export interface SendActions {
   errorMessage?: string

@@ -40,7 +40,7 @@ export const composer = {
     title: 'Attach',
     camera: 'Take a photo',
     drive: 'Drive',
-    asLink: 'Too large to attach. Goes as a drive link.',
+    asLink: 'Goes as a drive link',
     uploading: 'Uploading {{name}}',
     unreadable: 'Couldn’t read {{name}}',
     tooMany: 'A mail can have up to {{limit}} attachments.',

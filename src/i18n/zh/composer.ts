@@ -41,7 +41,7 @@ export const composer: Translation<'composer'> = {
     title: '添加附件',
     camera: '拍照',
     drive: '云盘',
-    asLink: '文件较大，将以云盘链接发送。',
+    asLink: '以云盘链接发送',
     uploading: '正在上传 {{name}}',
     unreadable: '无法读取 {{name}}',
     tooMany: '一封邮件最多可添加 {{limit}} 个附件。',
