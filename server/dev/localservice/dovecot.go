@@ -7,11 +7,9 @@ import (
 	_ "embed"
 	"errors"
 	"fmt"
-	"io/fs"
 	"os"
 	"os/user"
 	"path/filepath"
-	"strconv"
 	"syscall"
 	"text/template"
 
@@ -88,18 +86,11 @@ func (d *Dovecot) FillInbox(userName string, mailCount int) error {
 	if err := mailbox.WriteMaildir(filepath.Join(home, "Maildir"), mailCount); err != nil {
 		return err
 	}
-	return d.changeOwner(home)
+	return changeOwner(home, d.owner)
 }
 
 func (d *Dovecot) writeFiles(ctx context.Context, extraConfig string) (err error) {
-	// Dovecot refuses to keep mail as root.
-	isRoot := os.Geteuid() == 0
-	if isRoot {
-		d.owner, err = user.Lookup("nobody")
-	} else {
-		d.owner, err = user.Current()
-	}
-	if err != nil {
+	if d.owner, err = findServiceUser(); err != nil {
 		return err
 	}
 	group, groupErr := user.LookupGroupId(d.owner.Gid)
@@ -114,7 +105,7 @@ func (d *Dovecot) writeFiles(ctx context.Context, extraConfig string) (err error
 	home := filepath.Join(d.directory, "home")
 	return errors.Join(
 		template.Must(template.New("dovecot.conf").Parse(dovecotConfig)).Execute(&config, map[string]any{
-			"Directory": d.directory, "IsRoot": isRoot, "Owner": d.owner, "Group": group, "Password": DovecotPassword,
+			"Directory": d.directory, "IsRoot": os.Geteuid() == 0, "Owner": d.owner, "Group": group, "Password": DovecotPassword,
 			"IMAPPort": ports[0], "LMTPPort": ports[1], "ExtraConfig": extraConfig,
 		}),
 		os.WriteFile(filepath.Join(d.directory, "dovecot.conf"), config.Bytes(), 0o600),
@@ -122,17 +113,6 @@ func (d *Dovecot) writeFiles(ctx context.Context, extraConfig string) (err error
 		os.WriteFile(filepath.Join(d.directory, "key.pem"), d.Certificate.KeyPEM, 0o600),
 		os.Chmod(d.directory, 0o711),
 		os.Mkdir(home, 0o700),
-		d.changeOwner(home),
+		changeOwner(home, d.owner),
 	)
-}
-
-func (d *Dovecot) changeOwner(root string) error {
-	userID, userErr := strconv.Atoi(d.owner.Uid)
-	groupID, groupErr := strconv.Atoi(d.owner.Gid)
-	if err := errors.Join(userErr, groupErr); err != nil {
-		return err
-	}
-	return filepath.WalkDir(root, func(path string, _ fs.DirEntry, err error) error {
-		return errors.Join(err, os.Lchown(path, userID, groupID))
-	})
 }

@@ -1,0 +1,136 @@
+//go:build integration
+
+package integration
+
+import (
+	"fmt"
+	"io"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/localservice"
+	"dialpost.example/server/dev/standin"
+	"dialpost.example/server/internal/httpapi/generated"
+)
+
+const (
+	userPhone      = "+8613700001111"
+	userAddress    = "13700001111@dialpost.example"
+	outsideAddress = "maya@harbour.example"
+)
+
+type object = map[string]any
+
+func startDeployment(t *testing.T) *localservice.Deployment {
+	t.Helper()
+	deployment, err := localservice.StartDeployment(t.Context())
+	require.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, deployment.Close()) })
+	return deployment
+}
+
+func startInstance(t *testing.T, deployment *localservice.Deployment) *localservice.Instance {
+	t.Helper()
+	instance, err := deployment.StartInstance(t.Context())
+	require.NoError(t, err)
+	return instance
+}
+
+func signIn(t *testing.T, instance *localservice.Instance) *apiclient.Client {
+	t.Helper()
+	client := apiclient.New(instance.URL)
+	require.NoError(t, client.SignIn(t.Context(), userPhone))
+	return client
+}
+
+func requireJSON[Response any](t *testing.T, client *apiclient.Client, route string, body any) Response {
+	t.Helper()
+	response, err := apiclient.Call[Response](t.Context(), client, route, body)
+	require.NoError(t, err, route)
+	return response
+}
+
+func waitUntil(t *testing.T, description string, condition func() bool) {
+	t.Helper()
+	timeout := time.After(3 * time.Minute)
+	for !condition() {
+		select {
+		case <-timeout:
+			t.Fatalf("timed out waiting until %s", description)
+		case <-time.After(100 * time.Millisecond):
+		}
+	}
+}
+
+// buildMail returns a message whose body and attachment both repeat its subject.
+func buildMail(subject string) []byte {
+	return fmt.Appendf(nil, "From: %[2]s\r\nSubject: %[1]s\r\nContent-Type: multipart/mixed; boundary=b\r\n\r\n"+
+		"--b\r\n\r\n%[1]s\r\n--b\r\nContent-Disposition: attachment; filename=copy.txt\r\n\r\n%[1]s\r\n--b--\r\n", subject, outsideAddress)
+}
+
+func deliverMail(t *testing.T, instance *localservice.Instance, raw []byte) {
+	t.Helper()
+	require.NoError(t, standin.DeliverMail(t.Context(), instance.LMTPAddress, raw, userAddress))
+}
+
+func buildSendRequest(accountID uuid.UUID, subject string) generated.SendRequest {
+	return generated.SendRequest{Composition: generated.Composition{
+		AccountID: accountID, Subject: subject, BodyHTML: "<div>Hello</div>", Attachments: []generated.OutgoingAttachment{},
+		To: []generated.MailAddress{{Address: outsideAddress}}, Cc: []generated.MailAddress{}, Bcc: []generated.MailAddress{},
+	}}
+}
+
+func getHomeAccountID(t *testing.T, client *apiclient.Client) uuid.UUID {
+	t.Helper()
+	return requireJSON[generated.AccountList](t, client, "GET /accounts", nil).Items[0].ID
+}
+
+func uploadFile(t *testing.T, client *apiclient.Client, name string, content []byte) generated.DriveFile {
+	t.Helper()
+	file, err := client.UploadFile(t.Context(), apiclient.DescribeUpload(name, content), content)
+	require.NoError(t, err)
+	return file
+}
+
+// listAll returns the items of every page of a list.
+func listAll[Item any](t *testing.T, client *apiclient.Client, path string) (items []Item) {
+	t.Helper()
+	for cursor := new(""); cursor != nil; {
+		route := "GET " + path + "?limit=200"
+		if *cursor != "" {
+			route += "&cursor=" + *cursor
+		}
+		page := requireJSON[struct {
+			Items      []Item
+			NextCursor *string
+		}](t, client, route, nil)
+		items, cursor = append(items, page.Items...), page.NextCursor
+	}
+	return items
+}
+
+func download(t *testing.T, client *apiclient.Client, path string) []byte {
+	t.Helper()
+	response, err := client.Send(t.Context(), "GET "+path, nil)
+	require.NoError(t, err)
+	defer response.Body.Close()
+	content, err := io.ReadAll(response.Body)
+	require.NoError(t, err)
+	return content
+}
+
+// readInbox returns the content of each mail's attachment, by subject, for mail from buildMail.
+func readInbox(t *testing.T, client *apiclient.Client) map[string]string {
+	t.Helper()
+	contentBySubject := map[string]string{}
+	for _, summary := range listAll[generated.MailSummary](t, client, "/inbox/mails") {
+		mail := requireJSON[generated.Mail](t, client, "GET /mails/"+summary.ID.String(), nil)
+		contentBySubject[mail.Subject] = string(download(t, client, "/attachments/"+mail.Attachments[0].ID.String()))
+	}
+	return contentBySubject
+}
