@@ -22,7 +22,9 @@ import (
 
 func runProgram(t *testing.T, program string, arguments ...string) {
 	t.Helper()
-	output, err := exec.CommandContext(t.Context(), program, arguments...).CombinedOutput()
+	command := exec.CommandContext(t.Context(), program, arguments...)
+	command.Env = append(os.Environ(), "AWS_CA_BUNDLE=") // rclone fails on this variable, and the store uses no TLS.
+	output, err := command.CombinedOutput()
 	require.NoError(t, err, "%s: %s", program, output)
 }
 
