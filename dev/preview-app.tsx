@@ -1,3 +1,5 @@
+import './preview/chinese-fonts.css'
+
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 

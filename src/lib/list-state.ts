@@ -7,6 +7,7 @@ export interface ListState {
   isPaused?: boolean
   isLoadingMore?: boolean
   onRefresh?: () => Promise<unknown>
+  /** Set only while earlier pages exist that the list has dropped. */
   onStartReached?: () => void
   onEndReached?: () => void
 }
@@ -29,12 +30,13 @@ export function getListState(query: ListQuery): ListState {
   }
   if (!('fetchNextPage' in query)) return state
 
+  const loadPreviousPage = (): void => {
+    if (!query.isFetchingPreviousPage) void query.fetchPreviousPage()
+  }
   return {
     ...state,
     isLoadingMore: query.isFetchingNextPage,
-    onStartReached: () => {
-      if (query.hasPreviousPage && !query.isFetchingPreviousPage) void query.fetchPreviousPage()
-    },
+    onStartReached: query.hasPreviousPage ? loadPreviousPage : undefined,
     onEndReached: () => {
       if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage()
     },

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
 
 import type { ListState } from '@/lib/list-state'
-import { spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
 import { Banner } from './banner'
@@ -13,6 +12,7 @@ import { floatingButtonClearance } from './floating-button'
 import { Separator } from './separator'
 import { SkeletonRows, type SkeletonRowsProps } from './skeleton-rows'
 import { ErrorState } from './states'
+import { useListPosition } from './use-list-position'
 
 interface PagedListProps<Item> {
   items: readonly Item[]
@@ -84,6 +84,11 @@ function Rows<Item>({
 }: PagedListProps<Item>): ReactElement {
   const { colors } = useTheme()
   const refreshControl = useRefreshControl(state)
+  const positionProps = useListPosition({
+    items,
+    getKey,
+    hasEarlierRows: state.onStartReached !== undefined,
+  })
   const scrollProps = {
     keyboardDismissMode: 'on-drag',
     keyboardShouldPersistTaps: 'handled',
@@ -101,7 +106,7 @@ function Rows<Item>({
   return (
     <FlashList
       {...scrollProps}
-      data={items}
+      {...positionProps}
       getItemType={getItemType}
       key={numColumns}
       keyExtractor={getKey}
@@ -110,8 +115,6 @@ function Rows<Item>({
           {state.isLoadingMore && <ActivityIndicator color={colors.textTertiary} />}
         </View>
       }
-      // At the top, a row inserted first scrolls into view; elsewhere the visible rows stay still.
-      maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xxl }}
       numColumns={numColumns}
       onEndReached={state.onEndReached}
       onEndReachedThreshold={1}
