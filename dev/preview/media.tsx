@@ -4,6 +4,7 @@ import type { ContentSource } from '@/device/file-storage'
 import type { Media, PdfViewProps, PlaybackStatus, VideoViewProps } from '@/device/media'
 
 import { fetchContent } from '../stand-ins/file-storage'
+import { standInMedia } from '../stand-ins/media'
 
 const fillStyle = { border: 0, flex: 1, minHeight: 0, width: '100%' }
 
@@ -43,6 +44,7 @@ function getStatus(audio: HTMLAudioElement): PlaybackStatus {
 }
 
 export const previewMedia: Media = {
+  ...standInMedia,
   PdfView,
   VideoView,
   createAudioPlayer: (source, onStatus) => {

@@ -8,6 +8,7 @@ const DURATION_MS = 60_000
 export const standInMedia: Media = {
   PdfView: () => <View testID="pdf-view" />,
   VideoView: () => <View testID="video-view" />,
+  clearImageCache: async () => undefined,
   createAudioPlayer: (_source, onStatus) => {
     let status: PlaybackStatus = { state: 'paused', positionMs: 0, durationMs: DURATION_MS }
     const updateStatus = (changes: Partial<PlaybackStatus>): void => {

@@ -36,4 +36,6 @@ export interface Media {
     source: ContentSource,
     onStatus: (status: PlaybackStatus) => void,
   ) => AudioPlayer
+  /** Deletes the thumbnails that image views have cached on disk. */
+  clearImageCache: () => Promise<void>
 }

@@ -34,10 +34,11 @@ function unloadSession({ hasExpired }: { hasExpired: boolean }): void {
   queryClient.clear()
 }
 
-async function deleteUserData({ files }: DeviceServices): Promise<void> {
+async function deleteUserData({ files, media }: DeviceServices): Promise<void> {
   await deleteUserEntries('')
   await files.deletePath(USER_DOCUMENTS_DIRECTORY)
   await files.deletePath(USER_CACHE_DIRECTORY)
+  await media.clearImageCache()
 }
 
 /** Deletes the cached server data, but keeps unsent work for the same user's next sign-in. */

@@ -1,5 +1,6 @@
 import { useEventListener } from 'expo'
 import { type AudioStatus, createAudioPlayer, setAudioModeAsync } from 'expo-audio'
+import { Image } from 'expo-image'
 import { useVideoPlayer, VideoView as ExpoVideoView } from 'expo-video'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
@@ -30,6 +31,7 @@ function getPlaybackState({ error, isLoaded, playing }: AudioStatus): PlaybackSt
 export const nativeMedia: Media = {
   PdfView,
   VideoView,
+  clearImageCache: async () => void (await Image.clearDiskCache()),
   createAudioPlayer: (source, onStatus) => {
     const player = createAudioPlayer(source, { updateInterval: STATUS_INTERVAL_MS })
     const subscription = player.addListener('playbackStatusUpdate', (status) =>

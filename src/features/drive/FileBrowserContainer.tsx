@@ -8,6 +8,7 @@ import type { DriveFile } from '@/api/generated'
 import { SplitView } from '@/components/ui/split-view'
 import { EmptyState } from '@/components/ui/states'
 import { showToast } from '@/components/ui/toast-store'
+import { useServices } from '@/device/services'
 import { UploadStatusContainer } from '@/features/uploads/UploadStatusContainer'
 import { useBackHandler } from '@/lib/use-back-handler'
 import { useDebouncedValue } from '@/lib/use-debounced-value'
@@ -52,6 +53,7 @@ export function FileBrowserContainer({
   const pane = useFilePane(listing.files)
   const preferences = useDrivePreferences()
   const isOnline = useIsOnline()
+  const { haptics } = useServices()
 
   const isInSubfolder = folderId !== undefined && folderId !== initialFolderId
   const canGoBack = searchText !== null || isInSubfolder
@@ -98,7 +100,10 @@ export function FileBrowserContainer({
       onShowFileMenu={commands.showFileMenu}
       onShowMenu={commands.showFolderMenu}
       onShowSortMenu={showSortMenu}
-      onToggle={selection.toggle}
+      onToggle={(file) => {
+        haptics.play('selection')
+        selection.toggle(file)
+      }}
       onUpload={commands.showUploadMenu}
       openFileId={pane.openFileId}
       query={query}

@@ -148,7 +148,11 @@ export function FileBrowserView(props: FileBrowserViewProps): ReactElement {
   const selectionChrome = useSelectionChrome(props)
   const browsingChrome = useBrowsingChrome(props)
   return (
-    <Screen {...(props.selectedIds.size > 0 ? selectionChrome : browsingChrome)}>
+    // The toolbar stays during a selection, so that the rows do not move under the finger.
+    <Screen
+      toolbar={browsingChrome.toolbar}
+      {...(props.selectedIds.size > 0 ? selectionChrome : browsingChrome)}
+    >
       {props.isOffline && props.listState.status === 'ready' && (
         <Banner icon={CloudOff} message={t('offline')} />
       )}

@@ -17,7 +17,6 @@ import {
   resumeUpload,
   setOwnerPaused,
   type UploadRequest,
-  usePausedOwners,
   waitForUpload,
 } from './upload-queue'
 import { startUploadWorker } from './upload-worker'
@@ -75,7 +74,6 @@ beforeEach(async () => {
   await AsyncStorage.clear()
   storedFiles.clear()
   useNetworkStore.setState({ type: 'wifi' })
-  usePausedOwners.setState(usePausedOwners.getInitialState(), true)
   server = new MemoryMediaStorage(1000, PART_SIZE_BYTES)
   await launch()
 })

@@ -195,5 +195,6 @@ export function startUploadWorker(files: FileStorage, api = serverUploadApi): ()
     if (referenceCount > 0) return
     sharedWorker?.stop()
     sharedWorker = undefined
+    usePausedOwners.setState(usePausedOwners.getInitialState(), true)
   }
 }

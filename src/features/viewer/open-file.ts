@@ -1,6 +1,8 @@
 import { router } from 'expo-router'
 import { create } from 'zustand'
 
+import { observeUserStorage } from '@/storage/user-storage'
+
 import type { ViewableFile } from './viewer-model'
 
 /**
@@ -11,6 +13,9 @@ export const useViewerStore = create<{ files: ViewableFile[]; index: number }>((
   files: [],
   index: 0,
 }))
+
+// The next user must not see these names.
+observeUserStorage(() => useViewerStore.setState({ files: [] }))
 
 /** Opens the viewer at `files[index]`, from where the user can step through the others. */
 export function openFiles(files: ViewableFile[], index: number): void {
