@@ -26,7 +26,12 @@ type sampleFile struct {
 // photoTints turn the one drawn landscape into dawn, a blue morning, autumn and dusk.
 var photoTints = []func(color.NRGBA) color.NRGBA{
 	func(c color.NRGBA) color.NRGBA { return c },
-	func(c color.NRGBA) color.NRGBA { return color.NRGBA{c.B, c.G, c.R, c.A} },
+	func(c color.NRGBA) color.NRGBA {
+		if isSun := c.R > 200 && c.B < 100; isSun {
+			return color.NRGBA{255, 248, 214, c.A}
+		}
+		return color.NRGBA{c.B, c.G, c.R, c.A}
+	},
 	func(c color.NRGBA) color.NRGBA { return color.NRGBA{max(c.R, c.G), c.R/2 + c.G/4, c.B / 3 * 2, c.A} },
 	func(c color.NRGBA) color.NRGBA { return color.NRGBA{c.R / 5 * 4, c.G / 5 * 3, c.B/2 + 70, c.A} },
 }
