@@ -1,6 +1,7 @@
 package blob
 
 import (
+	"bufio"
 	"bytes"
 	"context"
 	"errors"
@@ -23,6 +24,7 @@ import (
 const (
 	responseHeaderTimeout  = 30 * time.Second
 	maxIdleConnectionCount = 128
+	streamBufferBytes      = 128 << 10
 	// writeTimeout is far below GracePeriod, so no write outlives the row that records it.
 	writeTimeout = time.Hour
 )
@@ -88,22 +90,32 @@ func (b *bucket) putStream(ctx context.Context, id uuid.UUID, content io.Reader,
 	putResult := make(chan error, 1)
 	go func() {
 		// The SDK sends a bare *io.PipeReader with chunked encoding, which S3 refuses.
-		err := b.put(ctx, id, io.NopCloser(reader), ciphertextSize)
+		err := b.put(ctx, id, io.NopCloser(reader), ciphertextSize, disableRetries)
 		reader.CloseWithError(err)
 		putResult <- err
 	}()
-	err = encrypt(writer, content, key)
+	// age's chunks are 16 bytes longer than two socket writes, so unbuffered each would need a third.
+	output := bufio.NewWriterSize(writer, streamBufferBytes)
+	if err = encrypt(output, bufio.NewReaderSize(content, streamBufferBytes), key); err == nil {
+		err = output.Flush()
+	}
 	writer.CloseWithError(err)
 	return errors.Join(err, <-putResult)
 }
 
-func (b *bucket) put(ctx context.Context, id uuid.UUID, ciphertext io.Reader, sizeBytes int64) error {
+// disableRetries keeps the store's error, which a failure to rewind the stream would replace. The
+// client repeats the part instead.
+func disableRetries(options *s3.Options) {
+	options.Retryer = aws.NopRetryer{}
+}
+
+func (b *bucket) put(ctx context.Context, id uuid.UUID, ciphertext io.Reader, sizeBytes int64, options ...func(*s3.Options)) error {
 	ctx, cancel := context.WithTimeout(ctx, writeTimeout)
 	defer cancel()
 	input := &s3.PutObjectInput{Bucket: b.name, Key: aws.String(id.String()), Body: ciphertext, ContentLength: &sizeBytes}
 	// age authenticates the content, so the signature needs no second SHA-256 pass.
 	unsignedPayload := s3.WithAPIOptions(v4.SwapComputePayloadSHA256ForUnsignedPayloadMiddleware)
-	if _, err := b.client.PutObject(ctx, input, unsignedPayload); err != nil {
+	if _, err := b.client.PutObject(ctx, input, append(options, unsignedPayload)...); err != nil {
 		return fmt.Errorf("put object %s: %w", id, err)
 	}
 	return nil

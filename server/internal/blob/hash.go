@@ -12,11 +12,9 @@ import (
 	"gorm.io/gorm"
 )
 
-// Concurrent parts finish within moments of each other, so a short wait for the preceding part is
-// cheaper than reading a part back. These pace I/O, and so use real time instead of the clock.
 const (
-	hashWaitTimeout  = 200 * time.Millisecond
-	hashPollInterval = 5 * time.Millisecond
+	maxHashWait   = 2 * time.Second
+	hashPollCount = 50
 )
 
 // hashNextPart returns row advanced by the part that writePart writes to its argument.
@@ -50,15 +48,16 @@ func saveHashProgress(db *gorm.DB, row blobRow) error {
 		Where("hashed_part_count < ?", row.HashedPartCount).Updates(&row).Error
 }
 
-// waitForHashedParts returns the blob's row once partCount parts are hashed, or after hashWaitTimeout.
-func (s *Store) waitForHashedParts(ctx context.Context, id uuid.UUID, partCount int) (blobRow, error) {
-	deadline := time.Now().Add(hashWaitTimeout)
+// waitForHashedParts returns the blob's row once partCount parts are hashed, or after timeout. It
+// paces I/O, and so uses real time instead of the clock.
+func (s *Store) waitForHashedParts(ctx context.Context, id uuid.UUID, partCount int, timeout time.Duration) (blobRow, error) {
+	deadline := time.Now().Add(timeout)
 	for {
 		row, err := s.getRow(ctx, id)
 		if err != nil || row.HashedPartCount >= partCount || time.Now().After(deadline) {
 			return row, err
 		}
-		time.Sleep(hashPollInterval)
+		time.Sleep(timeout / hashPollCount)
 	}
 }
 

@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -108,10 +109,12 @@ func (s *Store) writePart(ctx context.Context, row blobRow, object objectRow, co
 		return nil, store(io.Discard)
 	}
 	defer s.buffers.release(buffer)
+	start := time.Now()
 	if err := store(buffer); err != nil {
 		return nil, err
 	}
-	row, err := s.waitForHashedParts(ctx, row.ID, object.PartNumber-1)
+	// The preceding part travels at the same speed, so waiting for it is cheaper than a read-back.
+	row, err := s.waitForHashedParts(ctx, row.ID, object.PartNumber-1, min(2*time.Since(start), maxHashWait))
 	if err != nil || row.HashedPartCount != object.PartNumber-1 {
 		return nil, err
 	}

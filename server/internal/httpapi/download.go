@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"io"
 	"mime"
 	"net/http"
 	"time"
@@ -23,6 +24,16 @@ func (s *Server) serveBlob(ctx context.Context, blobID uuid.UUID, fileName, mime
 	c.Header("Content-Security-Policy", "default-src 'none'; sandbox")
 	c.Header("X-Robots-Tag", "noindex")
 	c.Header("ETag", `"`+blobID.String()+`"`)
-	http.ServeContent(c.Writer, c.Request, "", time.Time{}, reader)
+	http.ServeContent(blockWriter{c.Writer}, c.Request, "", time.Time{}, reader)
 	return nil
+}
+
+// blockWriter copies a body in larger blocks than io.Copy's 32 KiB, which saves most system calls.
+type blockWriter struct {
+	http.ResponseWriter
+}
+
+// ReadFrom implements io.ReaderFrom.
+func (w blockWriter) ReadFrom(body io.Reader) (int64, error) {
+	return io.CopyBuffer(w.ResponseWriter, body, make([]byte, maxWriteBytes))
 }
