@@ -161,3 +161,13 @@ func TestScanRefusesAnotherUsersFile(t *testing.T) {
 
 	require.Equal(t, "404 notFound", actual)
 }
+
+func TestNoteCreationIsLimitedPerDay(t *testing.T) {
+	user := startNotes(t)
+	user.createNote("", "first")
+	require.NoError(t, user.server.App.DB.Exec("UPDATE rate_limits SET request_count = 2000 WHERE key LIKE 'note:%'").Error)
+
+	actual := user.getRefusal("PUT "+newNotePath(), generated.NoteEdit{EditorID: uuid.New()})
+
+	require.Equal(t, "429 tooManyNotes", actual)
+}

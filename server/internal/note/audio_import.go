@@ -76,7 +76,7 @@ func (w *worker) decodeBlob(ctx context.Context, blobID uuid.UUID) (decodedBytes
 	if err != nil {
 		return 0, err
 	}
-	defer os.Remove(file.Name()) //nolint:errcheck // Nothing more can be done about a failure.
+	defer os.Remove(file.Name())
 	_, err = io.Copy(file, content)
 	if err := errors.Join(err, file.Close(), deleteAudioChunks(w.DB.WithContext(ctx), w.noteID)); err != nil {
 		return 0, err

@@ -22,6 +22,9 @@ import (
 	"dialpost.example/server/internal/speech"
 )
 
+// creationRule bounds the growth of note text, which the quota does not count.
+var creationRule = ratelimit.Rule{Name: "note", Limit: 2000, Window: 24 * time.Hour, Code: "tooManyNotes"}
+
 // Note is a text that may have a recording.
 type Note struct {
 	ID      uuid.UUID
@@ -85,8 +88,14 @@ func lockRows(tx *gorm.DB) *gorm.DB {
 func (s *Service) lockOrCreateNote(tx *gorm.DB, userID, noteID uuid.UUID, title string) (Note, error) {
 	now := s.Clock.Now()
 	created := Note{ID: noteID, UserID: userID, Title: title, CreatedAt: now, UpdatedAt: now}
-	if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&created).Error; err != nil {
-		return Note{}, err
+	result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&created)
+	if result.Error != nil {
+		return Note{}, result.Error
+	}
+	if result.RowsAffected > 0 {
+		if err := (&ratelimit.Limiter{DB: tx, Clock: s.Clock}).Take(tx.Statement.Context, creationRule, userID.String()); err != nil {
+			return Note{}, err
+		}
 	}
 	var found Note
 	err := lockRows(tx).Where("id = ? AND user_id = ?", noteID, userID).Take(&found).Error

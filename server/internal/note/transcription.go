@@ -84,7 +84,7 @@ func (w *worker) diarizeAudio(ctx context.Context, feed *audioFeed, diarizer *di
 		}
 
 		availableBytes, hasEnded := feed.getState()
-		isLive := !hasEnded && availableBytes-reader.offset < previewIntervalBytes
+		isLive := !hasEnded && reader.offset >= availableBytes
 		if err == nil && isLive && reader.offset-previewOffset >= previewIntervalBytes {
 			previewOffset = reader.offset
 			turns := diarizer.PreviewTurns()

@@ -33,7 +33,7 @@ type FunASR struct {
 // Recognize implements Recognizer.
 func (f FunASR) Recognize(ctx context.Context, pcm io.Reader, handleUpdate func(Update) error) error {
 	dialer := websocket.Dialer{HandshakeTimeout: funASRDialTimeout}
-	connection, _, err := dialer.DialContext(ctx, f.URL, nil) //nolint:bodyclose // The dialer owns the body.
+	connection, _, err := dialer.DialContext(ctx, f.URL, nil)
 	if err != nil {
 		return fmt.Errorf("connect to FunASR: %w", err)
 	}

@@ -3,6 +3,7 @@ package diarization
 import (
 	"encoding/binary"
 	"math"
+	"slices"
 
 	"gonum.org/v1/gonum/dsp/fourier"
 	"gonum.org/v1/gonum/dsp/window"
@@ -50,7 +51,7 @@ var (
 type featureExtractor struct {
 	fft       *fourier.FFT
 	spectrum  []complex128
-	remainder []byte
+	pending   []byte
 	nextIndex int
 }
 
@@ -60,13 +61,13 @@ func newFeatureExtractor(firstIndex int) *featureExtractor {
 
 // appendFrames appends the frames that pcm completes, and keeps the unused bytes for the next call.
 func (e *featureExtractor) appendFrames(frames []frame, pcm []byte) []frame {
-	pending := append(e.remainder, pcm...) //nolint:gocritic // remainder is reassigned below.
+	e.pending = append(e.pending, pcm...)
 	offset := 0
-	for ; offset+2*frameLength <= len(pending); offset += 2 * frameStep {
-		frames = append(frames, e.computeFrame(pending[offset:offset+2*frameLength]))
+	for ; offset+2*frameLength <= len(e.pending); offset += 2 * frameStep {
+		frames = append(frames, e.computeFrame(e.pending[offset:offset+2*frameLength]))
 		e.nextIndex++
 	}
-	e.remainder = append(pending[:0], pending[offset:]...)
+	e.pending = slices.Delete(e.pending, 0, offset)
 	return frames
 }
 
