@@ -41,11 +41,10 @@ func (sp space) selectModifiable(db *gorm.DB) *gorm.DB {
 	return sp.selectFiles(db).Where("creator_id = ?", sp.userID)
 }
 
-// getFolder returns an active folder of the space.
-func (sp space) getFolder(db *gorm.DB, folderID uuid.UUID) (File, error) {
-	var folder File
-	err := sp.selectFiles(db).Take(&folder, "id = ? AND is_folder AND state = 'active'", folderID).Error
-	return folder, database.MapNotFound(err, "folder")
+// checkFolder returns errFolderNotFound unless folderID is an active folder of the space.
+func (sp space) checkFolder(db *gorm.DB, folderID uuid.UUID) error {
+	err := db.Select("id").Take(&File{}, "id = ? AND space_id = ? AND is_folder AND state = 'active'", folderID, sp.id).Error
+	return database.MapNotFound(err, "folder")
 }
 
 // selectFiles adds the computed fields for the user. It does no authorisation.

@@ -138,7 +138,7 @@ func findRepeat(tx *gorm.DB, target space, fileID uuid.UUID, sha256 []byte) (*Fi
 func (s *Service) assignParent(tx *gorm.DB, target space, file *File) (err error) {
 	switch {
 	case file.ParentID != nil:
-		_, err = target.getFolder(tx, *file.ParentID)
+		err = target.checkFolder(tx, *file.ParentID)
 	case file.Area == AreaDrive && file.GroupID == nil:
 		file.ParentID, err = s.ensureSystemFolder(tx, target, file.Source)
 	}

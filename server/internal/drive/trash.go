@@ -143,7 +143,7 @@ func checkSubtreeOwnership(tx *gorm.DB, target space, fileIDs []uuid.UUID) error
 
 func restoreFile(tx *gorm.DB, target space, file File) error {
 	if file.ParentID != nil {
-		if _, err := target.getFolder(tx, *file.ParentID); errors.Is(err, errFolderNotFound) {
+		if err := target.checkFolder(tx, *file.ParentID); errors.Is(err, errFolderNotFound) {
 			file.ParentID = nil
 		} else if err != nil {
 			return err
