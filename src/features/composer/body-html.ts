@@ -1,3 +1,5 @@
+import { escapeHtml } from '@/lib/escape-html'
+
 // The editor writes each line as a paragraph. Mail clients put a margin around a paragraph, so a
 // mail's body holds each line in a div, which they show as the sender saw it.
 
@@ -10,10 +12,6 @@ export function fromEditorHtml(editorHtml: string): string {
     .replace(/<\/?html>|\n/g, '')
     .replaceAll('<p></p>', '<br>')
     .replace(/<(\/?)p\b/g, '<$1div')
-}
-
-function escapeHtml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;')
 }
 
 export function convertTextToHtml(text: string): string {

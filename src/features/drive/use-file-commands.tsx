@@ -4,15 +4,15 @@ import Trash from 'lucide-react-native/icons/trash'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { DriveFile } from '@/api/generated'
+import { type DriveFile, shareFile } from '@/api/generated'
 import { showActionSheet } from '@/components/ui/dialogs'
 import { useServices } from '@/device/services'
+import { LinkSheetContainer } from '@/features/sharing/LinkSheetContainer'
 import { getPickActions, type PickSource, usePickFiles } from '@/features/uploads/use-pick-files'
 
 import { promptNewFolder, uploadPickedFiles } from './drive-commands'
 import type { FileLocation } from './drive-model'
 import { showFileMenu } from './file-menu'
-import { FileLinkContainer } from './FileLinkContainer'
 import { MovePickerContainer } from './MovePickerContainer'
 
 interface FileCommands {
@@ -52,7 +52,13 @@ export function useFileCommands(
             rootName={rootName}
           />
         )}
-        {linkedFile && <FileLinkContainer file={linkedFile} onClose={() => setLinkedFile(null)} />}
+        {linkedFile && (
+          <LinkSheetContainer
+            getLink={() => shareFile({ path: { id: linkedFile.id } })}
+            onClose={() => setLinkedFile(null)}
+            title={linkedFile.name}
+          />
+        )}
       </>
     ),
     showUploadMenu: () =>

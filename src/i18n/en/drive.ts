@@ -63,14 +63,6 @@ export const drive = {
     noFolders: 'No folders here',
     noFiles: 'No files here',
   },
-  link: {
-    title: 'Link to {{name}}',
-    expiry: 'Anyone with the link can download this file until {{date}}.',
-    share: 'Share link',
-    copy: 'Copy link',
-    revoke: 'Revoke link',
-    revoked: 'The link no longer works',
-  },
   trash: {
     title: 'Trash',
     notice: 'Files here are deleted after 30 days. They use your storage until then.',

@@ -63,14 +63,6 @@ export const drive: Translation<'drive'> = {
     noFolders: '这里没有文件夹',
     noFiles: '这里没有文件',
   },
-  link: {
-    title: '{{name}} 的链接',
-    expiry: '{{date}}前，任何获得链接的人都可以下载此文件。',
-    share: '分享链接',
-    copy: '复制链接',
-    revoke: '撤销链接',
-    revoked: '链接已失效',
-  },
   trash: {
     title: '回收站',
     notice: '这里的文件会在 30 天后删除，删除前仍占用存储空间。',
