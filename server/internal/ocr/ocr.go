@@ -7,13 +7,12 @@ import (
 	"errors"
 	"image"
 	"image/png"
-	"regexp"
 	"runtime"
-	"strconv"
 	"time"
 
 	"dialpost.example/server/internal/apperror"
 	"dialpost.example/server/internal/subprocess"
+	"dialpost.example/server/internal/vips"
 )
 
 const (
@@ -31,11 +30,6 @@ var (
 	ErrUnsupportedImage = apperror.New(apperror.Unprocessable, "unsupportedImage", "file is not a decodable image")
 	ErrNoTextFound      = apperror.New(apperror.Unprocessable, "noTextFound", "image contains no legible text")
 	ErrUnavailable      = apperror.New(apperror.Unavailable, "scanUnavailable", "libvips or Tesseract is not installed")
-)
-
-var (
-	vipsEnvironment   = []string{"VIPS_BLOCK_UNTRUSTED=1", "VIPS_CONCURRENCY=1"}
-	dimensionsPattern = regexp.MustCompile(`(\d+)x(\d+) `)
 )
 
 // Scanner extracts text from images, a bounded number at a time.
@@ -72,7 +66,7 @@ func (s *Scanner) ExtractText(ctx context.Context, content []byte) (string, erro
 
 func (s *Scanner) scanImage(ctx context.Context, content []byte) (string, error) {
 	photo, err := s.decodeImage(ctx, content)
-	if subprocess.IsExitError(err) {
+	if errors.Is(err, vips.ErrUndecodable) {
 		return "", ErrUnsupportedImage
 	} else if err != nil {
 		return "", err
@@ -88,26 +82,15 @@ func (s *Scanner) scanImage(ctx context.Context, content []byte) (string, error)
 // decodeImage returns the image upright (by its EXIF orientation) and at the working size. It reads the
 // dimensions first, so a small file that declares a huge image is refused before any pixel is decoded.
 func (s *Scanner) decodeImage(ctx context.Context, content []byte) (image.Image, error) {
-	runVips := func(name string, args ...string) ([]byte, error) {
-		command := subprocess.Command{Name: name, Args: args, Env: vipsEnvironment, Stdin: bytes.NewReader(content)}
-		return s.runner.CaptureOutput(ctx, command)
-	}
-	header, err := runVips("vipsheader", "stdin")
+	width, height, err := vips.ReadDimensions(ctx, s.runner, bytes.NewReader(content))
 	if err != nil {
 		return nil, err
 	}
-	dimensions := dimensionsPattern.FindSubmatch(header)
-	if dimensions == nil {
-		return nil, ErrUnsupportedImage
-	}
-	width, _ := strconv.ParseFloat(string(dimensions[1]), 64) // The pattern admits only digits.
-	height, _ := strconv.ParseFloat(string(dimensions[2]), 64)
 	if width*height > maxPixelCount {
 		return nil, ErrImageTooLarge
 	}
 
-	longSide := strconv.Itoa(computeWorkingLongSide(width, height))
-	encoded, err := runVips("vips", "thumbnail_source", "[descriptor=0]", ".png[compression=1,strip]", longSide)
+	encoded, err := vips.Resize(ctx, s.runner, bytes.NewReader(content), ".png[compression=1,strip]", computeWorkingLongSide(width, height))
 	if err != nil {
 		return nil, err
 	}

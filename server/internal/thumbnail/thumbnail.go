@@ -15,6 +15,7 @@ import (
 
 	"dialpost.example/server/internal/apperror"
 	"dialpost.example/server/internal/subprocess"
+	"dialpost.example/server/internal/vips"
 )
 
 // The sizes of the square that a thumbnail fits.
@@ -26,6 +27,8 @@ const (
 const (
 	renderTimeout = 30 * time.Second
 	maxImageBytes = 128 << 20
+	// maxImagePixels admits the photos of a 200-megapixel phone camera.
+	maxImagePixels = 210_000_000
 	// videoFormats leaves out playlists, which would make FFmpeg open the URLs inside them.
 	videoFormats   = "mov,matroska,avi,mpegts,mpeg,flv,asf,ogg"
 	maxVideoPixels = 8192 * 8192
@@ -78,7 +81,7 @@ func (r *Renderer) Render(ctx context.Context, mimeType string, open OpenFunc, s
 	case source.getError() != nil:
 		// The program saw truncated input, which says nothing about the content.
 		return nil, source.getError()
-	case err == nil || subprocess.IsExitError(err):
+	case err == nil || subprocess.IsExitError(err) || errors.Is(err, vips.ErrUndecodable):
 		return nil, ErrUndecodable
 	}
 	return nil, err
@@ -90,12 +93,18 @@ func (r *Renderer) renderImage(ctx context.Context, source *trackedSource, sizeP
 		return nil, err
 	}
 	defer content.Close()
-	return r.runner.CaptureOutput(ctx, subprocess.Command{
-		Name:  "vips",
-		Args:  []string{"thumbnail_source", "[descriptor=0]", ".jpg[Q=80,strip,background=255]", strconv.Itoa(sizePixels), "--size=down", "--export-profile=srgb"},
-		Env:   []string{"VIPS_BLOCK_UNTRUSTED=1", "VIPS_CONCURRENCY=1"},
-		Stdin: io.LimitReader(content, maxImageBytes),
-	})
+	width, height, err := vips.ReadDimensions(ctx, r.runner, io.LimitReader(content, maxImageBytes))
+	if err != nil {
+		return nil, err
+	}
+	if width*height > maxImagePixels {
+		return nil, ErrUndecodable
+	}
+	if _, err := content.Seek(0, io.SeekStart); err != nil {
+		return nil, err
+	}
+	return vips.Resize(ctx, r.runner, io.LimitReader(content, maxImageBytes),
+		".jpg[Q=80,strip,background=255]", sizePixels, "--size=down", "--export-profile=srgb")
 }
 
 // renderVideo serves the content over HTTP, because FFmpeg must seek to a video's index.

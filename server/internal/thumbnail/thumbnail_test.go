@@ -95,6 +95,17 @@ func getRotationArguments(t *testing.T, input string) string {
 	return "-i " + input + " -c copy -metadata:s:v rotate=90"
 }
 
+func TestImageThatDeclaresHugeDimensionsIsUndecodable(t *testing.T) {
+	var photo bytes.Buffer
+	require.NoError(t, jpeg.Encode(&photo, image.NewGray(image.Rect(0, 0, 8, 8)), nil))
+	// The frame header's height and width change from 8 to 60,000.
+	huge := bytes.Replace(photo.Bytes(), []byte("\xff\xc0\x00\x0b\x08\x00\x08\x00\x08"), []byte("\xff\xc0\x00\x0b\x08\xea\x60\xea\x60"), 1)
+
+	_, err := renderFile(t, "image/jpeg", writeFile(t, huge))
+
+	assert.ErrorIs(t, err, thumbnail.ErrUndecodable)
+}
+
 func TestOtherContentIsUndecodable(t *testing.T) {
 	path := writeFile(t, []byte(`<svg xmlns="http://www.w3.org/2000/svg" width="10" height="10"/>`))
 
