@@ -10,7 +10,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { useServices } from '@/device/services'
-import { type ColorName, spacing, spring } from '@/theme/tokens'
+import { type ColorName, getTint, spacing, spring } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
 import type { IconAction } from './action'
@@ -85,6 +85,7 @@ export function SwipeRow({
   const gesture = createSwipeGesture(offset, { leadingAction, trailingAction }, () =>
     haptics.play('impact'),
   )
+  const restingColor = isSelected ? getTint(colors.accentMail) : colors.surface
   const isDisplaced = (): boolean => Math.abs(offset.get()) >= 1
 
   return (
@@ -94,7 +95,7 @@ export function SwipeRow({
         <ActionBackground action={trailingAction} direction={-1} offset={offset} />
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={offsetStyle}>
+        <Animated.View style={[{ backgroundColor: colors.surface }, offsetStyle]}>
           <Pressable
             accessibilityActions={actions.map(({ label }) => ({ label, name: label }))}
             aria-label={accessibilityLabel}
@@ -106,7 +107,7 @@ export function SwipeRow({
             onPress={() => !isDisplaced() && onPress()}
             role="button"
             style={({ pressed }) => ({
-              backgroundColor: pressed || isSelected ? colors.inset : colors.surface,
+              backgroundColor: pressed ? colors.inset : restingColor,
             })}
             testID={testID}
           >

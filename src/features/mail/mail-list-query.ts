@@ -9,8 +9,8 @@ import {
   type SearchMailsData,
 } from '@/api/generated'
 
-export const PAGE_SIZE = 50
-export const MAX_PAGE_COUNT = 6
+const PAGE_SIZE = 50
+const MAX_PAGE_COUNT = 6
 
 export type SearchParameters = Omit<NonNullable<SearchMailsData['query']>, 'cursor' | 'limit'>
 

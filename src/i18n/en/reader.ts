@@ -7,7 +7,7 @@ export const reader = {
   undisclosedRecipients: 'to undisclosed recipients',
   fields: { from: 'From', replyTo: 'Reply to', to: 'To', cc: 'Cc', bcc: 'Bcc', date: 'Date' },
   body: 'Mail text',
-  imagesBlocked: 'Images are hidden, so the sender can’t track you.',
+  imagesBlocked: 'Images hidden for privacy',
   showImages: 'Show images',
   actualSize: 'Actual size',
   fitToScreen: 'Fit to screen',
