@@ -58,15 +58,21 @@ function scrollToEnd() {
   })
 }
 
+/** Keeps scrolling, as a finger does: FlashList ignores scroll events for 100 ms after a page swap. */
 async function loadNextPage() {
   const lastNumber = listLoadedNumbers().at(-1)
-  scrollToEnd()
-  await waitFor(() => expect(listLoadedNumbers().at(-1)).not.toBe(lastNumber), { interval: 5 })
+  await waitFor(() => {
+    if (listLoadedNumbers().at(-1) === lastNumber) scrollToEnd()
+    expect(listLoadedNumbers().at(-1)).not.toBe(lastNumber)
+  })
 }
 
 function wrapper({ children }: { children: ReactNode }) {
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
 }
+
+beforeAll(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }))
+afterAll(() => jest.useRealTimers())
 
 beforeEach(() => {
   newestNumber = 10_000
