@@ -143,6 +143,8 @@ it('ends public access when the link to a file is revoked', async () => {
 
   await chooseFileAction('Plan.txt', 'Share a link')
   await pressButton('Revoke link')
+  await screen.findByText('Revoke this link?')
+  await pressTopButton('Revoke link')
 
   await waitFor(async () => expect((await fetch(url)).status).toBe(410))
 })

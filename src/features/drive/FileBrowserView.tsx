@@ -104,7 +104,9 @@ function useSelectionChrome(props: FileBrowserViewProps): ScreenChrome {
 function useBrowsingChrome(props: FileBrowserViewProps): ScreenChrome {
   const { group, searchText, onSearchTextChange } = props
   const { t } = useTranslation(['drive', 'common', 'groups'])
-  const isEmpty = props.listState.status === 'ready' && props.files.length === 0
+  const { status } = props.listState
+  // An empty folder has an upload button of its own, and a loading one may turn out empty.
+  const hasUploadButton = status === 'ready' ? props.files.length > 0 : status !== 'loading'
   return {
     title: group?.name ?? t('title'),
     subtitle: group?.subtitle,
@@ -137,7 +139,7 @@ function useBrowsingChrome(props: FileBrowserViewProps): ScreenChrome {
           value={searchText}
         />
       ),
-    floatingButton: searchText === null && !isEmpty && (
+    floatingButton: searchText === null && hasUploadButton && (
       <FloatingButton icon={Upload} label={t('upload')} onPress={props.onUpload} />
     ),
   }
