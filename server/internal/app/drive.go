@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"dialpost.example/server/internal/backup"
 	"dialpost.example/server/internal/drive"
 	"dialpost.example/server/internal/group"
 	"dialpost.example/server/internal/quota"
@@ -16,6 +17,7 @@ import (
 
 // buildDriveServices needs the mail services.
 func (a *App) buildDriveServices(smsClient *sms.Client) {
+	a.Backup = &backup.Service{DB: a.DB}
 	a.Groups = &group.Service{DB: a.DB, Clock: a.Clock, Events: a.Events, SMS: smsClient, PublicURL: a.Links.PublicURL}
 	a.Drive = &drive.Service{
 		DB: a.DB, Clock: a.Clock, Events: a.Events, Blobs: a.Blobs, Mails: a.Mails, Thumbnails: thumbnail.NewRenderer(),

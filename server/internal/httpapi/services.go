@@ -4,6 +4,7 @@ import (
 	"dialpost.example/server/internal/ai"
 	"dialpost.example/server/internal/alert"
 	"dialpost.example/server/internal/auth"
+	"dialpost.example/server/internal/backup"
 	"dialpost.example/server/internal/billing"
 	"dialpost.example/server/internal/drive"
 	"dialpost.example/server/internal/export"
@@ -31,6 +32,7 @@ type Services struct {
 
 	Drive  *drive.Service
 	Groups *group.Service
+	Backup *backup.Service
 	Notes  *note.Service
 
 	AI      *ai.Service

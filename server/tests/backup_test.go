@@ -1,0 +1,112 @@
+package tests
+
+import (
+	"crypto/sha256"
+	"fmt"
+	"slices"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"dialpost.example/server/internal/httpapi/generated"
+)
+
+const backupPhoto = "the bytes of a photo"
+
+var (
+	backupPhotoHash = fmt.Sprintf("%x", sha256.Sum256([]byte(backupPhoto)))
+
+	photoUnknown = generated.BackupHashCheck{StoredHashes: []string{}, DeletedHashes: []string{}}
+	photoStored  = generated.BackupHashCheck{StoredHashes: []string{backupPhotoHash}, DeletedHashes: []string{}}
+	photoDeleted = generated.BackupHashCheck{StoredHashes: []string{}, DeletedHashes: []string{backupPhotoHash}}
+)
+
+func (u driveUser) backUpPhoto() generated.DriveFile {
+	return u.upload("IMG_1.jpg", backupPhoto, fromSource("backup_photo"))
+}
+
+func (u driveUser) checkPhoto() generated.BackupHashCheck {
+	return requireJSON[generated.BackupHashCheck](u.t, u.Client, "POST /backup/hashes/check", object{"hashes": []string{backupPhotoHash}})
+}
+
+func (u driveUser) listDeletedHashes(query string) generated.BackupHashPage {
+	return requireJSON[generated.BackupHashPage](u.t, u.Client, "GET /backup/hashes/deleted"+query, nil)
+}
+
+func TestBackupCheckConfirmsVerifiedFile(t *testing.T) {
+	user := startDrive(t)
+	user.backUpPhoto()
+
+	assert.Equal(t, photoStored, user.checkPhoto())
+}
+
+func TestBackupCheckIgnoresCopiesThatAreNotSafe(t *testing.T) {
+	owner := startDrive(t)
+	for name, arrange := range map[string]func(driveUser){
+		"incomplete upload": func(user driveUser) {
+			user.startUpload(describeFile("IMG_1.jpg", backupPhoto, fromSource("backup_photo")), backupPhoto)
+		},
+		"content that differs from its declared hash": func(user driveUser) {
+			fileID := user.startUpload(describeFile("IMG_1.jpg", backupPhoto, fromSource("backup_photo")), "THE BYTES OF A PHOTO")
+			require.Equal(t, "400 checksumMismatch", user.getRefusal(formatFileRoute("POST", fileID, "/complete"), nil))
+		},
+		"temporary file":      func(user driveUser) { user.upload("IMG_1.jpg", backupPhoto, inArea("temporary")) },
+		"group file":          func(user driveUser) { user.upload("IMG_1.jpg", backupPhoto, inGroup(user.createGroup())) },
+		"another user's file": func(driveUser) { owner.backUpPhoto() },
+	} {
+		user := owner.signInOther()
+		arrange(user)
+
+		assert.Equal(t, photoUnknown, user.checkPhoto(), name)
+	}
+}
+
+func TestBackupCheckReportsPhotoInTrashedFolderAsDeleted(t *testing.T) {
+	user := startDrive(t)
+	photo := user.backUpPhoto()
+
+	user.send(formatFileRoute("DELETE", *photo.ParentID, ""), nil)
+
+	assert.Equal(t, photoDeleted, user.checkPhoto())
+}
+
+func TestBackupRemembersPhotoAfterTrashExpires(t *testing.T) {
+	user := startDrive(t)
+	photo := user.backUpPhoto()
+
+	require.NoError(t, user.server.App.DB.Exec("DELETE FROM files WHERE id = ?", photo.ID).Error)
+
+	assert.Equal(t, photoDeleted, user.checkPhoto())
+}
+
+func TestBackupRemembersManualUploadThatPhoneReliedOn(t *testing.T) {
+	user := startDrive(t)
+	photo := user.upload("Holiday.jpg", backupPhoto)
+	require.Equal(t, photoStored, user.checkPhoto())
+
+	user.send(formatFileRoute("DELETE", photo.ID, ""), nil)
+
+	assert.Equal(t, []string{backupPhotoHash}, user.listDeletedHashes("").Items)
+}
+
+func TestForgottenPhotoCanBeBackedUpAgain(t *testing.T) {
+	user := startDrive(t)
+	user.send(formatFileRoute("DELETE", user.backUpPhoto().ID, ""), nil)
+
+	user.send("POST /backup/hashes/forget", object{"hashes": []string{backupPhotoHash}})
+
+	assert.Equal(t, photoUnknown, user.checkPhoto())
+}
+
+func TestDeletedHashesArePaged(t *testing.T) {
+	user := startDrive(t)
+	require.NoError(t, user.server.App.DB.Exec(
+		"INSERT INTO backup_hashes SELECT ?::uuid, sha256(int4send(number)) FROM generate_series(1, 1500) AS number", user.User.ID).Error)
+
+	firstPage := user.listDeletedHashes("")
+	lastPage := user.listDeletedHashes("?cursor=" + *firstPage.NextCursor)
+
+	assert.Len(t, slices.Compact(slices.Concat(firstPage.Items, lastPage.Items)), 1500)
+	assert.Nil(t, lastPage.NextCursor)
+}
