@@ -37,7 +37,9 @@ function useFileTexts(file: DriveFile): { name: string; size: string; details: s
   const size = file.isFolder
     ? t('itemCount', { count: file.childCount })
     : formatSize(file.sizeBytes)
-  const uploader = file.uploaderPhone && formatPhoneNumber(file.uploaderPhone)
+  // No-break spaces keep the number on one line.
+  const uploader =
+    file.uploaderPhone && formatPhoneNumber(file.uploaderPhone).replaceAll(' ', '\u00a0')
   const details = file.isFolder ? [size] : [size, formatDay(file.createdAt), uploader]
   return { name: getDisplayName(file, t), size, details: details.filter(Boolean).join(' · ') }
 }

@@ -81,6 +81,12 @@ export function useFolderNavigation(rootName: string, initialFolderId?: string):
   }
 }
 
-export function getThumbnailSource({ id, hasThumbnail }: DriveFile): ContentSource | undefined {
-  return hasThumbnail ? getAuthorizedSource(`/files/${id}/thumbnail`) : undefined
+const thumbnailSources = new WeakMap<DriveFile, ContentSource>()
+
+/** Returns the same object for the same `file`, because an image view reloads a new one. */
+export function getThumbnailSource(file: DriveFile): ContentSource | undefined {
+  if (file.hasThumbnail && !thumbnailSources.has(file)) {
+    thumbnailSources.set(file, getAuthorizedSource(`/files/${file.id}/thumbnail`))
+  }
+  return thumbnailSources.get(file)
 }

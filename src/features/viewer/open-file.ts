@@ -22,7 +22,3 @@ export function openFiles(files: ViewableFile[], index: number): void {
   useViewerStore.setState({ files, index })
   router.push('/viewer')
 }
-
-export function openFile(file: ViewableFile): void {
-  openFiles([file], 0)
-}
