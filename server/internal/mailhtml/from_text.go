@@ -6,7 +6,12 @@ import (
 	"strings"
 )
 
-const maxQuoteDepth = 16
+const (
+	maxQuoteDepth   = 16
+	maxLinksPerLine = 1000
+	// Text past maxMarkupBytes of output gets no links or block quotes, which can multiply its size.
+	maxMarkupBytes = 4 << 20
+)
 
 // linkPattern matches web and mail addresses. It is ASCII only, because Chinese text follows a URL
 // without a space.
@@ -26,6 +31,10 @@ func FromText(text string) string {
 	output.WriteString(`<div dir="auto" style="white-space:pre-wrap;overflow-wrap:anywhere">`)
 	openDepth, separator := 0, ""
 	for line := range strings.SplitSeq(text, "\n") {
+		if output.Len() > maxMarkupBytes {
+			output.WriteString("\n" + html.EscapeString(line))
+			continue
+		}
 		depth, content := cutQuotePrefix(line)
 		if depth != openDepth {
 			separator = strings.Repeat(`<blockquote type="cite">`, max(depth-openDepth, 0)) +
@@ -50,7 +59,7 @@ func cutQuotePrefix(line string) (depth int, content string) {
 func writeLinkedText(output *strings.Builder, line string) {
 	offset := 0
 	if strings.Contains(line, "://") || strings.Contains(line, "@") || strings.Contains(line, "www.") {
-		for _, match := range linkPattern.FindAllStringIndex(line, -1) {
+		for _, match := range linkPattern.FindAllStringIndex(line, maxLinksPerLine) {
 			label := trimTrailingPunctuation(line[match[0]:match[1]])
 			target := normalizeLink(label)
 			if target == "" {

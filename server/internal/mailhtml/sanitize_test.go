@@ -172,6 +172,17 @@ func TestSanitizeDoesNotMultiplyUnclosedFormatting(t *testing.T) {
 	assert.Less(t, len(mailhtml.Sanitize(source).HTML), 3*len(source))
 }
 
+func TestSanitizeReducesMarkupThatParsesInQuadraticTimeToText(t *testing.T) {
+	for name, source := range map[string]string{
+		"repeated body": strings.Repeat("<body a>", 1000),
+		"joined text":   strings.Repeat(strings.Repeat(" ", 80)+"</q>", 20_000),
+	} {
+		t.Run(name, func(t *testing.T) {
+			assert.Equal(t, mailhtml.FromText("readable"), mailhtml.Sanitize(source+"<b>readable</b>").HTML)
+		})
+	}
+}
+
 func TestSanitizeBoundsInlinedStyles(t *testing.T) {
 	source := "<style>" + strings.Repeat("p{margin:1px}", 4000) + "</style>" + strings.Repeat("<p>x</p>", 20_000)
 

@@ -101,8 +101,8 @@ func (sheet styleSheet) computeStyles(root *html.Node) map[*html.Node][]declarat
 			continue
 		}
 		for index := range sheet {
-			isMatch, testCount := sheet[index].match(element)
-			cost += testCount
+			isMatch, matchCost := sheet[index].match(element)
+			cost += matchCost
 			if isMatch {
 				cost += sheet[index].byteCount
 				styles[element] = append(styles[element], sheet[index].declarations...)
@@ -115,19 +115,29 @@ func (sheet styleSheet) computeStyles(root *html.Node) map[*html.Node][]declarat
 	return styles
 }
 
-func (r *rule) match(element *html.Node) (isMatch bool, testCount int) {
+func (r *rule) match(element *html.Node) (isMatch bool, cost int) {
 	index := len(r.segments) - 1
+	cost = getTestCost(element)
 	if !r.segments[index].Match(element) {
-		return false, 1
+		return false, cost
 	}
-	testCount = 1
 	for ancestor := element.Parent; ancestor != nil && index > 0; ancestor = ancestor.Parent {
-		testCount++
+		cost += getTestCost(ancestor)
 		if r.segments[index-1].Match(ancestor) {
 			index--
 		}
 	}
-	return index == 0, testCount
+	return index == 0, cost
+}
+
+// getTestCost grows with the attributes of element, which a selector may have to read.
+func getTestCost(element *html.Node) int {
+	const bytesPerUnit = 64
+	cost := 1
+	for _, attribute := range element.Attr {
+		cost += len(attribute.Val) / bytesPerUnit
+	}
+	return cost
 }
 
 // matchesMedia evaluates a media query list for a phone screen with the light colour scheme.

@@ -8,60 +8,14 @@ import (
 	"golang.org/x/net/html/atom"
 )
 
-const (
-	maxTagCount = 100_000
-	// maxClonedBytes bounds the formatting elements that tree construction may copy.
-	maxClonedBytes    = 32 << 20
-	nodeOverheadBytes = 100
-)
-
-// formattingElements are reopened by the HTML parser in every following block until they are closed.
-var formattingElements = []atom.Atom{
-	atom.A, atom.B, atom.Big, atom.Code, atom.Em, atom.Font, atom.I, atom.Nobr, atom.S, atom.Small,
-	atom.Strike, atom.Strong, atom.Tt, atom.U,
-}
-
 // parseBounded parses source unless its tree would be too large. html.Parse itself refuses more than
 // 512 open elements.
 func parseBounded(source string) (*html.Node, bool) {
-	if isTreeTooLarge(source) {
+	if isTooCostlyToParse(source) {
 		return nil, false
 	}
 	root, err := html.ParseWithOptions(strings.NewReader(source), html.ParseOptionEnableScripting(false))
 	return root, err == nil
-}
-
-// isTreeTooLarge estimates the size of the tree from the tokens of source.
-func isTreeTooLarge(source string) bool {
-	tokenizer := html.NewTokenizer(strings.NewReader(source))
-	openSizes := map[atom.Atom][]int{}
-	tagCount, openBytes, clonedBytes := 0, 0, 0
-	for tagCount <= maxTagCount && clonedBytes <= maxClonedBytes {
-		tokenType := tokenizer.Next()
-		if tokenType == html.ErrorToken {
-			return false
-		}
-		if tokenType == html.TextToken {
-			clonedBytes += openBytes
-			continue
-		}
-		tagCount++
-		tagSize := len(tokenizer.Raw()) + nodeOverheadBytes
-		name, _ := tokenizer.TagName()
-		element := atom.Lookup(name)
-		if !slices.Contains(formattingElements, element) {
-			continue
-		}
-		sizes := openSizes[element]
-		if tokenType != html.EndTagToken {
-			openSizes[element] = append(sizes, tagSize)
-			openBytes += tagSize
-		} else if len(sizes) > 0 {
-			openSizes[element] = sizes[:len(sizes)-1]
-			openBytes -= sizes[len(sizes)-1]
-		}
-	}
-	return true
 }
 
 func findBody(root *html.Node) *html.Node {

@@ -20,7 +20,7 @@ type Address struct {
 // addressTokenPattern matches an encoded word, a quoted string, an angle address, a comment, a
 // separator or a word. net/mail refuses a whole field for one fault, so fields are read from these.
 var addressTokenPattern = regexp.MustCompile(
-	`=\?[^?\s]*\?[bBqQ]\?[^?]*\?=|"(?:\\.|[^"\\])*"|<[^<>]*>?|\([^()]*\)|[,;:]|\s+|[^\s,;:"<(]+|.`)
+	`=\?[^?\s]*\?[bBqQ]\?[^?]*\?=|"(?:\\.|[^"\\])*"?|<[^<>]*>?|\([^()]*\)|[,;:]|\s+|[^\s,;:"<(]+|.`)
 
 // mailboxTokens collects the tokens of one mailbox.
 type mailboxTokens struct {
@@ -62,8 +62,8 @@ func (m *mailboxTokens) add(token string) {
 		m.angleAddress = strings.Trim(token[strings.LastIndex(token, ":")+1:], "<> \t")
 	case token[0] == '(' && len(token) > 1:
 		m.comment.WriteString(token)
-	case token[0] == '"' && len(token) > 1:
-		m.phrase.WriteString(quotedPairDecoder.Replace(token[1 : len(token)-1]))
+	case token[0] == '"':
+		m.phrase.WriteString(unquote(token))
 	default:
 		m.phrase.WriteString(token)
 	}

@@ -1,6 +1,7 @@
 package mimeparse_test
 
 import (
+	"encoding/binary"
 	"strings"
 	"testing"
 
@@ -79,4 +80,22 @@ func TestParseListsAnImageThatTheBodyDoesNotDisplay(t *testing.T) {
 	part := "Content-Type: image/png\r\nContent-Disposition: inline\r\nContent-ID: <unused@x>\r\n\r\n" + pngSignature
 
 	assert.False(t, parseAttachment(t, "text", part).Inline)
+}
+
+// buildTNEF returns a winmail.dat that holds 会议.pdf.
+func buildTNEF() string {
+	encodeAttribute := func(id uint32, data string) string {
+		header := binary.LittleEndian.AppendUint32(binary.LittleEndian.AppendUint32([]byte{2}, id), uint32(len(data)))
+		return string(header) + data + "\x00\x00"
+	}
+	const longName = "\x01\x00\x00\x00\x1f\x00\x07\x37\x01\x00\x00\x00\x0e\x00\x00\x00\x1a\x4f\xae\x8b.\x00p\x00d\x00f\x00\x00\x00"
+	return "\x78\x9f\x3e\x22\x00\x00" + encodeAttribute(0x69002, "") + encodeAttribute(0x18010, "SHORT~1.PDF\x00") +
+		encodeAttribute(0x6800f, "%PDF-1.7") + encodeAttribute(0x69005, longName)
+}
+
+func TestParseUnpacksTheFilesInWinmailDat(t *testing.T) {
+	message := mimeparse.Parse([]byte("Content-Type: application/ms-tnef; name=winmail.dat\r\n\r\n" + buildTNEF()))
+
+	require.Len(t, message.Attachments, 2)
+	assert.Equal(t, mimeparse.Attachment{Name: "会议.pdf", MIME: "application/pdf", Content: []byte("%PDF-1.7")}, message.Attachments[0])
 }

@@ -109,22 +109,31 @@ func decodesCleanly(content []byte, candidate encoding.Encoding) bool {
 // detectEncoding guesses the charset of unlabelled 8-bit content. The statistical detector needs a
 // few sentences; shorter text is taken as GB18030 if it has that shape, and otherwise as Western.
 func detectEncoding(content []byte) encoding.Encoding {
-	const sampleBytes, minSampleBytes, highConfidence, lowConfidence = 8 << 10, 64, 90, 30
-	var detected encoding.Encoding
-	result, err := chardet.NewHtmlDetector().DetectBest(content[:min(len(content), sampleBytes)])
-	if err == nil && len(content) >= minSampleBytes && result.Confidence >= lowConfidence {
-		detected = lookUpEncoding(result.Charset)
-	}
+	const highConfidence, lowConfidence = 90, 30
+	detected, confidence := runDetector(content)
 	switch {
-	case detected != nil && result.Confidence >= highConfidence:
+	case detected != nil && confidence >= highConfidence:
 		return detected
 	case hasPairedHighBytes(content) && decodesCleanly(content, simplifiedchinese.GB18030):
 		return simplifiedchinese.GB18030
-	case detected != nil:
+	case detected != nil && confidence >= lowConfidence:
 		return detected
 	default:
 		return charmap.Windows1252
 	}
+}
+
+// runDetector returns nil for content that is too short to judge. confidence is a percentage.
+func runDetector(content []byte) (detected encoding.Encoding, confidence int) {
+	const minSampleBytes, maxSampleBytes = 64, 8 << 10
+	if len(content) < minSampleBytes {
+		return nil, 0
+	}
+	result, err := chardet.NewHtmlDetector().DetectBest(content[:min(len(content), maxSampleBytes)])
+	if err != nil {
+		return nil, 0
+	}
+	return lookUpEncoding(result.Charset), result.Confidence
 }
 
 // hasPairedHighBytes reports that most non-ASCII bytes come in pairs, as in Chinese text and unlike

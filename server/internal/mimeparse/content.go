@@ -91,7 +91,12 @@ func (x *contentExtractor) classifyLeaf(part *entity) []*entity {
 	case isText && disposition != "attachment":
 		x.namedTextParts = append(x.namedTextParts, part)
 	}
-	x.attachments = append(x.attachments, newAttachment(part, fileName))
+	attachment := newAttachment(part, fileName)
+	if len(x.attachments) < maxEntityCount {
+		// The container stays listed, because it can hold more than files.
+		x.attachments = append(x.attachments, unpackTNEF(attachment.Content, x.fallbackCharset)...)
+	}
+	x.attachments = append(x.attachments, attachment)
 	return nil
 }
 

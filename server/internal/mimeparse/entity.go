@@ -161,14 +161,17 @@ func splitMultipart(body []byte, boundary string) [][]byte {
 	delimiter := []byte("--" + boundary)
 	var sections [][]byte
 	sectionStart := -1
-	for remainder := body; len(remainder) > 0 && len(sections) <= maxEntityCount; {
-		lineStart := len(body) - len(remainder)
-		var line []byte
-		line, remainder = cutLine(remainder)
-		suffix, hasDelimiter := bytes.CutPrefix(line, delimiter)
+	for remainder := body; len(sections) <= maxEntityCount; {
+		_, afterDelimiter, hasDelimiter := bytes.Cut(remainder, delimiter)
+		if !hasDelimiter {
+			break
+		}
+		lineStart := len(body) - len(afterDelimiter) - len(delimiter)
+		var suffix []byte
+		suffix, remainder = cutLine(afterDelimiter)
 		suffix = bytes.TrimRight(suffix, " \t")
 		isClosing := string(suffix) == "--"
-		if !hasDelimiter || len(suffix) > 0 && !isClosing {
+		if lineStart > 0 && body[lineStart-1] != '\n' || len(suffix) > 0 && !isClosing {
 			continue
 		}
 		if sectionStart >= 0 {

@@ -19,6 +19,7 @@ func FuzzParse(f *testing.F) {
 		buildMultipart("alternative", "\r\ntext", "Content-Type: text/html\r\n\r\n<img src=cid:a>"),
 		"Content-ID: <a>\r\nContent-Type: image/png\r\nContent-Transfer-Encoding: base64\r\n\r\naGk=",
 		"Content-Type: message/rfc822\r\nContent-Transfer-Encoding: quoted-printable\r\n\r\nSubject: =41=\r\n")))
+	f.Add([]byte("Content-Type: application/ms-tnef\r\n\r\n" + buildTNEF()))
 
 	f.Fuzz(func(t *testing.T, raw []byte) {
 		original := string(raw)

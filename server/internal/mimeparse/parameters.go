@@ -9,10 +9,9 @@ import (
 var (
 	mediaTypePattern     = regexp.MustCompile(`^[a-z0-9.+-]{1,60}/[a-z0-9.+_-]{1,120}$`)
 	parameterLinePattern = regexp.MustCompile(`^(?i)(boundary|charset|name|filename|format|type)[*0-9]*=`)
-	// parameterPattern also accepts a missing semicolon, an unterminated quote, and an unquoted value
-	// with spaces or special characters.
-	parameterPattern  = regexp.MustCompile(`([A-Za-z][A-Za-z0-9*_.-]*)\s*=\s*(?:"((?:\\.|[^"\\])*)\\?(?:"|$)|([^;]*))`)
-	quotedPairDecoder = strings.NewReplacer(`\"`, `"`, `\\`, `\`)
+	parameterNamePattern = regexp.MustCompile(`([A-Za-z][A-Za-z0-9*_.-]*)\s*=\s*`)
+	quotedStringPattern  = regexp.MustCompile(`^"(?:\\.|[^"\\])*"?`)
+	quotedPairDecoder    = strings.NewReplacer(`\"`, `"`, `\\`, `\`)
 )
 
 // parameters maps the lower-case parameter names of a field to their undecoded values.
@@ -30,31 +29,38 @@ func parseParameterizedField(field string) (string, parameters) {
 	}
 	parsed := parameters{}
 	for remainder := field[len(value):]; ; {
-		match := parameterPattern.FindStringSubmatchIndex(remainder)
+		match := parameterNamePattern.FindStringSubmatchIndex(remainder)
 		if match == nil {
 			return strings.ToLower(strings.Trim(value, `"'`)), parsed
 		}
 		name := strings.ToLower(remainder[match[2]:match[3]])
-		parameterValue, end := readParameterValue(name, remainder, match)
+		var parameterValue string
+		parameterValue, remainder = cutParameterValue(name, remainder[match[1]:])
 		if _, isRepeated := parsed[name]; !isRepeated {
 			parsed[name] = parameterValue
 		}
-		remainder = remainder[end:]
 	}
 }
 
-// readParameterValue returns the value in match, and the offset in field at which it ends.
-func readParameterValue(name, field string, match []int) (value string, end int) {
-	if isQuoted := match[4] >= 0; isQuoted {
-		return quotedPairDecoder.Replace(field[match[4]:match[5]]), match[1]
+// cutParameterValue reads the value at the start of text. It accepts an unterminated quote, a missing
+// semicolon, and an unquoted file name or boundary with spaces.
+func cutParameterValue(name, text string) (value, remainder string) {
+	if quoted := quotedStringPattern.FindString(text); quoted != "" {
+		return unquote(quoted), text[len(quoted):]
 	}
-	value = strings.TrimRight(field[match[6]:match[7]], " \t")
-	if allowsSpaces := strings.Contains(name, "name") || name == "boundary"; !allowsSpaces {
-		if space := strings.IndexAny(value, " \t"); space >= 0 {
-			value = value[:space]
-		}
+	terminators := "; \t"
+	if strings.Contains(name, "name") || name == "boundary" {
+		terminators = ";"
 	}
-	return value, match[6] + len(value)
+	if end := strings.IndexAny(text, terminators); end >= 0 {
+		return strings.TrimRight(text[:end], " \t"), text[end:]
+	}
+	return text, ""
+}
+
+// unquote decodes a quoted string whose closing quote may be missing.
+func unquote(quoted string) string {
+	return quotedPairDecoder.Replace(strings.TrimSuffix(quoted[1:], `"`))
 }
 
 // getText returns the decoded parameter called name. It may be an RFC 2231 extended value or

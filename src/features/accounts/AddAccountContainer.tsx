@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto'
 import { router } from 'expo-router'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useRef } from 'react'
 
 import { addAccount } from '@/api/generated'
 import { selectAccount } from '@/features/inbox/account-selection'
@@ -13,11 +13,14 @@ import { useDiscardGuard } from './use-discard-guard'
 const emptyValues = suggestValues('', undefined)
 
 export function AddAccountContainer(): ReactElement {
-  const [id] = useState(() => randomUUID())
+  // A repeated request keeps its ID, in case the first one was saved and its answer was lost.
+  const idsByAddress = useRef<Record<string, string>>({})
   const guard = useDiscardGuard()
   const test = useConnectionTest(
     (values, signal) => {
       const address = parseAddress(values.address) ?? values.address
+      const id = idsByAddress.current[address] ?? randomUUID()
+      idsByAddress.current[address] = id
       return addAccount({ body: { id, address, connection: toAccountConnection(values) }, signal })
     },
     (account) => {

@@ -1,9 +1,10 @@
 import { type ReactElement, useRef, useState } from 'react'
-import type { UseFormReturn } from 'react-hook-form'
+import { type UseFormReturn, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Card } from '@/components/ui/card'
+import { Chip } from '@/components/ui/chip'
 import { FormTextField } from '@/components/ui/form-text-field'
 import { ListRow } from '@/components/ui/list-row'
 import { Separator } from '@/components/ui/separator'
@@ -13,6 +14,8 @@ import { spacing } from '@/theme/tokens'
 import {
   type ConnectionValues,
   followAddress,
+  getDomain,
+  listAddressCompletions,
   parseAddress,
   suggestValues,
 } from './connection-model'
@@ -44,6 +47,11 @@ export function AddressCard({ form, preset, hasAddress }: AddressCardProps): Rea
     previousAddress.current = values.address
   }
 
+  function completeAddress(address: string): void {
+    form.setValue('address', address, { shouldDirty: true, shouldValidate: true })
+    changeAddress()
+  }
+
   function choosePreset(option: ProviderPreset | undefined): void {
     setServers(suggestValues(form.getValues('address'), option))
     setIsSheetOpen(false)
@@ -58,7 +66,6 @@ export function AddressCard({ form, preset, hasAddress }: AddressCardProps): Rea
           autoCorrect={false}
           autoFocus={!hasAddress}
           control={form.control}
-          hint={hasAddress ? undefined : t('form.addressHint')}
           inputMode="email"
           label={t('form.address')}
           maxLength={320}
@@ -70,6 +77,7 @@ export function AddressCard({ form, preset, hasAddress }: AddressCardProps): Rea
             validate: (address) => !!parseAddress(address) || t('errors.invalidAccountAddress'),
           }}
         />
+        {!hasAddress && <AddressCompletions form={form} onPress={completeAddress} />}
       </View>
       {hasAddress && (
         <>
@@ -96,6 +104,24 @@ export function AddressCard({ form, preset, hasAddress }: AddressCardProps): Rea
   )
 }
 
+interface AddressCompletionsProps {
+  form: UseFormReturn<ConnectionValues>
+  onPress: (address: string) => void
+}
+
+function AddressCompletions({ form, onPress }: AddressCompletionsProps): ReactElement | null {
+  const completions = listAddressCompletions(useWatch({ control: form.control, name: 'address' }))
+  if (completions.length === 0) return null
+  return (
+    <View style={styles.completions}>
+      {completions.map((address) => (
+        <Chip key={address} label={`@${getDomain(address)}`} onPress={() => onPress(address)} />
+      ))}
+    </View>
+  )
+}
+
 const styles = StyleSheet.create({
-  field: { padding: spacing.lg },
+  field: { gap: spacing.md, padding: spacing.lg },
+  completions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 })

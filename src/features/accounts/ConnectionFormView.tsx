@@ -1,3 +1,4 @@
+import Mails from 'lucide-react-native/icons/mails'
 import Server from 'lucide-react-native/icons/server'
 import { type ReactElement, useEffect, useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
@@ -9,6 +10,7 @@ import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { ListRow } from '@/components/ui/list-row'
 import { Screen } from '@/components/ui/screen'
+import { EmptyState } from '@/components/ui/states'
 
 import { AddressCard } from './AddressCard'
 import { type ConnectionValues, getPreset, parseAddress } from './connection-model'
@@ -53,6 +55,7 @@ export function ConnectionFormView(props: ConnectionFormViewProps): ReactElement
       title={t(mode === 'add' ? 'add' : 'editConnection')}
     >
       {mode === 'add' && <AddressCard form={form} hasAddress={hasAddress} preset={preset} />}
+      {!hasAddress && <EmptyState color="accentMail" icon={Mails} message={t('form.introduction')} title={t('form.introductionTitle')} />}
       {hasAddress && (
         <CredentialCard
           control={form.control}

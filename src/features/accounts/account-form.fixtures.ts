@@ -22,6 +22,7 @@ const manualValues = { ...suggestValues(workAccount.address, undefined), passwor
 
 export const fixtures = defineFixtures(ConnectionFormView, {
   empty: props,
+  typing: { ...props, initialValues: suggestValues('yulan', undefined) },
   preset: { ...props, initialValues: suggestProvider('qq.com') },
   outlook: { ...props, initialValues: suggestProvider('outlook.com') },
   manual: { ...props, initialValues: manualValues },

@@ -4,6 +4,7 @@ import {
   followSecurity,
   getPreset,
   isValidPort,
+  listAddressCompletions,
   parseAddress,
   suggestValues,
   toAccountConnection,
@@ -37,6 +38,10 @@ it.each([
   const { host } = enterAddress(address).imap
 
   expect([getPreset(host)?.id, host]).toEqual([expectedId, expectedHost])
+})
+
+it('completes a partly typed domain', () => {
+  expect(listAddressCompletions('Jo@12')).toEqual(['jo@126.com'])
 })
 
 it('keeps an edited server when the address changes', () => {

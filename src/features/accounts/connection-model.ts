@@ -52,6 +52,15 @@ export function getDomain(address: string): string {
   return address.slice(address.lastIndexOf('@') + 1)
 }
 
+const commonDomains = ['qq.com', '163.com', '126.com', '139.com', 'gmail.com', 'icloud.com']
+
+/** Returns the addresses at common providers that start with `text`, once it has a local part. */
+export function listAddressCompletions(text: string): string[] {
+  const [localPart, typedDomain = ''] = normalizeName(text).split('@')
+  if (!localPart) return []
+  return commonDomains.filter((domain) => domain.startsWith(typedDomain)).map((domain) => `${localPart}@${domain}`)
+}
+
 export function isValidPort(text: string): boolean {
   const port = normalizeName(text)
   return /^\d+$/.test(port) && Number(port) >= 1 && Number(port) <= 65535

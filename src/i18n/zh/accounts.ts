@@ -43,7 +43,8 @@ export const accounts: Translation<'accounts'> = {
   discard: { title: '放弃更改？', message: '你填写的内容还没有保存。', action: '放弃' },
   form: {
     address: '邮箱地址',
-    addressHint: '支持 QQ 邮箱、163、Gmail、iCloud 和大多数企业邮箱。',
+    introductionTitle: '所有邮件，一处收发',
+    introduction: '可添加 QQ 邮箱、163、Gmail、iCloud 或企业邮箱，原邮箱里的邮件照常保留。',
     provider: '服务商',
     otherProvider: '其他（IMAP）',
     username: '用户名',
