@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"encoding/base64"
 	"encoding/hex"
+	"slices"
 	"strings"
 )
 
@@ -92,7 +93,7 @@ func decodeUuencode(encoded []byte) []byte {
 		}
 		// Transports strip trailing spaces, which stand for zero bits.
 		byteCount := int(line[0] - ' ')
-		padded := append(line[1:], bytes.Repeat([]byte(" "), 2*byteCount+4)...)
+		padded := slices.Concat(line[1:], bytes.Repeat([]byte(" "), 2*byteCount+4))
 		if content, err := uuencoding.AppendDecode(nil, padded[:(byteCount+2)/3*4]); err == nil {
 			decoded = append(decoded, content[:byteCount]...)
 		}

@@ -95,7 +95,7 @@ func TestPasswordIsNotSentWhenStartTLSIsRefused(t *testing.T) {
 
 func TestNormalizeReadsAPastedHost(t *testing.T) {
 	for host, expected := range map[string]provider.Server{
-		" IMAP.Corp.Example ":         {Host: "imap.corp.example", Port: 993},
+		"\tIMAP. Corp.Example\n":      {Host: "imap.corp.example", Port: 993},
 		"imap.corp.example:1993":      {Host: "imap.corp.example", Port: 1993},
 		"imaps://imap.corp.example/":  {Host: "imap.corp.example", Port: 993},
 		"\u202Dｉｍａｐ。corp.example：143": {Host: "imap.corp.example", Port: 143},

@@ -55,7 +55,14 @@ export function ConnectionFormView(props: ConnectionFormViewProps): ReactElement
       title={t(mode === 'add' ? 'add' : 'editConnection')}
     >
       {mode === 'add' && <AddressCard form={form} hasAddress={hasAddress} preset={preset} />}
-      {!hasAddress && <EmptyState color="accentMail" icon={Mails} message={t('form.introduction')} title={t('form.introductionTitle')} />}
+      {!hasAddress && (
+        <EmptyState
+          color="accentMail"
+          icon={Mails}
+          message={t('form.introduction')}
+          title={t('form.introductionTitle')}
+        />
+      )}
       {hasAddress && (
         <CredentialCard
           control={form.control}

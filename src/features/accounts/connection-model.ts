@@ -58,7 +58,9 @@ const commonDomains = ['qq.com', '163.com', '126.com', '139.com', 'gmail.com', '
 export function listAddressCompletions(text: string): string[] {
   const [localPart, typedDomain = ''] = normalizeName(text).split('@')
   if (!localPart) return []
-  return commonDomains.filter((domain) => domain.startsWith(typedDomain)).map((domain) => `${localPart}@${domain}`)
+  return commonDomains
+    .filter((domain) => domain.startsWith(typedDomain))
+    .map((domain) => `${localPart}@${domain}`)
 }
 
 export function isValidPort(text: string): boolean {

@@ -48,7 +48,8 @@ export const accounts = {
   form: {
     address: 'Mail address',
     introductionTitle: 'All your mail in one app',
-    introduction: 'Add QQ Mail, 163, Gmail, iCloud or your company mailbox. Your mail stays there too.',
+    introduction:
+      'Add QQ Mail, 163, Gmail, iCloud or your company mailbox. Your mail stays there too.',
     provider: 'Provider',
     otherProvider: 'Other (IMAP)',
     username: 'User name',
