@@ -123,10 +123,14 @@ func (s *Service) selectNewMails(ctx context.Context, target ingestTarget, batch
 		}
 		mailIDs[index] = batch[index].ID
 	}
-	var storedIDs []uuid.UUID
-	err := s.DB.WithContext(ctx).Model(&Mail{}).
-		Where("id IN ? AND user_id = ?", mailIDs, target.account.UserID).Pluck("id", &storedIDs).Error
-	isStored := func(incoming Incoming) bool { return slices.Contains(storedIDs, incoming.ID) }
+	var stored []Mail
+	err := s.DB.WithContext(ctx).Select("id", "user_id").Find(&stored, "id IN ?", mailIDs).Error
+	if slices.ContainsFunc(stored, func(row Mail) bool { return row.UserID != target.account.UserID }) {
+		return nil, nil, apperror.NewNotFound("mail")
+	}
+	isStored := func(incoming Incoming) bool {
+		return slices.ContainsFunc(stored, func(row Mail) bool { return row.ID == incoming.ID })
+	}
 	return mailIDs, slices.DeleteFunc(batch, isStored), err
 }
 
