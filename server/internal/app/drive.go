@@ -13,6 +13,7 @@ import (
 	"dialpost.example/server/internal/sharelink"
 	"dialpost.example/server/internal/sms"
 	"dialpost.example/server/internal/thumbnail"
+	"dialpost.example/server/internal/vault"
 )
 
 // buildDriveServices needs the mail services.
@@ -22,6 +23,7 @@ func (a *App) buildDriveServices(smsClient *sms.Client) {
 	a.Drive = &drive.Service{
 		DB: a.DB, Clock: a.Clock, Events: a.Events, Blobs: a.Blobs, Mails: a.Mails, Thumbnails: thumbnail.NewRenderer(),
 	}
+	a.Vaults = &vault.Service{DB: a.DB, Clock: a.Clock, Events: a.Events, Drive: a.Drive}
 	a.Links.GetFile = func(ctx context.Context, userID, fileID uuid.UUID) (sharelink.File, error) {
 		file, err := a.Drive.GetShareable(ctx, userID, fileID)
 		if err != nil {

@@ -16,6 +16,7 @@ import (
 	"dialpost.example/server/internal/sharelink"
 	"dialpost.example/server/internal/support"
 	"dialpost.example/server/internal/user"
+	"dialpost.example/server/internal/vault"
 )
 
 // Services are the domain services that the handlers call.
@@ -32,6 +33,7 @@ type Services struct {
 
 	Drive  *drive.Service
 	Groups *group.Service
+	Vaults *vault.Service
 	Backup *backup.Service
 	Notes  *note.Service
 
