@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/internal/httpapi/generated"
 )
@@ -45,8 +46,9 @@ func TestRefusedSendKeepsItsDraft(t *testing.T) {
 	composition := writer.composeMail("a@harbour.example", "b@harbour.example")
 	draftID := writer.saveDraft(composition)
 
-	requireProblem(t, writer.Client, "PUT /outbox/"+uuid.NewString(), generated.SendRequest{Composition: composition, DraftID: &draftID})
+	problem := requireProblem(t, writer.Client, "PUT /outbox/"+uuid.NewString(), generated.SendRequest{Composition: composition, DraftID: &draftID})
 
+	require.Equal(t, "dailySendLimit", problem.Code)
 	assert.Equal(t, draftID, writer.getOnlyMail("drafts").ID)
 }
 
@@ -56,7 +58,7 @@ func TestDraftAttachmentOutlivesItsUpload(t *testing.T) {
 	composition.Attachments = append(composition.Attachments, writer.uploadFile("temporary", "plan.pdf", []byte("plan")))
 	writer.saveDraft(composition)
 	writer.runAttemptsAfter(8 * 24 * time.Hour)
-	requireProblem(t, writer.Client, "GET /files/"+composition.Attachments[0].ID.String(), nil)
+	require.Equal(t, 404, requireProblem(t, writer.Client, "GET /files/"+composition.Attachments[0].ID.String(), nil).Status)
 
 	writer.sendMail(composition)
 
