@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react'
 
 import { AlertWorker } from '@/features/alerts/AlertWorker'
+import { SignInNoticeWorker } from '@/features/devices/SignInNoticeWorker'
 import { OutboxWorker } from '@/features/outbox/OutboxWorker'
+import { SupportWorker } from '@/features/support/SupportWorker'
 import { UploadQueueWorker } from '@/features/uploads/UploadQueueWorker'
 
 import { SyncWorker } from './SyncWorker'
@@ -12,6 +14,8 @@ export function BackgroundWorkers(): ReactElement {
     <>
       <SyncWorker />
       <AlertWorker />
+      <SignInNoticeWorker />
+      <SupportWorker />
       <UploadQueueWorker />
       <OutboxWorker />
     </>

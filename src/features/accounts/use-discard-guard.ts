@@ -3,6 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import type { DialogOptions } from '@/components/ui/dialog'
 import { confirmAction } from '@/components/ui/dialogs'
 
 interface DiscardGuard {
@@ -12,7 +13,7 @@ interface DiscardGuard {
 }
 
 /** Asks before a button, a swipe or Android's back key closes a screen with unsaved input. */
-export function useDiscardGuard(): DiscardGuard {
+export function useDiscardGuard(customQuestion?: DialogOptions): DiscardGuard {
   const { t } = useTranslation('accounts')
   const navigation = useNavigation()
   const [isDirty, setIsDirty] = useState(false)
@@ -24,6 +25,7 @@ export function useDiscardGuard(): DiscardGuard {
       message: t('discard.message'),
       confirmLabel: t('discard.action'),
       isDestructive: true,
+      ...customQuestion,
     }
     return isLeaving.current || confirmAction(question)
   }

@@ -4,7 +4,7 @@ import type { NewUpload } from '@/api/generated'
 import { type FileStorage, type LocalPath, USER_DOCUMENTS_DIRECTORY } from '@/device/file-storage'
 import { createRecordStore } from '@/storage/record-store'
 
-export type UploadOwner = 'composer' | 'notes' | 'drive' | 'vault' | 'backup'
+export type UploadOwner = 'composer' | 'notes' | 'feedback' | 'drive' | 'vault' | 'backup'
 
 /** Where the server puts the file. Empty means the root of the drive. */
 export type UploadTarget = Omit<NewUpload, 'id' | 'name' | 'mime' | 'sizeBytes' | 'sha256'>

@@ -6,6 +6,7 @@ const MAX_CONCURRENT_UPLOADS = 4
 const priorities: Record<UploadOwner, number> = {
   composer: 0,
   notes: 0,
+  feedback: 0,
   drive: 1,
   vault: 1,
   backup: 2,

@@ -1,0 +1,1 @@
+export { MeContainer as default } from '@/features/me/MeContainer'

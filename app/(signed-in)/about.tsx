@@ -1,0 +1,1 @@
+export { AboutContainer as default } from '@/features/me/AboutContainer'

@@ -1,0 +1,1 @@
+export { DeleteAccountContainer as default } from '@/features/account-data/DeleteAccountContainer'

@@ -1,0 +1,1 @@
+export { DevicesContainer as default } from '@/features/devices/DevicesContainer'

@@ -1,0 +1,1 @@
+export { ExportContainer as default } from '@/features/account-data/ExportContainer'

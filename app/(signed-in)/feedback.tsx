@@ -1,0 +1,1 @@
+export { FeedbackContainer as default } from '@/features/support/FeedbackContainer'

@@ -1,0 +1,1 @@
+export { HelpArticleContainer as default } from '@/features/support/HelpArticleContainer'

@@ -1,0 +1,1 @@
+export { HelpContainer as default } from '@/features/support/HelpContainer'

@@ -1,0 +1,1 @@
+export { ChatContainer as default } from '@/features/support/ChatContainer'

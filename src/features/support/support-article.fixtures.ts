@@ -1,0 +1,7 @@
+import { defineFixtures, noop } from '@/lib/fixtures'
+
+import { HelpArticleView } from './HelpArticleView'
+
+export const fixtures = defineFixtures(HelpArticleView, {
+  steps: { articleId: 'addAccount', onOpenChat: noop, onBack: noop },
+})

@@ -1,0 +1,20 @@
+export const devices = {
+  title: 'Signed-in devices',
+  current: 'This device',
+  others: 'Other devices',
+  unnamed: 'Unknown device',
+  signedInAt: 'Signed in: {{time}}',
+  lastUsedAt: 'Last used: {{time}}',
+  noOthers: 'You aren’t signed in anywhere else.',
+  advice: 'Sign out any device that you don’t recognise, then tell customer service.',
+  newSignIn_one: 'New sign-in on {{name}}',
+  newSignIn_other: '{{count}} new sign-ins, the latest on {{name}}',
+  review: 'Review',
+  signOut: {
+    action: 'Sign out',
+    label: 'Sign out {{name}}',
+    title: 'Sign out {{name}}?',
+    message: 'It loses access at once. Signing in again takes your SIM or a text-message code.',
+    done: '{{name}} is signed out',
+  },
+} as const

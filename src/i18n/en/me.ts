@@ -1,0 +1,26 @@
+export const me = {
+  title: 'Me',
+  copyAddress: 'Copy address',
+  addressCopied: 'Address copied',
+  chat: 'Customer service',
+  chatUnread: 'Customer service, {{count}} unread',
+  sections: { mail: 'Mail', settings: 'Settings', account: 'Your account', support: 'Support' },
+  alerts: { both: 'Push, SMS', push: 'Push', sms: 'SMS', off: 'Off' },
+  beta: {
+    title: 'AI tools beta',
+    none: 'Write, summarise and reply',
+    pending: 'The tools appear once we approve you',
+    active: 'Find them when you read or write mail',
+    join: 'Join',
+    joinLabel: 'Join the AI tools beta',
+    badges: { pending: 'Waiting', active: 'On' },
+  },
+  language: { title: 'Language', system: 'Automatic', en: 'English', zh: '简体中文' },
+  appearance: { title: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark' },
+  about: {
+    title: 'About',
+    name: 'Dialpost',
+    tagline: 'Your number is your mailbox.',
+    version: 'Version {{version}}',
+  },
+} as const
