@@ -26,20 +26,32 @@ var undecomposedLetters = map[rune]rune{'ø': 'o', 'đ': 'd', 'ł': 'l', 'ı': '
 
 // foldText removes the differences of case, width and accents, and drops invisible format characters.
 func foldText(text string) string {
-	if isASCII(text) {
-		return strings.ToLower(text)
+	if !strings.ContainsFunc(text, needsNormalization) {
+		return strings.Map(foldSimpleCharacter, text)
 	}
 	decomposed := cases.Fold().String(norm.NFKD.String(text))
 	return norm.NFC.String(strings.Map(stripAccent, decomposed))
 }
 
-func isASCII(text string) bool {
-	for index := range len(text) {
-		if text[index] >= utf8.RuneSelf {
-			return false
-		}
+// needsNormalization is false for the characters of ordinary English and Chinese text, which fold much faster
+// one at a time.
+func needsNormalization(character rune) bool {
+	return character >= utf8.RuneSelf && !isCommonHan(character) && !isFullWidthASCII(character) &&
+		!strings.ContainsRune("。、《》【】「」“”‘’—", character)
+}
+
+func foldSimpleCharacter(character rune) rune {
+	if isFullWidthASCII(character) {
+		character -= '！' - '!'
 	}
-	return true
+	if character >= utf8.RuneSelf {
+		return character
+	}
+	return unicode.ToLower(character)
+}
+
+func isFullWidthASCII(character rune) bool {
+	return character >= '！' && character <= '～'
 }
 
 func stripAccent(character rune) rune {
