@@ -22,7 +22,7 @@ body {
 
 /* Containment keeps the mail's own styles from drawing over the page. */
 .body { contain: content; overflow-x: auto; }
-.body.own-colors { --accent: #2563eb; --secondary: #595959; --separator: #00000014; border-radius: 10px; background: #ffffff; color: #262626; color-scheme: light; }
+.body.own-colors { margin: 0 -8px; padding: 8px; --accent: #2563eb; --secondary: #595959; --separator: #00000014; border-radius: 10px; background: #ffffff; color: #262626; color-scheme: light; }
 .body > :first-child { margin-top: 0; }
 .body * { box-sizing: border-box; min-width: 0 !important; max-width: 100%; }
 .body img { height: auto; }

@@ -27,7 +27,8 @@ function fitContent() {
   post({ type: 'layout', height, isWide: width > frameWidth * 1.1 })
 }
 
-addEventListener('resize', fitContent)
+// A view that gets its first size after the page has loaded fires no resize event.
+new ResizeObserver(fitContent).observe(frame)
 document.addEventListener('load', fitContent, true)
 document.addEventListener('error', fitContent, true)
 document.addEventListener('toggle', fitContent, true)

@@ -9,7 +9,6 @@ import { USER_CACHE_DIRECTORY } from '@/device/file-storage'
 import { useServices } from '@/device/services'
 import { createMailDocument } from '@/features/reader/mail-document'
 import { toSafeFileName } from '@/features/viewer/viewer-model'
-import { useFormatters } from '@/lib/use-formatters'
 
 import { createScreenshotBody } from './screenshot-body'
 import type { Size } from './screenshot-model'
@@ -41,10 +40,9 @@ export function ScreenshotContainer({
 }: ScreenshotContainerProps): ReactElement {
   const { t } = useTranslation('sharing')
   const { files, shareSheet } = useServices()
-  const { formatDateTime } = useFormatters()
   const [tileSize] = useState(getTileSize)
   const [nonce] = useState(randomUUID)
-  const bodyHtml = createScreenshotBody(mail, formatDateTime(mail.receivedAt))
+  const bodyHtml = createScreenshotBody(mail)
 
   async function shareScreenshot(png: Uint8Array): Promise<void> {
     const name = toSafeFileName(`${mail.subject || t('screenshot.title')}.png`)

@@ -15,8 +15,13 @@ function formatRecipients(label: string, addresses: MailAddress[]): string {
   return names && formatNote(`${label} ${names}`)
 }
 
+/** An image is read later, when "Today" would be wrong. */
+function formatAbsoluteTime(time: string): string {
+  return new Date(time).toLocaleString(i18n.language, { dateStyle: 'medium', timeStyle: 'short' })
+}
+
 /** Returns the body of `mail` under its header and above the names of its attachments. Bcc is left out. */
-export function createScreenshotBody(mail: Mail, formattedDate: string): string {
+export function createScreenshotBody(mail: Mail): string {
   const t = i18n.getFixedT(null, 'mail')
   const rule = `<div style="clear: both; margin: 16px 0; border-top: 1px solid ${separator}"></div>`
   const attachments = mail.attachments.map(({ name }) => formatNote(name)).join('')
@@ -26,7 +31,7 @@ export function createScreenshotBody(mail: Mail, formattedDate: string): string 
     mail.fromName && formatNote(mail.from),
     formatRecipients(i18n.t('reader:fields.to'), mail.to),
     formatRecipients(i18n.t('reader:fields.cc'), mail.cc),
-    formatNote(formattedDate),
+    formatNote(formatAbsoluteTime(mail.receivedAt)),
     rule,
     `<div style="display: flow-root">${mail.bodyHtml}</div>`,
     attachments && rule,

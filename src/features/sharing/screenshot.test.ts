@@ -4,7 +4,7 @@ import { createScreenshotBody } from './screenshot-body'
 import { getPixelRatio } from './screenshot-model'
 
 it('keeps markup in the subject as text', () => {
-  const actual = createScreenshotBody({ ...sampleMail, subject: '<img src=x> & co' }, 'Today')
+  const actual = createScreenshotBody({ ...sampleMail, subject: '<img src=x> & co' })
 
   expect(actual).toContain('&lt;img src=x&gt; &amp; co')
 })
@@ -12,7 +12,7 @@ it('keeps markup in the subject as text', () => {
 it('leaves Bcc out', () => {
   const bcc = [{ name: '', address: 'hidden@studio.example' }]
 
-  expect(createScreenshotBody({ ...sampleMail, bcc }, 'Today')).not.toContain('hidden@')
+  expect(createScreenshotBody({ ...sampleMail, bcc })).not.toContain('hidden@')
 })
 
 it.each([
