@@ -134,7 +134,14 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingVertical: 6,
   },
-  inputSlot: { flexBasis: 2, flexGrow: 1, justifyContent: 'center', minHeight: 32 },
+  // The margin offsets the basis and the gap, so that an empty input never starts a line of its own.
+  inputSlot: {
+    flexBasis: 2,
+    flexGrow: 1,
+    marginRight: -8,
+    justifyContent: 'center',
+    minHeight: 32,
+  },
   activeInputSlot: { flexBasis: 96, flexShrink: 1 },
   input: { fontSize: 15 },
 })
