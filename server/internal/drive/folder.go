@@ -6,6 +6,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"dialpost.example/server/internal/group"
 )
 
 const maxFolderDepth = 64
@@ -37,6 +39,9 @@ func (s *Service) CreateFolder(ctx context.Context, userID, folderID uuid.UUID, 
 	}
 	err = s.changeSpace(ctx, userID, location.GroupID, func(tx *gorm.DB, target space) error {
 		if existing, err := findRepeat(tx, target, folderID, nil); err != nil || existing != nil {
+			return err
+		}
+		if err := group.ReserveContainerID(tx, folderID); err != nil {
 			return err
 		}
 		path, err := listFolderPath(tx, target, location.ParentID)

@@ -84,12 +84,16 @@ func (s *Service) Create(ctx context.Context, userID, groupID uuid.UUID, name st
 	created := Group{ID: groupID, Name: name, OwnerID: userID}
 	created.generateInviteCode()
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := ReserveContainerID(tx, groupID); err != nil {
+			return err
+		}
 		if err := tx.Create(&created).Error; err != nil {
 			return err
 		}
 		return s.addMember(tx, created, userID)
 	})
-	if err != nil && !database.IsUniqueViolation(err) {
+	// An ID in use may be a repeat, which Get finds only for a member.
+	if err != nil && !apperror.HasKind(err, apperror.NotFound) {
 		return Group{}, err
 	}
 	s.publishChange(ctx, groupID, userID)
