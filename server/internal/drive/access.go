@@ -33,14 +33,6 @@ func (sp space) selectFiles(db *gorm.DB) *gorm.DB {
 	return selectFiles(db, sp.userID).Where("space_id = ?", sp.id)
 }
 
-// selectModifiable selects the files of the space that the user may change.
-func (sp space) selectModifiable(db *gorm.DB) *gorm.DB {
-	if sp.userID == sp.ownerID {
-		return sp.selectFiles(db)
-	}
-	return sp.selectFiles(db).Where("creator_id = ?", sp.userID)
-}
-
 // checkFolder returns errFolderNotFound unless folderID is an active folder of the space.
 func (sp space) checkFolder(db *gorm.DB, folderID uuid.UUID) error {
 	err := db.Select("id").Take(&File{}, "id = ? AND space_id = ? AND is_folder AND state = 'active'", folderID, sp.id).Error

@@ -23,6 +23,15 @@ const withSubtree = `
 		UNION SELECT files.id FROM files JOIN subtree ON parent_id = subtree.id
 		WHERE state <> 'uploading' AND deleted_at IS NULL) `
 
+// hasForeignFiles is true for a row of files whose subtree, as withSubtree defines it, has a row
+// that the user in its parameter did not create.
+const hasForeignFiles = `EXISTS (
+	WITH RECURSIVE contents AS (
+		SELECT files.id, files.creator_id
+		UNION SELECT child.id, child.creator_id FROM files AS child JOIN contents ON child.parent_id = contents.id
+		WHERE child.state <> 'uploading' AND child.deleted_at IS NULL)
+	SELECT FROM contents WHERE contents.creator_id IS DISTINCT FROM ?)`
+
 // Delete moves files of area drive to the trash, and permanently deletes those of other areas.
 func (s *Service) Delete(ctx context.Context, userID uuid.UUID, fileIDs []uuid.UUID) error {
 	return s.changeFiles(ctx, userID, fileIDs, func(tx *gorm.DB, target space, _ []File) error {
@@ -44,6 +53,9 @@ func (s *Service) Delete(ctx context.Context, userID uuid.UUID, fileIDs []uuid.U
 // Restore returns deleted files to their folders, or to the root if the folder is in the trash.
 func (s *Service) Restore(ctx context.Context, userID uuid.UUID, fileIDs []uuid.UUID) error {
 	return s.changeFiles(ctx, userID, fileIDs, func(tx *gorm.DB, target space, files []File) error {
+		if err := checkSubtreeOwnership(tx, target, fileIDs); err != nil {
+			return err
+		}
 		files = slices.DeleteFunc(files, func(file File) bool { return file.DeletedAt == nil })
 		depthByID := map[uuid.UUID]int{}
 		for _, file := range files {
@@ -66,7 +78,10 @@ func (s *Service) Restore(ctx context.Context, userID uuid.UUID, fileIDs []uuid.
 
 // Purge permanently deletes files that are in the trash list.
 func (s *Service) Purge(ctx context.Context, userID uuid.UUID, fileIDs []uuid.UUID) error {
-	return s.changeFiles(ctx, userID, fileIDs, func(tx *gorm.DB, _ space, files []File) error {
+	return s.changeFiles(ctx, userID, fileIDs, func(tx *gorm.DB, target space, files []File) error {
+		if err := checkSubtreeOwnership(tx, target, fileIDs); err != nil {
+			return err
+		}
 		if slices.ContainsFunc(files, func(file File) bool { return file.DeletedAt == nil }) {
 			return errFileNotFound
 		}
@@ -81,8 +96,7 @@ func (s *Service) ListTrash(ctx context.Context, userID uuid.UUID, groupID *uuid
 	if err != nil {
 		return database.Page[File]{}, err
 	}
-	query := target.selectModifiable(db).Where("deleted_at IS NOT NULL")
-	return database.FindNewestFirst(query, "deleted_at", page, func(file File) database.TimeKey {
+	return database.FindNewestFirst(selectTrash(db, target), "deleted_at", page, func(file File) database.TimeKey {
 		return database.TimeKey{Time: *file.DeletedAt, ID: file.ID}
 	})
 }
@@ -90,7 +104,7 @@ func (s *Service) ListTrash(ctx context.Context, userID uuid.UUID, groupID *uuid
 // EmptyTrash permanently deletes everything that ListTrash returns.
 func (s *Service) EmptyTrash(ctx context.Context, userID uuid.UUID, groupID *uuid.UUID) error {
 	return s.changeSpace(ctx, userID, groupID, func(tx *gorm.DB, target space) error {
-		return purgeFiles(tx, target.selectModifiable(tx).Select("id").Where("deleted_at IS NOT NULL"))
+		return purgeFiles(tx, selectTrash(tx, target).Select("id"))
 	})
 }
 
@@ -127,15 +141,24 @@ func (s *Service) DeleteExpired(ctx context.Context) error {
 	return err
 }
 
-// checkSubtreeOwnership stops a member from deleting others' files by deleting their folder.
+// selectTrash selects the deleted rows that the user may restore or purge.
+func selectTrash(db *gorm.DB, target space) *gorm.DB {
+	trash := target.selectFiles(db).Where("deleted_at IS NOT NULL")
+	if target.userID == target.ownerID {
+		return trash
+	}
+	return trash.Where("NOT "+hasForeignFiles, target.userID)
+}
+
+// checkSubtreeOwnership stops a member from deleting, restoring or purging others' files through
+// a folder that the member created.
 func checkSubtreeOwnership(tx *gorm.DB, target space, fileIDs []uuid.UUID) error {
 	if target.userID == target.ownerID {
 		return nil
 	}
-	var hasForeignFiles bool
-	err := tx.Raw(withSubtree+"SELECT EXISTS (SELECT FROM files JOIN subtree USING (id) WHERE creator_id IS DISTINCT FROM ?)",
-		fileIDs, target.userID).Scan(&hasForeignFiles).Error
-	if err == nil && hasForeignFiles {
+	var refusedCount int64
+	err := tx.Model(&File{}).Where("id IN ?", fileIDs).Where(hasForeignFiles, target.userID).Count(&refusedCount).Error
+	if err == nil && refusedCount > 0 {
 		return ErrNotFileOwner
 	}
 	return err
