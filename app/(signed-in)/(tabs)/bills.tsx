@@ -1,0 +1,1 @@
+export { BillsContainer as default } from '@/features/bills/BillsContainer'

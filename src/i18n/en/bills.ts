@@ -1,0 +1,41 @@
+export const bills = {
+  title: 'Bills',
+  segments: { bills: 'Bills', invoices: 'Invoices', perks: 'Perks' },
+  chart: 'Totals over six months',
+  noBill: 'No bill',
+  earlier: 'Earlier',
+  showLatest: 'Show latest',
+  emptyTitle: 'No bills yet',
+  emptyMessage: 'Your first bill appears here after your first month ends.',
+  change: {
+    more: '{{amount}} more than {{month}}',
+    less: '{{amount}} less than {{month}}',
+    same: 'Same as {{month}}',
+  },
+  cache: {
+    offline: 'You’re offline. Last updated: {{time}}',
+    carrierFailed: 'Can’t reach your carrier. Last updated: {{time}}',
+    refreshFailed: 'Couldn’t refresh. Last updated: {{time}}',
+  },
+  invoices: {
+    download: 'Download invoice',
+    share: 'Share the invoice for {{month}}',
+    details: '{{amount}} · Issued {{date}}',
+    notIssued: 'The invoice for this month hasn’t been issued yet.',
+    emptyTitle: 'No invoices yet',
+    emptyMessage: 'Each invoice appears here when your carrier issues it.',
+  },
+  perks: {
+    claim: 'Claim',
+    claimLabel: 'Claim {{title}}',
+    claimed: 'Claimed',
+    expiry: 'Expires {{date}}',
+    emptyTitle: 'No perks right now',
+    emptyMessage: 'New offers from your carrier appear here.',
+  },
+  errors: {
+    carrierUnavailable: 'Can’t reach your carrier. Try again later.',
+    notCarrierCustomer: 'Bills are only for customers of the carrier.',
+    perkExpired: 'This perk has expired.',
+  },
+} as const
