@@ -16,6 +16,8 @@ export interface Formatters {
   formatDateTime: (time: string) => string
   /** `December 2026` */
   formatMonth: (month: string) => string
+  /** `December` */
+  formatMonthName: (month: string) => string
   /** `Dec` */
   formatShortMonth: (month: string) => string
   /** `2.4 MB`, in multiples of 1024. */
@@ -84,6 +86,7 @@ export function createFormatters(language: 'en' | 'zh'): Formatters {
     formatDateTime: (time) =>
       [formatDay(time), formatClock(time)].join(language === 'zh' ? ' ' : ', '),
     formatMonth: createDateFormatter({ month: 'long', year: 'numeric' }),
+    formatMonthName: createDateFormatter({ month: language === 'zh' ? 'short' : 'long' }),
     formatShortMonth: createDateFormatter({ month: 'short' }),
     formatSize,
     formatDuration,

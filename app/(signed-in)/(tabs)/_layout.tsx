@@ -3,8 +3,10 @@ import type { ReactElement } from 'react'
 
 import { TabScene } from '@/components/common/tab-bar'
 import { TabBarContainer } from '@/root/TabBarContainer'
+import { useCurrentUser } from '@/session/use-current-user'
 
 export default function TabsLayout(): ReactElement {
+  const isCarrierCustomer = useCurrentUser()?.isCarrierCustomer ?? false
   return (
     <Tabs
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
@@ -12,6 +14,9 @@ export default function TabsLayout(): ReactElement {
       tabBar={(props) => <TabBarContainer {...props} />}
     >
       <Tabs.Screen name="index" />
+      <Tabs.Protected guard={isCarrierCustomer}>
+        <Tabs.Screen name="bills" />
+      </Tabs.Protected>
     </Tabs>
   )
 }

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
-import { type ReactElement, type ReactNode, useState } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native'
 
 import type { ListState } from '@/lib/list-state'
 import { useTheme } from '@/theme/use-theme'
@@ -13,6 +13,7 @@ import { Separator } from './separator'
 import { SkeletonRows, type SkeletonRowsProps } from './skeleton-rows'
 import { ErrorState } from './states'
 import { useListPosition } from './use-list-position'
+import { useRefreshControl } from './use-refresh-control'
 
 interface PagedListProps<Item> {
   items: readonly Item[]
@@ -47,27 +48,6 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
         {state.status === 'error' && <ErrorState onRetry={retryAction.onPress} />}
       </Card>
     </>
-  )
-}
-
-function useRefreshControl({
-  onRefresh,
-  isPaused,
-}: ListState): ReactElement<RefreshControl['props']> | undefined {
-  const { colors } = useTheme()
-  const [isRefreshing, setIsRefreshing] = useState(false)
-  if (!onRefresh) return undefined
-
-  const refreshRows = (): void => {
-    setIsRefreshing(true)
-    void onRefresh().finally(() => setIsRefreshing(false))
-  }
-  return (
-    <RefreshControl
-      onRefresh={refreshRows}
-      refreshing={isRefreshing && !isPaused}
-      tintColor={colors.textTertiary}
-    />
   )
 }
 

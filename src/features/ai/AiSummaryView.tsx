@@ -51,12 +51,19 @@ function SummaryActions({ answer, onGenerate, onStop, onClear }: AiSummaryViewPr
   const { t } = useTranslation(['ai', 'common'])
   const appearance = { color: 'textSecondary', size: 16 } as const
   if (answer.status === 'streaming') {
-    return <IconButton {...appearance} icon={Square} isIconFilled label={t('stop')} onPress={onStop} />
+    return (
+      <IconButton {...appearance} icon={Square} isIconFilled label={t('stop')} onPress={onStop} />
+    )
   }
   return (
     <>
       {answer.status !== 'complete' && (
-        <IconButton {...appearance} icon={RotateCw} label={t('common:retry')} onPress={onGenerate} />
+        <IconButton
+          {...appearance}
+          icon={RotateCw}
+          label={t('common:retry')}
+          onPress={onGenerate}
+        />
       )}
       <IconButton {...appearance} icon={X} label={t('summary.close')} onPress={onClear} />
     </>

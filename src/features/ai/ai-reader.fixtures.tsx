@@ -13,7 +13,8 @@ const idle: AiAnswer = { status: 'idle' }
 const controls = { onGenerate: noop, onStop: noop, onClear: noop }
 const summary =
   'The review moves to Thursday at 14:00. Lin needs your budget figures by Wednesday noon.'
-const reply = 'Hi Lin,\n\nThursday at 14:00 works for me. You’ll have the figures by Wednesday noon.'
+const reply =
+  'Hi Lin,\n\nThursday at 14:00 works for me. You’ll have the figures by Wednesday noon.'
 
 function createProps(summaryAnswer: AiAnswer, replyAnswer: AiAnswer = idle): ReaderViewProps {
   return {
@@ -33,6 +34,9 @@ export const fixtures = defineFixtures(ReaderView, {
   summaryRefused: createProps({ status: 'failed', errorCode: 'aiInputTooLong' }),
   reply: createProps(idle, { status: 'complete', text: reply }),
   replyWaiting: createProps(idle, { status: 'streaming', text: '' }),
-  replyStopped: createProps(idle, { status: 'stopped', text: '林伟你好，\n\n周四下午两点没问题，预算' }),
+  replyStopped: createProps(idle, {
+    status: 'stopped',
+    text: '林伟你好，\n\n周四下午两点没问题，预算',
+  }),
   replyFailed: createProps(idle, { status: 'failed' }),
 })

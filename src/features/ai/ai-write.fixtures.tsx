@@ -33,7 +33,10 @@ export const fixtures = defineFixtures(ComposerView, {
   empty: createProps({ status: 'idle' }, ''),
   streaming: createProps({ status: 'streaming', text: text.slice(0, 62) }),
   answer: createProps({ status: 'complete', text }),
-  truncated: createProps({ status: 'truncated', text: `${text}\n\n`.repeat(4) + text.slice(0, 28) }),
+  truncated: createProps({
+    status: 'truncated',
+    text: `${text}\n\n`.repeat(4) + text.slice(0, 28),
+  }),
   failed: createProps({ status: 'failed' }),
   promptTooLong: createProps({ status: 'idle' }, '请说明差旅费用超出预算的原因。'.repeat(140)),
 })

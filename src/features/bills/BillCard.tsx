@@ -119,7 +119,12 @@ const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.lg },
   name: { flex: 1 },
   showLatest: { marginRight: -spacing.xs, marginVertical: -spacing.sm },
-  totalRow: { alignItems: 'baseline', columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  totalRow: {
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
   total: { fontSize: 34, letterSpacing: -1, lineHeight: 42 },
   items: { gap: spacing.sm, paddingVertical: spacing.xs },
   download: { minHeight: 44 },

@@ -51,7 +51,12 @@ export function BillOverview({ bills, state, invoices }: BillOverviewProps): Rea
     >
       {bill ? (
         <View style={paneStyle}>
-          <BillCard bill={bill} bills={bills} invoices={invoices} onSelectMonth={setSelectedMonth} />
+          <BillCard
+            bill={bill}
+            bills={bills}
+            invoices={invoices}
+            onSelectMonth={setSelectedMonth}
+          />
         </View>
       ) : (
         <Card isFilling>

@@ -83,7 +83,9 @@ function CacheBanner({
   return (
     <Banner
       action={{ label: t('common:retry'), onPress: () => void billState.onRefresh?.() }}
-      message={t(billState.hasRefreshError ? 'cache.refreshFailed' : 'cache.carrierFailed', { time })}
+      message={t(billState.hasRefreshError ? 'cache.refreshFailed' : 'cache.carrierFailed', {
+        time,
+      })}
     />
   )
 }

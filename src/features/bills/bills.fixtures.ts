@@ -48,7 +48,11 @@ const firstBill: Bill = {
 const perkItems = [
   createPerk('5 GB of extra data', 'Added to this month’s plan.', 12),
   createPerk('100 minutes abroad', 'For calls to 40 countries.', 40, true),
-  createPerk('视频会员月卡，适用于合作平台的手机和电视端', '领取后七天内通过短信中的链接激活。', 90),
+  createPerk(
+    '视频会员月卡，适用于合作平台的手机和电视端',
+    '领取后七天内通过短信中的链接激活。',
+    90,
+  ),
 ]
 
 const props: BillsViewProps = {

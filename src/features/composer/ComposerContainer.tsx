@@ -8,6 +8,7 @@ import type { Account, Composition } from '@/api/generated'
 import { getMailOptions } from '@/api/generated/@tanstack/react-query.gen'
 import { confirmAction, showActionSheet } from '@/components/ui/dialogs'
 import { showToast } from '@/components/ui/toast-store'
+import { useComposerAiSlots } from '@/features/ai/use-ai-slots'
 import { DriveFilePicker } from '@/features/drive/DriveFilePicker'
 import { discardDraft } from '@/features/outbox/local-drafts'
 import { i18n } from '@/i18n/i18n'
@@ -73,6 +74,7 @@ export function ComposerContainer({
   const recipients = useRecipientControls(draft)
   const attachments = useAttachmentControls(draft, () => setIsDrivePickerOpen(true))
   const sendActions = useSendActions(draft)
+  const aiSlots = useComposerAiSlots(draft.insertText)
   const originalId = initial.original?.mailId ?? ''
   const { data: original } = useQuery({
     ...getMailOptions({ path: { id: originalId } }),
@@ -83,6 +85,7 @@ export function ComposerContainer({
     <>
       <ComposerView
         {...sendActions}
+        {...aiSlots}
         attachments={attachments}
         bodyRevision={draft.bodyRevision}
         composition={draft.composition}

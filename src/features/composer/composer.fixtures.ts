@@ -18,7 +18,7 @@ const composition: Composition = {
   attachments: [],
 }
 
-const composerProps: ComposerViewProps = {
+export const composerProps: ComposerViewProps = {
   composition,
   bodyRevision: 0,
   saveState: 'saved',

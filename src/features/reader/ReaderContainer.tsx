@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import type { Attachment, TriageAction } from '@/api/generated'
 import { showToast } from '@/components/ui/toast-store'
 import { useServices } from '@/device/services'
+import { useReaderAiSlots } from '@/features/ai/use-ai-slots'
 import { SaveAttachmentsButton } from '@/features/drive/SaveAttachmentsButton'
 import { runTriage } from '@/features/mail/triage'
 import { useFolders } from '@/features/mail/use-folders'
@@ -34,6 +35,7 @@ export function ReaderContainer({
   const { links } = useServices()
   const folders = useFolders()
   const openMail = useOpenMail(mailId)
+  const aiSlots = useReaderAiSlots(mailId)
   const { summary } = openMail
 
   function triageMail(action: TriageAction): void {
@@ -59,6 +61,7 @@ export function ReaderContainer({
   return (
     <ReaderView
       {...openMail}
+      {...aiSlots}
       attachmentAction={<SaveAttachmentsButton mailId={mailId} />}
       onBack={hasBackButton ? onClose : undefined}
       onCompose={(mode) => router.push({ pathname: '/compose', params: { mode, mailId } })}

@@ -20,6 +20,9 @@ const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 }
 /** Each test file has a server and a database of its own. */
 export const server = new TestServer()
 
+/** Environment variables for `server`, such as `DEV_SEED`. Set them at the top of a test file. */
+export const serverSettings: Record<string, string> = {}
+
 /** The simulated phone's services. They are new for each test, and survive `restartApp`. */
 export let services: DeviceServices
 
@@ -29,7 +32,7 @@ configure({ asyncUtilTimeout: 20_000 })
 
 beforeAll(async () => {
   await buildDevServer()
-  await server.start()
+  await server.start(serverSettings)
   // Routes load on first use; loading them here keeps compilation out of the tests' timeouts.
   const routes = getMockContext('./app')
   routes.keys().forEach(routes)
