@@ -1,0 +1,1 @@
+export { NotesTabContainer as default } from '@/features/notes/NotesTabContainer'

@@ -1,0 +1,58 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import Sparkles from 'lucide-react-native/icons/sparkles'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet } from 'react-native'
+
+import type { Note } from '@/api/generated'
+import { Banner } from '@/components/ui/banner'
+import { IconButton } from '@/components/ui/icon-button'
+import { Panel } from '@/components/ui/panel'
+import { SkeletonRows } from '@/components/ui/skeleton-rows'
+import { EmptyState } from '@/components/ui/states'
+import { Text } from '@/components/ui/text'
+import { spacing } from '@/theme/tokens'
+
+interface MinutesPaneProps {
+  note: Note
+  isBetaMember: boolean
+  onRequestMinutes: () => void
+}
+
+export function MinutesPane({ note, isBetaMember, onRequestMinutes }: MinutesPaneProps): ReactElement {
+  const { t } = useTranslation('notes')
+  const { recording, summary, segments } = note
+  const isPending = recording?.minutesStatus === 'pending'
+  const hasTranscript = recording?.status === 'ready' && segments.some(({ text }) => text !== '')
+  const canRequest = isBetaMember && hasTranscript && !isPending
+  const rewriteButton = canRequest && (
+    <IconButton color="accentAi" icon={RefreshCw} label={t('minutes.rewrite')} onPress={onRequestMinutes} size={16} />
+  )
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {recording?.minutesStatus === 'failed' && <Banner message={t('minutes.failed')} tone="error" />}
+      {summary || isPending ? (
+        <Panel
+          action={rewriteButton}
+          color="accentAi"
+          icon={Sparkles}
+          title={t(isPending ? 'minutes.pending' : 'minutes.title')}
+        >
+          {isPending ? <SkeletonRows leading="none" lineCount={3} rowCount={2} /> : <Text selectable>{summary}</Text>}
+        </Panel>
+      ) : (
+        <EmptyState
+          action={canRequest ? { label: t('minutes.write'), onPress: onRequestMinutes } : undefined}
+          color="accentAi"
+          icon={Sparkles}
+          message={t(hasTranscript ? 'minutes.emptyMessage' : 'minutes.needsTranscript')}
+          title={t('minutes.emptyTitle')}
+        />
+      )}
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg },
+})

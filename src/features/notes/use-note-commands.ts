@@ -1,0 +1,76 @@
+import { router } from 'expo-router'
+import Mail from 'lucide-react-native/icons/mail'
+import TextIcon from 'lucide-react-native/icons/text-align-start'
+import { useTranslation } from 'react-i18next'
+
+import { getErrorMessage } from '@/api/error-message'
+import { type Note, requestMinutes, retryRecording, stopRecording } from '@/api/generated'
+import { invalidateTopic } from '@/api/query-client'
+import { confirmAction, showActionSheet } from '@/components/ui/dialogs'
+import { showToast } from '@/components/ui/toast-store'
+import { useServices } from '@/device/services'
+import { useFormatters } from '@/lib/use-formatters'
+
+import { formatNoteContent } from './note-model'
+
+export interface NoteCommands {
+  /** Unset while the note is blank. */
+  onShare: (() => void) | undefined
+  onRetry: () => void
+  onRequestMinutes: () => void
+  /** Finishes a recording that another device left open. */
+  onStopElsewhere: () => void
+}
+
+async function reportOutcome(request: Promise<unknown>): Promise<void> {
+  try {
+    await request
+    await invalidateTopic('notes')
+  } catch (error) {
+    showToast({ message: getErrorMessage(error, 'notes') })
+  }
+}
+
+export function useNoteCommands(note: Note): NoteCommands {
+  const { t } = useTranslation('notes')
+  const { formatDuration } = useFormatters()
+  const { shareSheet } = useServices()
+  const { id, title, body, segments } = note
+
+  function showShareMenu(): void {
+    const content = formatNoteContent(t, formatDuration, note)
+    const text = `${title}\n\n${content}`.trim()
+    const params = { subject: title, body: content }
+    showActionSheet({
+      actions: [
+        {
+          icon: TextIcon,
+          label: t('shareAsText'),
+          onPress: () => void reportOutcome(shareSheet.shareText({ text, title })),
+        },
+        {
+          icon: Mail,
+          label: t('shareAsMail'),
+          onPress: () => router.push({ pathname: '/compose', params }),
+        },
+      ],
+    })
+  }
+
+  async function confirmStop(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('stopElsewhere.title'),
+      message: t('stopElsewhere.message'),
+      confirmLabel: t('stopElsewhere.confirm'),
+    })
+    const stop = { totalBytes: 0, generateMinutes: false }
+    if (isConfirmed) await reportOutcome(stopRecording({ path: { id }, body: stop }))
+  }
+
+  return {
+    onShare: title || body || segments.length > 0 ? showShareMenu : undefined,
+    onRetry: () => void reportOutcome(retryRecording({ path: { id } })),
+    onRequestMinutes: () => void reportOutcome(requestMinutes({ path: { id } })),
+    onStopElsewhere: () => void confirmStop(),
+  }
+}

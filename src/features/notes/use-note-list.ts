@@ -1,0 +1,62 @@
+import { useIsOnline } from '@/api/connectivity'
+import { getListState, type ListState } from '@/lib/list-state'
+
+import { useLocalRecordings } from './local-recordings'
+import { useNoteDeletions } from './note-deletions'
+import { useNoteDrafts } from './note-drafts'
+import { useNoteImports } from './note-imports'
+import {
+  containsAllWords,
+  createSnippet,
+  getSearchableText,
+  mergeSummaries,
+  type NoteSummary,
+  type SummaryOverride,
+} from './note-model'
+import { getCachedNote, useNotePages } from './note-queries'
+import { useRecorder } from './recorder'
+
+function useLocalOverrides(): SummaryOverride[] {
+  const captureStatus = useRecorder(({ pauseReason }) => (pauseReason ? 'paused' : 'recording'))
+  const recordings = Object.entries(useLocalRecordings())
+  const imports = Object.entries(useNoteImports())
+  const drafts = Object.entries(useNoteDrafts())
+  return [
+    ...drafts.map(([id, { title, body, updatedAt }]): SummaryOverride => {
+      const snippet = body === '' ? {} : { snippet: createSnippet(body) }
+      return { id, title, ...snippet, updatedAt, localStatus: 'unsynced' }
+    }),
+    ...recordings.map(([id, { title, createdAt, isStopped }]): SummaryOverride => {
+      const localStatus = isStopped ? 'uploading' : captureStatus
+      return { id, title, updatedAt: createdAt, localStatus }
+    }),
+    ...imports.map(([id, { kind, title, createdAt, refusal }]): SummaryOverride => {
+      const progressStatus = kind === 'image' ? 'scanning' : 'uploading'
+      return { id, title, updatedAt: createdAt, localStatus: refusal ? 'failed' : progressStatus }
+    }),
+  ]
+}
+
+function matchesLocally({ id, title, snippet }: NoteSummary, searchText: string): boolean {
+  const note = getCachedNote(id)
+  const texts = [title, snippet, useNoteDrafts.getState()[id]?.body, note && getSearchableText(note)]
+  return containsAllWords(texts.join('\n'), searchText)
+}
+
+/** Returns the server's notes under this device's changes. Offline, it searches the cached ones. */
+export function useNoteList(searchText: string): { notes: NoteSummary[]; state: ListState } {
+  const isOnline = useIsOnline()
+  const query = useNotePages(isOnline ? searchText : '')
+  const overrides = useLocalOverrides()
+  const deletions = useNoteDeletions()
+
+  const items = query.data?.pages.flatMap((page) => page.items) ?? []
+  const serverMatchIds = new Set(isOnline ? items.map(({ id }) => id) : [])
+  const isMatch = (note: NoteSummary): boolean =>
+    searchText === '' || serverMatchIds.has(note.id) || matchesLocally(note, searchText)
+  const notes = mergeSummaries(items, overrides).filter(
+    (note) => !deletions[note.id]?.isDeleted && isMatch(note),
+  )
+  const state = getListState(query)
+  return { notes, state: notes.length > 0 ? { ...state, status: 'ready' } : state }
+}
