@@ -45,6 +45,7 @@ async function saveAsDownload({ path }: SharedFile): Promise<void> {
 export const previewShareSheet: ShareSheet = {
   shareFile: saveAsDownload,
   openInOtherApp: saveAsDownload,
+  shareText: async ({ text }) => showToast({ message: `Share sheet: ${text.slice(0, 80)}` }),
   shareLink: async ({ url }) =>
     showToast({
       message: `Share sheet: ${url}`,

@@ -4,6 +4,7 @@ import { createStandInServices } from '../stand-ins/services'
 import { previewFilePickers, previewFileStorage, previewShareSheet } from './files'
 import { PreviewHtmlView } from './html-view'
 import { previewMedia } from './media'
+import { previewMicrophone } from './microphone'
 import { capturePreviewView } from './view-capture'
 
 const standIns = createStandInServices()
@@ -18,6 +19,7 @@ export const previewServices: DeviceServices = {
   HtmlView: PreviewHtmlView,
   links: { ...standIns.links, openUrl: async (url) => void window.open(url, '_blank', 'noopener') },
   media: previewMedia,
+  microphone: previewMicrophone,
   pickers: previewFilePickers,
   shareSheet: previewShareSheet,
 }

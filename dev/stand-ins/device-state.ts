@@ -9,6 +9,7 @@ export type PermissionAnswer = 'granted' | 'limited' | 'denied'
 
 export type SharedItem =
   | { kind: 'link'; url: string; title: string }
+  | { kind: 'text'; text: string; title: string }
   | { kind: 'file' | 'openedFile'; name: string; mime: string; bytes: Uint8Array<ArrayBuffer> }
 
 interface DeviceState {

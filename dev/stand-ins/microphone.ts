@@ -10,6 +10,10 @@ function hasAccess(): boolean {
   return useDeviceState.getState().permissions.microphone !== 'denied'
 }
 
+export function isCapturing(): boolean {
+  return activeListener !== undefined
+}
+
 /** Delivers `pcm` as sound in the room: it is lost unless the app is capturing. */
 export function feedMicrophone(pcm: Uint8Array): void {
   activeListener?.onAudio(pcm)

@@ -6,6 +6,7 @@ import { standInFilePickers } from './file-pickers'
 import { standInFileStorage } from './file-storage'
 import { StandInHtmlView } from './html-view'
 import { standInMedia } from './media'
+import { standInMicrophone } from './microphone'
 import { standInNetwork } from './network'
 import { standInSecureStorage } from './secure-storage'
 import { standInShareSheet } from './share-sheet'
@@ -36,6 +37,7 @@ export function createStandInServices(): DeviceServices {
       observeIncomingUrls: (listener) => subscribeToDeviceField('incomingUrl', listener),
     },
     media: standInMedia,
+    microphone: standInMicrophone,
     network: standInNetwork,
     notifications: standInNotifications,
     pickers: standInFilePickers,

@@ -16,5 +16,6 @@ function recordFile(kind: 'file' | 'openedFile', { path, mime }: SharedFile): vo
 export const standInShareSheet: ShareSheet = {
   shareFile: async (file) => recordFile('file', file),
   shareLink: async (link) => recordSharedItem({ kind: 'link', ...link }),
+  shareText: async (content) => recordSharedItem({ kind: 'text', ...content }),
   openInOtherApp: async (file) => recordFile('openedFile', file),
 }

@@ -9,6 +9,7 @@ import type { Haptics } from './haptics'
 import type { HtmlViewProps } from './html-view'
 import type { Links } from './links'
 import type { Media } from './media'
+import type { Microphone } from './microphone'
 import type { Network } from './network'
 import type { SecureStorage } from './secure-storage'
 import type { ShareSheet } from './share-sheet'
@@ -29,6 +30,7 @@ export interface DeviceServices {
   HtmlView: ComponentType<HtmlViewProps>
   links: Links
   media: Media
+  microphone: Microphone
   network: Network
   notifications: Notifications
   pickers: FilePickers

@@ -10,6 +10,7 @@ export interface SharedFile {
 export interface ShareSheet {
   shareFile: (file: SharedFile) => Promise<void>
   shareLink: (link: { url: string; title: string }) => Promise<void>
+  shareText: (content: { text: string; title: string }) => Promise<void>
   /** Rejects when no installed app accepts `file.mime`. */
   openInOtherApp: (file: SharedFile) => Promise<void>
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 
 import { AlertWorker } from '@/features/alerts/AlertWorker'
 import { SignInNoticeWorker } from '@/features/devices/SignInNoticeWorker'
+import { NotesWorker } from '@/features/notes/NotesWorker'
 import { OutboxWorker } from '@/features/outbox/OutboxWorker'
 import { SupportWorker } from '@/features/support/SupportWorker'
 import { UploadQueueWorker } from '@/features/uploads/UploadQueueWorker'
@@ -18,6 +19,7 @@ export function BackgroundWorkers(): ReactElement {
       <SupportWorker />
       <UploadQueueWorker />
       <OutboxWorker />
+      <NotesWorker />
     </>
   )
 }

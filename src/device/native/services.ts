@@ -10,6 +10,7 @@ import { nativeHaptics } from './haptics'
 import { NativeHtmlView } from './html-view'
 import { nativeLinks } from './links'
 import { nativeMedia } from './media'
+import { nativeMicrophone } from './microphone'
 import { nativeNetwork } from './network'
 import { nativeSecureStorage } from './secure-storage'
 import { nativeShareSheet } from './share-sheet'
@@ -28,6 +29,7 @@ export const nativeServices: DeviceServices = {
   HtmlView: NativeHtmlView,
   links: nativeLinks,
   media: nativeMedia,
+  microphone: nativeMicrophone,
   network: nativeNetwork,
   notifications: nativeNotifications,
   pickers: nativeFilePickers,

@@ -26,6 +26,9 @@ export const nativeShareSheet: ShareSheet = {
     // Android ignores `url`, and iOS would send a URL in `message` as plain text.
     await Share.share(Platform.OS === 'ios' ? { url } : { message: url, title }, { subject: title })
   },
+  shareText: async ({ text, title }) => {
+    await Share.share({ message: text, title }, { subject: title })
+  },
   // iOS lists the apps that can open a file in the share sheet.
   openInOtherApp: Platform.OS === 'android' ? startViewActivity : shareFile,
 }

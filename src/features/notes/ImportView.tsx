@@ -60,7 +60,11 @@ export function ImportView(props: ImportViewProps): ReactElement {
   return (
     <Screen
       footer={
-        <Button label={t(failure ? 'imports.discard' : 'common:cancel')} onPress={onDiscard} variant="secondary" />
+        <Button
+          label={t(failure ? 'imports.discard' : 'common:cancel')}
+          onPress={onDiscard}
+          variant="secondary"
+        />
       }
       isScrollable
       onBack={onBack}

@@ -19,18 +19,30 @@ interface MinutesPaneProps {
   onRequestMinutes: () => void
 }
 
-export function MinutesPane({ note, isBetaMember, onRequestMinutes }: MinutesPaneProps): ReactElement {
+export function MinutesPane({
+  note,
+  isBetaMember,
+  onRequestMinutes,
+}: MinutesPaneProps): ReactElement {
   const { t } = useTranslation('notes')
   const { recording, summary, segments } = note
   const isPending = recording?.minutesStatus === 'pending'
   const hasTranscript = recording?.status === 'ready' && segments.some(({ text }) => text !== '')
   const canRequest = isBetaMember && hasTranscript && !isPending
   const rewriteButton = canRequest && (
-    <IconButton color="accentAi" icon={RefreshCw} label={t('minutes.rewrite')} onPress={onRequestMinutes} size={16} />
+    <IconButton
+      color="accentAi"
+      icon={RefreshCw}
+      label={t('minutes.rewrite')}
+      onPress={onRequestMinutes}
+      size={16}
+    />
   )
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      {recording?.minutesStatus === 'failed' && <Banner message={t('minutes.failed')} tone="error" />}
+      {recording?.minutesStatus === 'failed' && (
+        <Banner message={t('minutes.failed')} tone="error" />
+      )}
       {summary || isPending ? (
         <Panel
           action={rewriteButton}
@@ -38,7 +50,11 @@ export function MinutesPane({ note, isBetaMember, onRequestMinutes }: MinutesPan
           icon={Sparkles}
           title={t(isPending ? 'minutes.pending' : 'minutes.title')}
         >
-          {isPending ? <SkeletonRows leading="none" lineCount={3} rowCount={2} /> : <Text selectable>{summary}</Text>}
+          {isPending ? (
+            <SkeletonRows leading="none" lineCount={3} rowCount={2} />
+          ) : (
+            <Text selectable>{summary}</Text>
+          )}
         </Panel>
       ) : (
         <EmptyState

@@ -46,7 +46,9 @@ export function NoteContainer(props: NoteContainerProps): ReactElement {
       }}
       onRetry={() => retryImport(noteId, noteImport)}
       title={noteImport.title}
-      uploadedFraction={upload?.state === 'done' ? 1 : (upload?.uploadedBytes ?? 0) / (upload?.sizeBytes || 1)}
+      uploadedFraction={
+        upload?.state === 'done' ? 1 : (upload?.uploadedBytes ?? 0) / (upload?.sizeBytes || 1)
+      }
     />
   )
 }

@@ -119,5 +119,10 @@ const styles = StyleSheet.create({
   lastCard: { marginBottom: spacing.sm },
   header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   title: { minHeight: 44 },
-  body: { flex: 1, paddingBottom: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  body: {
+    flex: 1,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+  },
 })

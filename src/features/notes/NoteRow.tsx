@@ -66,10 +66,19 @@ export function NoteRow({ note, query, isSelected, onOpen, onDelete }: NoteRowPr
       }}
     >
       <View style={styles.row}>
-        <IconTile color={hasAudio ? 'accentNotes' : undefined} icon={hasAudio ? AudioLines : FileText} />
+        <IconTile
+          color={hasAudio ? 'accentNotes' : undefined}
+          icon={hasAudio ? AudioLines : FileText}
+        />
         <View style={styles.texts}>
           <View style={styles.line}>
-            <HighlightedText numberOfLines={1} query={query} style={styles.title} text={title} variant="label" />
+            <HighlightedText
+              numberOfLines={1}
+              query={query}
+              style={styles.title}
+              text={title}
+              variant="label"
+            />
             <Text color="textTertiary" maxFontSizeMultiplier={1.3} variant="mono">
               {formatListTime(updatedAt)}
             </Text>
@@ -91,7 +100,11 @@ export function NoteRow({ note, query, isSelected, onOpen, onDelete }: NoteRowPr
                 </Text>
               )}
               {status && (
-                <Text color={statusColors[status] ?? 'textSecondary'} style={styles.title} variant="caption">
+                <Text
+                  color={statusColors[status] ?? 'textSecondary'}
+                  style={styles.title}
+                  variant="caption"
+                >
                   {statusLabel}
                 </Text>
               )}

@@ -18,7 +18,9 @@ function Content({ state, isDeleted }: NoteUnavailableViewProps): ReactElement {
   const { t } = useTranslation('notes')
   if (isDeleted) return <EmptyState icon={Trash2} title={t('deletedElsewhere')} />
   if (state.status === 'loading') return <SkeletonRows leading="none" lineCount={3} rowCount={4} />
-  return <ErrorState isOffline={state.status === 'offline'} onRetry={() => void state.onRefresh?.()} />
+  return (
+    <ErrorState isOffline={state.status === 'offline'} onRetry={() => void state.onRefresh?.()} />
+  )
 }
 
 export function NoteUnavailableView(props: NoteUnavailableViewProps): ReactElement {

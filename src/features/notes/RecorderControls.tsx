@@ -61,7 +61,12 @@ export function RecorderControls(props: RecorderControlsProps): ReactElement {
       {isBetaMember && (
         <View style={styles.notice}>
           <Icon color="accentAi" icon={Sparkles} size={14} />
-          <Text color="textSecondary" maxFontSizeMultiplier={1.4} style={styles.noticeText} variant="caption">
+          <Text
+            color="textSecondary"
+            maxFontSizeMultiplier={1.4}
+            style={styles.noticeText}
+            variant="caption"
+          >
             {t('recorder.minutesNotice')}
           </Text>
         </View>
@@ -71,7 +76,12 @@ export function RecorderControls(props: RecorderControlsProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  controls: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.sm },
+  controls: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingLeft: spacing.sm,
+  },
   dot: { backgroundColor: colors.danger, borderRadius: radius.full, height: 8, width: 8 },
   pausedDot: { backgroundColor: colors.disabled },
   time: { flex: 1 },

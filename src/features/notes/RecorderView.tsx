@@ -35,11 +35,20 @@ function RecorderBanner(props: RecorderViewProps): ReactElement | null {
       pauseReason === 'denied'
         ? { label: t('common:grantAccess'), onPress: onGrantAccess }
         : { label: t('recorder.continue'), onPress: onResume }
-    return <Banner action={action} icon={MicOff} message={t(`pauseReasons.${pauseReason}`)} tone="error" />
+    return (
+      <Banner
+        action={action}
+        icon={MicOff}
+        message={t(`pauseReasons.${pauseReason}`)}
+        tone="error"
+      />
+    )
   }
   if (!isOnline) return <Banner icon={CloudOff} message={t('recorder.offline')} />
   if (refusalMessage) return <Banner message={t('keptOnDevice', { reason: refusalMessage })} />
-  return transcript?.recording.transcriptionFailed ? <Banner message={t('recorder.engineDown')} /> : null
+  return transcript?.recording.transcriptionFailed ? (
+    <Banner message={t('recorder.engineDown')} />
+  ) : null
 }
 
 export function RecorderView(props: RecorderViewProps): ReactElement {
@@ -48,7 +57,9 @@ export function RecorderView(props: RecorderViewProps): ReactElement {
   const isPaused = pauseReason !== null
   return (
     <Screen
-      actions={<IconButton icon={Pencil} label={t('recorder.rename')} onPress={onRename} size={20} />}
+      actions={
+        <IconButton icon={Pencil} label={t('recorder.rename')} onPress={onRename} size={20} />
+      }
       footer={<RecorderControls {...props} />}
       onBack={onBack}
       subtitle={isPaused ? t('statuses.paused') : undefined}

@@ -47,7 +47,11 @@ export function SegmentRow(props: SegmentRowProps): ReactElement {
     </Text>
   )
   return (
-    <View aria-selected={props.isPlaying} style={[styles.row, props.isPlaying && styles.playing]} testID="segment">
+    <View
+      aria-selected={props.isPlaying}
+      style={[styles.row, props.isPlaying && styles.playing]}
+      testID="segment"
+    >
       <View style={styles.header}>
         <PressableScale
           accessibilityHint={t('speakers.hint')}
@@ -56,7 +60,13 @@ export function SegmentRow(props: SegmentRowProps): ReactElement {
           style={styles.speaker}
         >
           <View style={[styles.dot, { backgroundColor: colors[color] }]} />
-          <Text color={color} numberOfLines={1} style={styles.name} variant="caption" weight="medium">
+          <Text
+            color={color}
+            numberOfLines={1}
+            style={styles.name}
+            variant="caption"
+            weight="medium"
+          >
             {getSpeakerLabel(t, speaker)}
           </Text>
         </PressableScale>

@@ -26,7 +26,11 @@ export function TranscriptPane(props: TranscriptPaneProps): ReactElement {
   if (segments.length === 0) {
     return (
       <ScrollView contentContainerStyle={styles.empty}>
-        <EmptyState color="accentNotes" icon={AudioLines} title={t(isFinal ? 'noSpeech' : 'noTranscriptYet')} />
+        <EmptyState
+          color="accentNotes"
+          icon={AudioLines}
+          title={t(isFinal ? 'noSpeech' : 'noTranscriptYet')}
+        />
       </ScrollView>
     )
   }

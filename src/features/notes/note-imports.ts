@@ -43,7 +43,12 @@ const sizeLimits = {
   image: { maxBytes: 25 * 1024 ** 2, errorCode: 'imageTooLarge' },
 } as const
 
-const temporaryRefusalCodes = ['scanUnavailable', 'tooManyScans', 'storageFull', 'tooManyRecordings']
+const temporaryRefusalCodes = [
+  'scanUnavailable',
+  'tooManyScans',
+  'storageFull',
+  'tooManyRecordings',
+]
 const fetchWithScanTimeout = createFetch(120_000)
 
 const { useRecords, putRecord, removeRecord } = createRecordStore<NoteImport>('noteImports')

@@ -48,7 +48,12 @@ export function createSnippet(body: string): string {
 export function mergeSummaries(items: NoteSummary[], overrides: SummaryOverride[]): NoteSummary[] {
   const summaries = new Map(items.map((item) => [item.id, item]))
   for (const override of overrides) {
-    summaries.set(override.id, { title: '', snippet: '', ...summaries.get(override.id), ...override })
+    summaries.set(override.id, {
+      title: '',
+      snippet: '',
+      ...summaries.get(override.id),
+      ...override,
+    })
   }
   return [...summaries.values()].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))
 }
@@ -70,7 +75,7 @@ export function getSpeaker(speakers: Speaker[], id: string): Speaker {
 }
 
 export function getSpeakerLabel(t: TFunction<'notes'>, { name, number }: Speaker): string {
-  return name || t('speakerNumber', { number })
+  return name || t('speakerNumber', { number: String(number) })
 }
 
 export function getSpeakerColor({ number }: Speaker): ColorName {

@@ -1,19 +1,32 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query'
-import type { InfiniteData, QueryKey } from '@tanstack/react-query'
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryKey,
+  useInfiniteQuery,
+} from '@tanstack/react-query'
 
-import type { Note, NotePage } from '@/api/generated'
-import { getNoteQueryKey, listNotesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen'
+import type { Note, NoteListItem, NotePage } from '@/api/generated'
+import {
+  getNoteQueryKey,
+  listNotesInfiniteOptions,
+} from '@/api/generated/@tanstack/react-query.gen'
 import { queryClient } from '@/api/query-client'
+import { getListState, type ListState } from '@/lib/list-state'
 
 /** Lists the notes that match `searchText`, or all of them if it is empty. */
-export function useNotePages(
-  searchText = '',
-): UseInfiniteQueryResult<InfiniteData<NotePage>, unknown> {
-  return useInfiniteQuery({
-    ...listNotesInfiniteOptions(searchText ? { query: { q: searchText } } : undefined),
+export function useNoteItems(searchText = ''): {
+  items: NoteListItem[] | undefined
+  state: ListState
+} {
+  const query = useInfiniteQuery({
+    ...listNotesInfiniteOptions({ query: { q: searchText || undefined } }),
     initialPageParam: {},
-    getNextPageParam: (page) => page.nextCursor,
+    getNextPageParam: (page: NotePage) => page.nextCursor,
+    select: ({ pages }: InfiniteData<NotePage>) => pages.flatMap((page) => page.items),
+    // While a search loads, the rows of the previous text stay in place.
+    placeholderData: searchText ? keepPreviousData : undefined,
   })
+  return { items: query.data, state: getListState(query) }
 }
 
 export function getNoteKey(id: string): QueryKey {

@@ -2,7 +2,12 @@ import { randomUUID } from 'expo-crypto'
 
 import { getErrorCode } from '@/api/api-error'
 import { createFetch } from '@/api/client'
-import { appendRecordingAudio, type Recording, startRecording, stopRecording } from '@/api/generated'
+import {
+  appendRecordingAudio,
+  type Recording,
+  startRecording,
+  stopRecording,
+} from '@/api/generated'
 import { invalidateTopic } from '@/api/query-client'
 import { showToast } from '@/components/ui/toast-store'
 import type { FileStorage } from '@/device/file-storage'

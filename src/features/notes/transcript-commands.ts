@@ -33,7 +33,7 @@ export async function promptSpeakerName(noteId: string, speaker: Speaker): Promi
   const name = await promptText({
     title: t('speakers.rename'),
     label: t('speakers.name'),
-    placeholder: t('speakerNumber', { number: speaker.number }),
+    placeholder: getSpeakerLabel(t, { ...speaker, name: '' }),
     initialValue: speaker.name,
     isEmptyAllowed: true,
     maxLength: MAX_NAME_LENGTH,
@@ -98,7 +98,9 @@ function enqueueCorrection(noteId: string, { startMs }: Segment, body: SegmentCo
       const isNewSpeaker = body.speaker && !speakers.some(({ id }) => id === body.speaker)
       return {
         speakers: isNewSpeaker ? [...speakers, createSpeaker(speakers)] : speakers,
-        segments: segments.map((other) => (other.startMs === startMs ? { ...other, ...body } : other)),
+        segments: segments.map((other) =>
+          other.startMs === startMs ? { ...other, ...body } : other,
+        ),
       }
     }),
   })

@@ -1,5 +1,5 @@
 import { useIsOnline } from '@/api/connectivity'
-import { getListState, type ListState } from '@/lib/list-state'
+import type { ListState } from '@/lib/list-state'
 
 import { useLocalRecordings } from './local-recordings'
 import { useNoteDeletions } from './note-deletions'
@@ -13,7 +13,7 @@ import {
   type NoteSummary,
   type SummaryOverride,
 } from './note-model'
-import { getCachedNote, useNotePages } from './note-queries'
+import { getCachedNote, useNoteItems } from './note-queries'
 import { useRecorder } from './recorder'
 
 function useLocalOverrides(): SummaryOverride[] {
@@ -39,24 +39,27 @@ function useLocalOverrides(): SummaryOverride[] {
 
 function matchesLocally({ id, title, snippet }: NoteSummary, searchText: string): boolean {
   const note = getCachedNote(id)
-  const texts = [title, snippet, useNoteDrafts.getState()[id]?.body, note && getSearchableText(note)]
+  const texts = [
+    title,
+    snippet,
+    useNoteDrafts.getState()[id]?.body,
+    note && getSearchableText(note),
+  ]
   return containsAllWords(texts.join('\n'), searchText)
 }
 
 /** Returns the server's notes under this device's changes. Offline, it searches the cached ones. */
 export function useNoteList(searchText: string): { notes: NoteSummary[]; state: ListState } {
   const isOnline = useIsOnline()
-  const query = useNotePages(isOnline ? searchText : '')
+  const { items = [], state } = useNoteItems(isOnline ? searchText : '')
   const overrides = useLocalOverrides()
   const deletions = useNoteDeletions()
 
-  const items = query.data?.pages.flatMap((page) => page.items) ?? []
   const serverMatchIds = new Set(isOnline ? items.map(({ id }) => id) : [])
   const isMatch = (note: NoteSummary): boolean =>
     searchText === '' || serverMatchIds.has(note.id) || matchesLocally(note, searchText)
   const notes = mergeSummaries(items, overrides).filter(
     (note) => !deletions[note.id]?.isDeleted && isMatch(note),
   )
-  const state = getListState(query)
   return { notes, state: notes.length > 0 ? { ...state, status: 'ready' } : state }
 }

@@ -5,7 +5,7 @@ import type { NoteListItem } from '@/api/generated'
 import { getNoteOptions } from '@/api/generated/@tanstack/react-query.gen'
 import { queryClient } from '@/api/query-client'
 
-import { getCachedNote, useNotePages } from './note-queries'
+import { getCachedNote, useNoteItems } from './note-queries'
 
 const PREFETCHED_NOTE_COUNT = 50
 
@@ -26,12 +26,11 @@ async function prefetchNotes(items: NoteListItem[], signal: AbortSignal): Promis
 /** Keeps the list and the latest notes in the cache, where they can be read offline. */
 export function useNotePrefetch(): void {
   const isOnline = useIsOnline()
-  const pages = useNotePages().data?.pages
+  const { items } = useNoteItems()
   useEffect(() => {
-    if (!isOnline || !pages) return undefined
+    if (!isOnline || !items) return undefined
     const controller = new AbortController()
-    const items = pages.flatMap((page) => page.items)
     void prefetchNotes(items, controller.signal)
     return () => controller.abort()
-  }, [isOnline, pages])
+  }, [isOnline, items])
 }

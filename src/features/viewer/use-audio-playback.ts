@@ -10,10 +10,13 @@ export interface AudioPlayback extends PlaybackStatus {
   onSeek: (positionMs: number) => void
 }
 
-/** Keeps a player for `source` while the component is mounted. */
-export function useAudioPlayback(source: ContentSource, onError?: () => void): AudioPlayback {
+/** Keeps a player for `source` while the component is mounted and `source` is set. */
+export function useAudioPlayback(
+  source: ContentSource | undefined,
+  onError?: () => void,
+): AudioPlayback {
   const { media } = useServices()
-  const playerRef = useRef<AudioPlayer>(null)
+  const playerRef = useRef<AudioPlayer>(undefined)
   const [status, setStatus] = useState<PlaybackStatus>({
     state: 'loading',
     positionMs: 0,
@@ -23,12 +26,12 @@ export function useAudioPlayback(source: ContentSource, onError?: () => void): A
     setStatus(nextStatus)
     if (nextStatus.state === 'failed') onError?.()
   })
-  const createPlayer = useEffectEvent(() => media.createAudioPlayer(source, handleStatus))
+  const createPlayer = useEffectEvent(() => source && media.createAudioPlayer(source, handleStatus))
   useEffect(() => {
     const player = createPlayer()
     playerRef.current = player
-    return () => player.release()
-  }, [source.uri])
+    return () => player?.release()
+  }, [source?.uri])
 
   return {
     ...status,

@@ -91,7 +91,8 @@ export const notes = {
   },
   notices: {
     uploading: 'Uploading the recording…',
-    waitingForNetwork: 'The recording is saved on this device, and transcribed when you’re back online.',
+    waitingForNetwork:
+      'The recording is saved on this device, and transcribed when you’re back online.',
     recordingElsewhere: 'This is being recorded on another device.',
     processing: 'Finishing the transcript…',
     transcriptionFailed: 'Transcription was unavailable. The audio and the speakers are kept.',

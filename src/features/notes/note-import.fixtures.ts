@@ -1,0 +1,27 @@
+import { notes } from '@/i18n/en/notes'
+import { defineFixtures, noop } from '@/lib/fixtures'
+
+import { ImportView, type ImportViewProps } from './ImportView'
+
+const props: ImportViewProps = {
+  kind: 'image',
+  title: 'Scan, 10 Jan 14:05',
+  uploadedFraction: 1,
+  isOnline: true,
+  onBack: noop,
+  onChooseAnother: noop,
+  onDiscard: noop,
+  onRetry: noop,
+}
+
+const { errors } = notes
+
+export const fixtures = defineFixtures(ImportView, {
+  uploadingAudio: { ...props, kind: 'audio', title: 'Interview', uploadedFraction: 0.4 },
+  scanning: props,
+  offline: { ...props, uploadedFraction: 0, isOnline: false },
+  noTextFound: { ...props, failure: { message: errors.noTextFound, canRetry: false } },
+  unsupportedImage: { ...props, failure: { message: errors.unsupportedImage, canRetry: false } },
+  imageTooLarge: { ...props, failure: { message: errors.imageTooLarge, canRetry: false } },
+  scanUnavailable: { ...props, failure: { message: errors.scanUnavailable, canRetry: true } },
+})
