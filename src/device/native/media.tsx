@@ -3,7 +3,7 @@ import { type AudioStatus, createAudioPlayer, setAudioModeAsync } from 'expo-aud
 import { Image } from 'expo-image'
 import { useVideoPlayer, VideoView as ExpoVideoView } from 'expo-video'
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 import PdfRendererView from 'react-native-pdf-renderer'
 
 import type { Media, PdfViewProps, PlaybackStatus, VideoViewProps } from '../media'
@@ -11,7 +11,9 @@ import type { Media, PdfViewProps, PlaybackStatus, VideoViewProps } from '../med
 const STATUS_INTERVAL_MS = 200
 
 function PdfView({ uri, onError }: PdfViewProps): ReactElement {
-  return <PdfRendererView source={uri} onError={onError} style={styles.fill} />
+  // The library parses `source` as a URL on iOS, but as a literal file path on Android.
+  const source = Platform.OS === 'android' ? decodeURIComponent(uri) : uri
+  return <PdfRendererView source={source} onError={onError} style={styles.fill} />
 }
 
 function VideoView({ source, onError }: VideoViewProps): ReactElement {
