@@ -35,7 +35,7 @@ export interface FileStorage {
   moveFile: (sourcePath: LocalPath, targetPath: LocalPath) => Promise<void>
   /** Deletes a file, or a directory with its content. A missing path is not an error. */
   deletePath: (path: LocalPath) => Promise<void>
-  /** Returns the lower-case hex SHA-256, computed in constant memory. */
+  /** Returns the lower-case hex SHA-256, computed in constant memory. Rejects for a missing file. */
   computeSha256: (path: LocalPath, signal?: AbortSignal) => Promise<string>
   /** Rejects on a non-2xx status or an abort, and then leaves no file at `targetPath`. */
   downloadFile: (

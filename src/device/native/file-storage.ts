@@ -40,8 +40,10 @@ function deletePath(path: LocalPath): void {
 }
 
 async function computeSha256(path: LocalPath, signal?: AbortSignal): Promise<string> {
+  const { exists, size: sizeBytes } = getFile(path)
+  // A missing file reports a size of 0, and would get the hash of an empty one.
+  if (!exists) throw new Error(`file path=${path} does not exist`)
   const hash = createHash('sha256')
-  const sizeBytes = getFile(path).size
   for (let offset = 0; offset < sizeBytes; offset += HASH_CHUNK_BYTES) {
     // Reading and hashing are synchronous, so yield to input events between chunks.
     if (offset > 0) await new Promise((resolve) => setTimeout(resolve))

@@ -54,10 +54,9 @@ async function addChecksum(
   { files, signal }: TransferContext,
 ): Promise<QueuedUpload & { sha256: string }> {
   if (upload.sha256) return { ...upload, sha256: upload.sha256 }
-  const checksum = {
-    sizeBytes: (await files.getSize(upload.path)) ?? 0,
-    sha256: await files.computeSha256(upload.path, signal),
-  }
+  const sizeBytes = await files.getSize(upload.path)
+  if (sizeBytes === null) throw new Error(`upload source path=${upload.path} does not exist`)
+  const checksum = { sizeBytes, sha256: await files.computeSha256(upload.path, signal) }
   await updateUpload(upload.id, ['uploading', 'paused'], checksum)
   return { ...upload, ...checksum }
 }

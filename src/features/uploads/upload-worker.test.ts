@@ -229,6 +229,28 @@ it('hashes the file again when a checksum mismatch is retried', async () => {
   expect(readServerText('photo')).toBe('edited')
 })
 
+it('fails when the file disappears before its transfer', async () => {
+  useNetworkStore.setState({ type: 'offline' })
+  await enqueue('photo', 'photo', { ownsFile: false })
+  await files.deletePath('cache/photo')
+
+  useNetworkStore.setState({ type: 'wifi' })
+
+  expect(await waitForUpload('photo')).toMatchObject({ errorCode: 'fileUnreadable' })
+})
+
+it('retries at the root of the group when the folder was deleted', async () => {
+  const notFound = new ApiError({ status: 404, code: 'notFound', title: '', detail: '' })
+  jest.spyOn(server, 'createUpload').mockRejectedValueOnce(notFound)
+  await enqueue('photo', 'photo', { target: { groupId: 'family', parentId: 'deleted' } })
+  await waitForUpload('photo')
+
+  await resumeUpload('photo')
+  await waitForUpload('photo')
+
+  expect(server.uploads.get('photo')).toMatchObject({ groupId: 'family', parentId: undefined })
+})
+
 it('holds backup uploads after a launch until their owner releases them', async () => {
   await enqueue('photo', 'photo', { owner: 'backup' })
   await enqueue('report', 'report')

@@ -144,7 +144,10 @@ class UploadWorker {
       await Promise.allSettled([this.api.cancelUpload(upload.id)])
       // The file may have changed, so another attempt computes its hash again.
       const failure = { state: 'failed', errorCode, uploadedBytes: 0, sha256: undefined } as const
-      await updateUpload(upload.id, ['uploading'], failure)
+      // A retry into a deleted folder could never succeed, so it goes to the root.
+      const parentId = errorCode === 'notFound' ? undefined : upload.target.parentId
+      const target = { ...upload.target, parentId }
+      await updateUpload(upload.id, ['uploading'], { ...failure, target })
     }
   }
 
