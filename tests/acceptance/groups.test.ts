@@ -16,8 +16,8 @@ import { useInvitationLinkStore } from '@/features/groups/invitation-link-store'
 
 import { useDeviceState } from '../../dev/stand-ins/device-state'
 import { createPhoneNumber, type TestUser } from '../support/test-server'
-import { launchApp, launchSignedIn, pressButton, server, typeText } from './support/app'
-import { storeFile, uploadFromFiles, waitForServerFiles } from './support/drive'
+import { launchApp, launchSignedIn, pressButton, restartApp, server, typeText } from './support/app'
+import { chooseFileAction, storeFile, uploadFromFiles, waitForServerFiles } from './support/drive'
 
 async function createFamilyGroup() {
   const owner = await server.createUser()
@@ -88,11 +88,13 @@ it('joins through a link that opens the running app', async () => {
   expect(await screen.findByText('Recipes.txt')).toBeOnTheScreen()
 })
 
-it('keeps an invitation link through sign-in', async () => {
+it('keeps an invitation link through a restart and sign-in', async () => {
   const { group } = await createFamilyGroup()
   const phone = createPhoneNumber()
   useDeviceState.setState({ simPhone: phone })
   await launchApp(`/join/${group.inviteCode}`)
+  await screen.findByRole('button', { name: 'One-tap sign-in' })
+  await restartApp()
 
   await pressButton('One-tap sign-in')
   await pressButton('Accept')
@@ -117,6 +119,27 @@ it('offers a member no way to delete a file of someone else', async () => {
 
   await screen.findByRole('button', { name: 'Save to my drive' })
   expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull()
+})
+
+it('copies a file of the drive to a group', async () => {
+  const { owner, group } = await createFamilyGroup()
+  await storeFile(owner, 'Plan.txt')
+  await launchSignedIn({ user: owner, location: '/drive' })
+
+  await chooseFileAction('Plan.txt', 'Copy to a group')
+  await pressButton('Family')
+
+  await waitForServerFiles(owner, ['Plan.txt', 'Recipes.txt'], { groupId: group.id })
+})
+
+it('saves a file of a group to the drive of a member', async () => {
+  const { group } = await createFamilyGroup()
+  const member = await addMember(group)
+  await launchSignedIn({ user: member, location: `/groups/${group.id}` })
+
+  await chooseFileAction('Recipes.txt', 'Save to my drive')
+
+  await waitForServerFiles(member, ['Recipes.txt'])
 })
 
 it('hides the files as soon as the member is removed', async () => {

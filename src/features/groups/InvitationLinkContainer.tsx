@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect } from 'react'
 
 import { isTransientError } from '@/api/api-error'
 import { type GroupPreview, joinGroup } from '@/api/generated'
@@ -7,7 +7,7 @@ import { previewGroupLinkOptions } from '@/api/generated/@tanstack/react-query.g
 import { getListState } from '@/lib/list-state'
 
 import { applyChange, openGroup } from './group-commands'
-import { useInvitationLinkStore } from './invitation-link-store'
+import { showDeferredInvitation, useInvitationLinkStore } from './invitation-link-store'
 import { InvitationLinkView } from './InvitationLinkView'
 
 function closeInvitation(): void {
@@ -43,5 +43,6 @@ function Invitation({ code }: { code: string }): ReactElement {
 /** Shows the invitation of an opened link above whichever screen the signed-in user is on. */
 export function InvitationLinkContainer(): ReactElement | null {
   const code = useInvitationLinkStore((state) => state.code)
+  useEffect(() => void showDeferredInvitation(), [])
   return code ? <Invitation code={code} key={code} /> : null
 }
