@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
-import { createDriveFolder, deleteFile, listTrash } from '@/api/generated'
+import { createDriveFolder, deleteFile, getMail, listTrash } from '@/api/generated'
 
 import { useDeviceState } from '../../dev/stand-ins/device-state'
 import { launchSignedIn, pressButton, server, typeText } from './support/app'
+import { listServerMails, waitForSubjects, writeMail } from './support/composer'
 import {
   chooseFileAction,
   pressTopButton,
@@ -55,6 +56,17 @@ it('moves the selected files into a folder', async () => {
   await pressButton('Move here')
 
   await waitForServerFiles(user, ['Budget.txt', 'Plan.txt'], { parentId: folder.id })
+})
+
+it('names the number of files that it selects in a folder with more pages', async () => {
+  const user = await server.createUser()
+  await Promise.all(Array.from({ length: 51 }, (_, index) => storeFile(user, `${index}.txt`)))
+  await launchSignedIn({ user, location: '/drive' })
+  fireEvent(await screen.findByText('0.txt'), 'longPress')
+
+  await pressButton('Select first 50')
+
+  expect(await screen.findByText('50 selected')).toBeOnTheScreen()
 })
 
 it('does not offer a folder as its own destination', async () => {
@@ -159,4 +171,30 @@ it('saves the attachments of a mail to the drive', async () => {
   await pressButton('View')
 
   expect(await screen.findByRole('button', { name: 'More for Invoice.txt' })).toBeOnTheScreen()
+})
+
+it('attaches a file of the drive to a mail', async () => {
+  const recipient = await server.createUser()
+  await storeFile(await launchSignedIn(), 'Plan.txt')
+  await writeMail({ to: recipient.phone })
+  await pressButton('Attach')
+  await pressTopButton('Drive')
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Plan.txt/ }))
+
+  await pressButton('Attach 1 file')
+  await pressButton('Send')
+
+  await waitForSubjects(recipient, 'inbox', ['Budget'])
+  const [{ id = '' } = {}] = await listServerMails(recipient, 'inbox')
+  const { data: mail } = await getMail({ client: recipient.client, path: { id } })
+  expect(mail.attachments).toMatchObject([{ name: 'Plan.txt', sizeBytes: 19 }])
+})
+
+it('downloads a PDF and hands it to the PDF view', async () => {
+  const { user } = await launchDrive()
+  await storeFile(user, '发票 一月.pdf', { mime: 'application/pdf' })
+
+  await pressButton(/^发票 一月.pdf/)
+
+  expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen()
 })

@@ -84,6 +84,7 @@ export function FileBrowserContainer({
       files={listing.files}
       getThumbnail={getThumbnailSource}
       group={group}
+      hasNextPage={listing.hasNextPage}
       isFolderMissing={listing.isMissing}
       isOffline={!isOnline}
       listState={listing.state}

@@ -41,6 +41,8 @@ export interface FileBrowserViewProps extends FileListProps {
   searchText: string | null
   isOffline: boolean
   isFolderMissing: boolean
+  /** `files` is only the start of the listing, and `onSelectAll` selects only that part. */
+  hasNextPage?: boolean
   onSearchTextChange: (text: string | null) => void
   onUpload: () => void
   onCreateFolder: () => void
@@ -84,8 +86,10 @@ function EmptyFolder(props: FileBrowserViewProps): ReactElement {
 }
 
 function useSelectionChrome(props: FileBrowserViewProps): ScreenChrome {
-  const { t } = useTranslation()
-
+  const { t } = useTranslation(['common', 'drive'])
+  const selectAllLabel = props.hasNextPage
+    ? t('drive:selectFirst', { count: props.files.length })
+    : t('selectAll')
   const actions = [
     { icon: FolderInput, label: t('move'), onPress: props.onMoveSelection },
     { icon: Trash, label: t('delete'), onPress: props.onDeleteSelection, isDestructive: true },
@@ -95,7 +99,7 @@ function useSelectionChrome(props: FileBrowserViewProps): ScreenChrome {
     backIcon: 'close',
     onBack: props.onEndSelection,
     actions: (
-      <Button label={t('selectAll')} onPress={props.onSelectAll} size="small" variant="plain" />
+      <Button label={selectAllLabel} onPress={props.onSelectAll} size="small" variant="plain" />
     ),
     footer: <SelectionBar actions={actions} />,
   }

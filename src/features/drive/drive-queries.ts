@@ -27,6 +27,7 @@ interface FileListing {
   state: ListState
   /** The folder was deleted, or the user lost access to it. */
   isMissing: boolean
+  hasNextPage: boolean
 }
 
 export function joinPages({ pages }: InfiniteData<DriveFilePage>): DriveFile[] {
@@ -44,9 +45,10 @@ export function useFileListing(query: ListingQuery): FileListing {
     placeholderData: query.q ? keepPreviousData : undefined,
   })
   if (getErrorCode(listing.error) === 'notFound') {
-    return { files: [], state: { status: 'ready' }, isMissing: true }
+    return { files: [], state: { status: 'ready' }, isMissing: true, hasNextPage: false }
   }
-  return { files: listing.data ?? [], state: getListState(listing), isMissing: false }
+  const { data: files = [], hasNextPage } = listing
+  return { files, state: getListState(listing), isMissing: false, hasNextPage }
 }
 
 export interface FolderNavigation {

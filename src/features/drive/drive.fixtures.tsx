@@ -72,6 +72,7 @@ export const fixtures = defineFixtures(
     uploading: { ...browserProps, uploadStatus: renderUploads([sampleUploads.uploading]) },
     grid: { ...browserProps, layout: 'grid' },
     selecting: { ...browserProps, selectedIds },
+    selectingInLongFolder: { ...browserProps, selectedIds, hasNextPage: true },
     selectingInGrid: { ...browserProps, layout: 'grid', selectedIds },
     longNames: { ...browserProps, breadcrumbs, files: longNames },
     storageFull: {

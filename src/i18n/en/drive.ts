@@ -18,6 +18,7 @@ export const drive = {
   folderName: 'Folder name',
   fileName: 'Name',
   select: 'Select',
+  selectFirst: 'Select first {{count, number}}',
   moreFor: 'More for {{name}}',
   showGrid: 'Show as grid',
   showList: 'Show as list',

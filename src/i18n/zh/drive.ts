@@ -19,6 +19,7 @@ export const drive: Translation<'drive'> = {
   folderName: '文件夹名称',
   fileName: '名称',
   select: '选择',
+  selectFirst: '选择前 {{count, number}} 项',
   moreFor: '{{name}} 的更多操作',
   showGrid: '以网格显示',
   showList: '以列表显示',
