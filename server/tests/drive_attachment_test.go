@@ -38,6 +38,17 @@ func TestSavingAttachmentsTwiceReturnsTheSameFiles(t *testing.T) {
 	assert.JSONEq(t, user.send(route, object{}), user.send(route, object{}))
 }
 
+func TestAttachmentNamesItsDriveFileUnlessThatIsDeleted(t *testing.T) {
+	user := startDrive(t)
+	mailID, route := user.receiveAttachments()
+	saved := requireJSON[generated.DriveFilePage](t, user.Client, route, object{}).Items
+	user.send("POST /drive/delete", selectFiles(saved[1]))
+
+	actual := requireJSON[generated.Mail](t, user.Client, "GET /mails/"+mailID.String(), nil).Attachments
+
+	assert.Equal(t, []*uuid.UUID{&saved[0].ID, nil}, []*uuid.UUID{actual[0].DriveFileID, actual[1].DriveFileID})
+}
+
 func TestSavedAttachmentOutlivesItsMail(t *testing.T) {
 	user := startDrive(t)
 	mailID, route := user.receiveAttachments()

@@ -294,6 +294,10 @@ components:
         name: { type: string }
         mime: { type: string }
         sizeBytes: { type: integer, format: int64 }
+        driveFileId:
+          description: A file of the user's drive, outside the trash, that has this content.
+          type: string
+          format: uuid
     TriageAction:
       type: string
       description: >-

@@ -32,6 +32,25 @@ func (s *Service) SaveAttachments(ctx context.Context, userID, mailID uuid.UUID,
 	return files, nil
 }
 
+// FindSavedAttachments returns, by attachment ID, a file in the drive of the mail's user that has the
+// attachment's content. The caller must have loaded detail for that user.
+func (s *Service) FindSavedAttachments(ctx context.Context, detail mail.Detail) (map[uuid.UUID]uuid.UUID, error) {
+	fileIDs := map[uuid.UUID]uuid.UUID{}
+	if !detail.HasAttachments {
+		return fileIDs, nil
+	}
+	var matches []struct{ AttachmentID, FileID uuid.UUID }
+	err := s.DB.WithContext(ctx).Raw(`
+		SELECT DISTINCT ON (attachment_id) mail_attachments.id AS attachment_id, files.id AS file_id
+		FROM mail_attachments JOIN blobs ON blobs.id = mail_attachments.blob_id JOIN files USING (sha256)
+		WHERE mail_id = ? AND space_id = ? AND area = 'drive' AND state = 'active'
+		ORDER BY attachment_id, files.created_at DESC`, detail.ID, detail.UserID).Scan(&matches).Error
+	for _, match := range matches {
+		fileIDs[match.AttachmentID] = match.FileID
+	}
+	return fileIDs, err
+}
+
 func selectAttachments(detail mail.Detail, attachmentIDs []uuid.UUID) ([]mail.Attachment, error) {
 	if attachmentIDs == nil {
 		return detail.ListFiles(), nil

@@ -35,8 +35,16 @@ func (s *Server) GetMail(ctx context.Context, request generated.GetMailRequestOb
 	if err != nil {
 		return nil, err
 	}
+	driveFileIDs, err := s.Drive.FindSavedAttachments(ctx, detail)
+	if err != nil {
+		return nil, err
+	}
 	bodyHTML, err := s.Mails.RenderBody(ctx, detail, true)
-	return generated.GetMail200JSONResponse(toMail(detail, bodyHTML)), err
+	response := toMail(detail, bodyHTML)
+	for index, attachment := range response.Attachments {
+		response.Attachments[index].DriveFileID = toOptional(driveFileIDs[attachment.ID])
+	}
+	return generated.GetMail200JSONResponse(response), err
 }
 
 func (s *Server) GetConversation(ctx context.Context, request generated.GetConversationRequestObject) (generated.GetConversationResponseObject, error) {
