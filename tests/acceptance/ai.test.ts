@@ -82,7 +82,10 @@ describe('acceptance check 10: AI access', () => {
 
   it('summarises in the open Reader once an operator approves the sign-up', async () => {
     const user = await launchWithMails(reviewMail)
-    await joinAiBeta({ client: user.client })
+    fireEvent.press(screen.getByRole('tab', { name: 'Me' }))
+    await pressButton('Join the AI tools beta')
+    await screen.findByText('Waiting')
+    fireEvent.press(screen.getByRole('tab', { name: 'Mail' }))
     await openReviewMail()
     expect(screen.queryByText('AI Summary')).toBeNull()
 

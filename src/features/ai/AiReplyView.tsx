@@ -1,16 +1,21 @@
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Button } from '@/components/ui/button'
+import { IconButton } from '@/components/ui/icon-button'
 import { Panel } from '@/components/ui/panel'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
 import { spacing } from '@/theme/tokens'
 
 import { AnswerActions, type AnswerProps } from './AnswerActions'
+import { AnswerScrollArea } from './AnswerScrollArea'
 import { AnswerText } from './AnswerText'
+
+/** Below this width, the Reader's footer has no room for the button's label. */
+const minLabelledWidth = 360
 
 interface AiReplyViewProps extends AnswerProps {
   onAccept: (text: string) => void
@@ -21,28 +26,27 @@ interface AiReplyViewProps extends AnswerProps {
 export function AiReplyView({ onClear, ...props }: AiReplyViewProps): ReactElement {
   const { answer, onGenerate } = props
   const { t } = useTranslation('ai')
+  const hasLabel = useWindowDimensions().width >= minLabelledWidth
+  const action = { icon: Sparkles, label: t('reply.title'), onPress: onGenerate }
   return (
     <>
-      <Button
-        color="accentAi"
-        icon={Sparkles}
-        label={t('reply.title')}
-        onPress={onGenerate}
-        style={styles.button}
-        variant="secondary"
-      />
+      {hasLabel ? (
+        <Button {...action} color="accentAi" style={styles.button} variant="secondary" />
+      ) : (
+        <IconButton {...action} color="accentAi" variant="filled" />
+      )}
       <Sheet isOpen={answer.status !== 'idle'} onClose={onClear} title={t('reply.title')}>
         <View style={styles.content}>
-          {answer.status === 'failed' ? (
-            <AnswerText answer={answer} />
-          ) : (
-            <Panel color="accentAi" icon={Sparkles} title={t('reply.suggestion')}>
+          <Panel color="accentAi" icon={Sparkles} title={t('reply.suggestion')}>
+            <AnswerScrollArea maxHeightRatio={0.35}>
               <AnswerText answer={answer} variant="body" />
-            </Panel>
+            </AnswerScrollArea>
+          </Panel>
+          {answer.status !== 'failed' && (
+            <Text color="textTertiary" variant="caption">
+              {t('reply.hint')}
+            </Text>
           )}
-          <Text color="textTertiary" variant="caption">
-            {t('reply.hint')}
-          </Text>
           <AnswerActions {...props} acceptLabel={t('reply.accept')} size="regular" />
         </View>
       </Sheet>

@@ -1,6 +1,6 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import Sparkles from 'lucide-react-native/icons/sparkles'
-import Square from 'lucide-react-native/icons/square'
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -51,9 +51,7 @@ function SummaryActions({ answer, onGenerate, onStop, onClear }: AiSummaryViewPr
   const { t } = useTranslation(['ai', 'common'])
   const appearance = { color: 'textSecondary', size: 16 } as const
   if (answer.status === 'streaming') {
-    return (
-      <IconButton {...appearance} icon={Square} isIconFilled label={t('stop')} onPress={onStop} />
-    )
+    return <IconButton {...appearance} icon={CircleStop} label={t('stop')} onPress={onStop} />
   }
   return (
     <>

@@ -1,11 +1,10 @@
 import Pencil from 'lucide-react-native/icons/pencil'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import X from 'lucide-react-native/icons/x'
-import { type ReactElement, useRef } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
-import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { IconButton } from '@/components/ui/icon-button'
 import { Panel } from '@/components/ui/panel'
@@ -16,7 +15,9 @@ import { createThemedStyles } from '@/theme/use-theme'
 
 import { isPromptTooLong, MAX_PROMPT_LENGTH, type WriteRequest } from './ai-model'
 import { AnswerActions, type AnswerProps } from './AnswerActions'
+import { AnswerScrollArea } from './AnswerScrollArea'
 import { AnswerText } from './AnswerText'
+import { ErrorNote } from './ErrorNote'
 import { ToneSelector } from './ToneSelector'
 
 export interface AiWriteViewProps extends AnswerProps {
@@ -87,10 +88,7 @@ function PromptForm({
         variant="secondary"
       />
       {isTooLong ? (
-        <Banner
-          message={t('write.promptTooLong', { limit: formatCount(MAX_PROMPT_LENGTH) })}
-          tone="error"
-        />
+        <ErrorNote message={t('write.promptTooLong', { limit: formatCount(MAX_PROMPT_LENGTH) })} />
       ) : (
         <AnswerText answer={answer} />
       )}
@@ -115,8 +113,6 @@ function PromptForm({
 function AnswerReview(props: AiWriteViewProps): ReactElement {
   const { t } = useTranslation(['ai', 'common'])
   const styles = useStyles()
-  const maxHeight = useWindowDimensions().height / 4
-  const scrollRef = useRef<ScrollView>(null)
   const editButton = (
     <Button
       accessibilityLabel={t('write.editPrompt')}
@@ -129,14 +125,13 @@ function AnswerReview(props: AiWriteViewProps): ReactElement {
   )
   return (
     <>
-      <ScrollView
+      <AnswerScrollArea
         contentContainerStyle={styles.wellContent}
-        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
-        ref={scrollRef}
-        style={[styles.well, { maxHeight }]}
+        maxHeightRatio={0.25}
+        style={styles.well}
       >
         <AnswerText answer={props.answer} />
-      </ScrollView>
+      </AnswerScrollArea>
       <AnswerActions {...props} acceptLabel={t('write.accept')} leading={editButton} size="small" />
     </>
   )

@@ -1,5 +1,5 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
-import Square from 'lucide-react-native/icons/square'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -38,7 +38,7 @@ export function AnswerActions({
   const style = size === 'regular' && styles.growing
   const secondaryAction =
     answer.status === 'streaming'
-      ? { icon: Square, label: t('stop'), onPress: onStop }
+      ? { icon: CircleStop, label: t('stop'), onPress: onStop }
       : { icon: RotateCw, label: t('common:retry'), onPress: onGenerate }
   return (
     <View style={styles.actions}>

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
-import { Banner } from '@/components/ui/banner'
 import { Text } from '@/components/ui/text'
 import { spacing, type TextVariant } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
 import { type AiAnswer, getFailureReason } from './ai-model'
+import { ErrorNote } from './ErrorNote'
 
 interface AnswerTextProps {
   answer: AiAnswer
@@ -23,7 +23,7 @@ export function AnswerText({
   const { colors } = useTheme()
   if (answer.status === 'idle') return null
   if (answer.status === 'failed') {
-    return <Banner message={t(`failures.${getFailureReason(answer.errorCode)}`)} tone="error" />
+    return <ErrorNote message={t(`failures.${getFailureReason(answer.errorCode)}`)} />
   }
   return (
     <View style={styles.answer}>

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import ReceiptText from 'lucide-react-native/icons/receipt-text'
-import { type ReactElement, useRef, useState } from 'react'
+import { type ReactElement, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, ScrollView, View } from 'react-native'
 
@@ -20,26 +20,37 @@ import { createThemedStyles } from '@/theme/use-theme'
 import { BillCard } from './BillCard'
 import type { InvoiceControls } from './InvoiceList'
 
-interface BillOverviewProps {
+export interface MonthSelection {
+  /** Undefined selects the newest bill. */
+  selectedMonth: string | undefined
+  onSelectMonth: (month: string | undefined) => void
+}
+
+interface BillOverviewProps extends MonthSelection {
   bills: Bill[]
   state: ListState
   invoices: InvoiceControls
 }
 
 /** The selected month's bill, and the list of earlier months. */
-export function BillOverview({ bills, state, invoices }: BillOverviewProps): ReactElement {
+export function BillOverview({
+  bills,
+  state,
+  invoices,
+  selectedMonth,
+  onSelectMonth,
+}: BillOverviewProps): ReactElement {
   const { t } = useTranslation('bills')
   const styles = useStyles()
   const isWide = useIsWide()
   const refreshControl = useRefreshControl(state)
   const scrollRef = useRef<ScrollView>(null)
-  const [selectedMonth, setSelectedMonth] = useState<string>()
   const bill = bills.find(({ month }) => month === selectedMonth) ?? bills[0]
   const earlierBills = bills.slice(1)
   const paneStyle = [styles.pane, isWide && styles.widePane]
 
   function showBill(month: string): void {
-    setSelectedMonth(month)
+    onSelectMonth(month)
     scrollRef.current?.scrollTo({ y: 0 })
   }
 
@@ -51,12 +62,7 @@ export function BillOverview({ bills, state, invoices }: BillOverviewProps): Rea
     >
       {bill ? (
         <View style={paneStyle}>
-          <BillCard
-            bill={bill}
-            bills={bills}
-            invoices={invoices}
-            onSelectMonth={setSelectedMonth}
-          />
+          <BillCard bill={bill} bills={bills} invoices={invoices} onSelectMonth={onSelectMonth} />
         </View>
       ) : (
         <Card isFilling>

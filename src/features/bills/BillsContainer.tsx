@@ -12,6 +12,7 @@ import { useInvoiceControls, usePerkClaim } from './use-billing-actions'
 
 export function BillsContainer(): ReactElement {
   const [segment, setSegment] = useState<BillsSegment>('bills')
+  const [selectedMonth, setSelectedMonth] = useState<string>()
   const isOnline = useIsOnline()
   const billsQuery = useQuery(listBillsOptions())
   const perksQuery = useQuery(listPerksOptions())
@@ -25,8 +26,10 @@ export function BillsContainer(): ReactElement {
       invoices={invoices}
       isOffline={!isOnline}
       onChangeSegment={setSegment}
+      onSelectMonth={setSelectedMonth}
       perks={{ ...perkClaim, items: perksQuery.data?.items ?? [], state: getListState(perksQuery) }}
       segment={segment}
+      selectedMonth={selectedMonth}
     />
   )
 }

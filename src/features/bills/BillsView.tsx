@@ -12,12 +12,12 @@ import { ErrorState } from '@/components/ui/states'
 import type { ListState } from '@/lib/list-state'
 import { useFormatters } from '@/lib/use-formatters'
 
-import { BillOverview } from './BillOverview'
+import { BillOverview, type MonthSelection } from './BillOverview'
 import { type BillsSegment, billsSegments } from './bills-model'
 import { type InvoiceControls, InvoiceList } from './InvoiceList'
 import { PerkList, type PerkListProps } from './PerkList'
 
-export interface BillsViewProps {
+export interface BillsViewProps extends MonthSelection {
   segment: BillsSegment
   /** Undefined until bills are loaded or cached. */
   billList: BillList | undefined
@@ -44,7 +44,7 @@ export function BillsView(props: BillsViewProps): ReactElement {
 }
 
 function BillContent(props: BillsViewProps): ReactElement {
-  const { segment, billList, billState, errorMessage, invoices } = props
+  const { segment, billList, billState, errorMessage } = props
   if (!billList) {
     return (
       <Card isFilling>
@@ -66,7 +66,7 @@ function BillContent(props: BillsViewProps): ReactElement {
   return (
     <>
       <CacheBanner {...props} billList={billList} />
-      <Content bills={billList.items} invoices={invoices} state={state} />
+      <Content {...props} bills={billList.items} state={state} />
     </>
   )
 }

@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    marginTop: spacing.xs,
   },
   claimed: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs, minHeight: 34 },
 })

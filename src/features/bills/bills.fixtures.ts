@@ -62,7 +62,9 @@ const props: BillsViewProps = {
   isOffline: false,
   invoices: { pendingId: undefined, onOpen: noop, onShare: noop },
   perks: { items: perkItems, state: { status: 'ready' }, pendingId: undefined, onClaim: noop },
+  selectedMonth: undefined,
   onChangeSegment: noop,
+  onSelectMonth: noop,
 }
 const noBills = { ...props, billList: { ...billList, items: [] } }
 const notLoaded = { ...props, billList: undefined }
@@ -75,6 +77,7 @@ export const fixtures = defineFixtures(
   BillsView,
   {
     latest: props,
+    earlierMonth: { ...props, selectedMonth: '2026-10' },
     carrierFailed: { ...props, billList: { ...billList, isStale: true } },
     offlineCached: { ...props, isOffline: true },
     firstBill: { ...props, billList: { ...billList, items: [firstBill] } },
