@@ -15,8 +15,17 @@ export function RootLayout(): ReactElement {
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.chrome } }
 
   useDeferredLink(isSignedIn)
-  // An open sheet would keep showing the user's data above Sign-in.
-  useEffect(() => (isSignedIn ? resetOverlays : undefined), [isSignedIn])
+  // An open sheet would keep showing the user's data above Sign-in. The reset is synchronous with
+  // the end of the session, so that it spares a toast that follows.
+  useEffect(() => {
+    const unsubscribe = useSessionStore.subscribe(({ session }, previousState) => {
+      if (previousState.session && !session) resetOverlays()
+    })
+    return () => {
+      unsubscribe()
+      resetOverlays()
+    }
+  }, [])
 
   return (
     <ThemeProvider value={theme}>

@@ -1,4 +1,8 @@
+import { randomUUID } from 'node:crypto'
+
 import type { TestServer, TestUser } from './test-server'
+
+export const OPERATOR_LOGIN = { name: 'operator', password: 'dialpost-dev' }
 
 /** Submits a form as a browser on the console's own pages does. Success is a redirect. */
 async function submitForm(url: string, fields: Record<string, string>, cookie = '') {
@@ -20,8 +24,7 @@ async function submitForm(url: string, fields: Record<string, string>, cookie = 
 /** Signs in as the operator that `DEV_SEED` creates. */
 export async function signInToConsole(server: TestServer) {
   const { consoleUrl } = server.addresses
-  const credentials = { name: 'operator', password: 'dialpost-dev' }
-  const response = await submitForm(`${consoleUrl}/sign-in`, credentials)
+  const response = await submitForm(`${consoleUrl}/sign-in`, OPERATOR_LOGIN)
   const [cookie = ''] = (response.headers.get('Set-Cookie') ?? '').split(';')
 
   return {
@@ -33,6 +36,13 @@ export async function signInToConsole(server: TestServer) {
         throw new Error(`the beta page has no form for user ${user.id}`)
       }
       await submitForm(consoleUrl + action, {}, cookie)
+    },
+    async answerChat({ user }: TestUser, text: string) {
+      await submitForm(`${consoleUrl}/chats/${user.id}`, { messageId: randomUUID(), text }, cookie)
+    },
+    async getFeedbackHtml() {
+      const page = await fetch(`${consoleUrl}/feedback`, { headers: { Cookie: cookie } })
+      return page.text()
     },
     async endPerk(perkId: string) {
       await submitForm(`${consoleUrl}/perks/${perkId}/end`, {}, cookie)

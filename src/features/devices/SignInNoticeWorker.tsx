@@ -7,7 +7,7 @@ import { i18n } from '@/i18n/i18n'
 import { describeSignIns, findNewSessions } from './device-model'
 import { useSessionsQuery, useSignInNoticeStore } from './sign-in-notices'
 
-const NOTICE_DURATION_MS = 15_000
+const NOTICE_DURATION_MS = 8_000
 
 /**
  * Announces each sign-in on another device once. A `sessions` event refetches the list, so one

@@ -29,7 +29,7 @@ export function MessageField({ text, onChangeText, onSend }: MessageFieldProps):
           {t('chat.tooLong', { limit: MAX_TEXT_LENGTH })}
         </Text>
       )}
-      <View style={styles.row}>
+      <View style={styles.frame}>
         <TextInput
           aria-label={t('chat.message')}
           multiline
@@ -51,21 +51,15 @@ export function MessageField({ text, onChangeText, onSend }: MessageFieldProps):
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
+  frame: {
     alignItems: 'flex-end',
-    flexDirection: 'row',
-    gap: spacing.sm,
-    marginHorizontal: -spacing.sm,
-  },
-  input: {
     backgroundColor: colors.surface,
     borderColor: colors.separator,
-    borderRadius: radius.lg,
+    borderRadius: radius.card,
     borderWidth: 1,
-    flex: 1,
-    maxHeight: 144,
-    minHeight: 48,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 11,
+    flexDirection: 'row',
+    marginHorizontal: -spacing.sm,
+    padding: spacing.xs,
   },
+  input: { flex: 1, maxHeight: 144, minHeight: 48, padding: spacing.md },
 }))

@@ -93,14 +93,16 @@ We never limit upload or download speed, and an interrupted upload continues whe
       body: `In Drive → Backup, turn on Photos and videos, Contacts or Messenger files. The copies appear in your drive, in folders of their own.
 Dialpost can’t look inside other apps. To back up a file from a chat, share it to Dialpost or import it from Files.
 With Wi-Fi only on, backup pauses on mobile data. Your phone decides when it may run in the background, so keep Dialpost open for a large first backup. If you see Grant access, tap it to allow the permission.
-Free up space removes photos and videos from your phone only after checking that your drive has an identical copy.`,
+Free up space removes photos and videos from your phone only after checking that your drive has an identical copy. If you use iCloud Photos, they are also deleted from iCloud and your other devices.
+To get things back, use Photo timeline and Restore contacts on the same screen.`,
     },
     vault: {
       title: 'The vault and its PIN',
-      body: `Files in Drive → Vault are encrypted on your phone before they are uploaded. You open the vault with a 6-digit PIN, or with your face or fingerprint if you turn that on.
-After 5 wrong PINs, the vault locks for 15 minutes.
-If you forgot your PIN, nobody can recover the files, not even customer service. Keep the PIN somewhere safe.
-Vault files use your storage, and can’t be shared by link or put in a group.`,
+      body: `Files in Drive → Vault are encrypted on your phone before they are uploaded. You open the vault with a 6-digit PIN, or with your face or fingerprint if you turn that on. Unlocking needs a connection.
+The vault locks when you leave Dialpost, and after 5 minutes without a touch.
+After 5 wrong PINs in a row, the vault locks for 15 minutes on all of your devices.
+If you forgot your PIN, nobody can recover the files, not even customer service. “Forgot PIN?” lets you reset the vault, which deletes its files so that you can start again.
+Vault files use your storage, and can’t be shared by link or put in a group. A deleted one skips the Trash, and a copy that you export isn’t encrypted.`,
     },
     groups: {
       title: 'Share files with a group',
@@ -113,13 +115,13 @@ Only the owner can invite or remove members, and delete the group with all of it
     recording: {
       title: 'Record and transcribe a meeting',
       body: `In Notes, tap Record. The transcript appears as people talk, labelled Speaker 1, Speaker 2 and so on. You can rename the speakers at any time, and correct the text after you stop.
-A recording can last 4 hours. It pauses if the microphone is lost. Offline, it stays on your phone and is transcribed when you reconnect.
+A recording can last 4 hours. Keep Dialpost open while you record. If it pauses, for a call or because you left the app, the audio so far is safe. Offline, the recording stays on your phone and is transcribed when you reconnect.
 Speakers are told apart best when they take turns, close to the phone.
 The audio is saved in your drive, under Recordings. Members of the AI tools beta can also get minutes.`,
     },
     scan: {
       title: 'Turn a photo of text into a note',
-      body: `In Notes, tap Scan image, then take a photo or choose a picture of up to 25 MB. Its text becomes a note that you can edit. This needs a connection.
+      body: `In Notes, tap Scan image, then take a photo or choose a picture of up to 25 MB. Its text becomes a note that you can edit. Offline, the scan waits until you reconnect.
 Scanning reads printed Chinese and English. Hold the phone straight above the page, in even light. Handwriting and pages with several columns don’t work well.`,
     },
     ai: {

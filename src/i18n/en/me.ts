@@ -9,7 +9,7 @@ export const me = {
   beta: {
     title: 'AI tools beta',
     none: 'Write, summarise and reply',
-    pending: 'The tools appear once we approve you',
+    pending: 'We’re reviewing your request',
     active: 'Find them when you read or write mail',
     join: 'Join',
     joinLabel: 'Join the AI tools beta',

@@ -1,0 +1,102 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import { getMe } from '@/api/generated'
+import { useLanguageStore } from '@/i18n/language-store'
+import { useAppearanceStore } from '@/theme/appearance-store'
+
+import { useDeviceState } from '../../dev/stand-ins/device-state'
+import { closeApp, launchApp, launchSignedIn, pressButton, server, setNetwork } from './support/app'
+
+const SIGN_IN_NOTICE = 'New sign-in on Test device'
+
+beforeEach(() => {
+  useLanguageStore.setState({ language: 'system' })
+  useAppearanceStore.setState({ appearance: 'system' })
+})
+
+describe('profile and settings', () => {
+  it('copies the home address', async () => {
+    const { homeAddress } = await launchSignedIn({ location: '/me' })
+
+    await pressButton('Copy address')
+
+    await waitFor(() => expect(useDeviceState.getState().clipboardText).toBe(homeAddress))
+  })
+
+  it('switches the language', async () => {
+    await launchSignedIn({ location: '/me' })
+
+    await pressButton(/Language/)
+    await pressButton('简体中文')
+
+    expect(await screen.findByRole('heading', { name: '我的' })).toBeOnTheScreen()
+  })
+
+  it('switches the appearance', async () => {
+    await launchSignedIn({ location: '/me' })
+
+    await pressButton(/Appearance/)
+    await pressButton('Dark')
+
+    expect(await screen.findByRole('button', { name: 'Appearance' })).toHaveTextContent(/Dark/)
+  })
+
+  it('signs out', async () => {
+    await launchSignedIn({ location: '/me' })
+
+    await pressButton('Sign out')
+    await screen.findByText('Sign out?')
+    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!)
+
+    expect(await screen.findByRole('button', { name: 'One-tap sign-in' })).toBeOnTheScreen()
+  })
+})
+
+describe('devices', () => {
+  it('signs another device out', async () => {
+    const otherDevice = await server.createUser()
+    const user = await server.createUser({ phone: otherDevice.phone })
+    await launchSignedIn({ user, location: '/devices' })
+
+    await pressButton('Sign out Test device')
+    await screen.findByText('Sign out Test device?')
+    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!)
+
+    await screen.findByText('You aren’t signed in anywhere else.')
+    const { response } = await getMe({ client: otherDevice.client, throwOnError: false })
+    expect(response.status).toBe(401)
+  })
+
+  it('announces a sign-in on another device, with a way to review it', async () => {
+    const { phone } = await launchSignedIn()
+    await screen.findByText('No mail yet')
+
+    await server.createUser({ phone })
+    await screen.findByText(SIGN_IN_NOTICE)
+    await pressButton('Review')
+
+    expect(await screen.findByRole('button', { name: 'Sign out Test device' })).toBeOnTheScreen()
+  })
+
+  it('announces a sign-in that happened while it was offline', async () => {
+    const { phone } = await launchSignedIn()
+    await screen.findByText('No mail yet')
+    await setNetwork('offline')
+    await server.createUser({ phone })
+
+    await setNetwork('wifi')
+
+    expect(await screen.findByText(SIGN_IN_NOTICE)).toBeOnTheScreen()
+  })
+
+  it('announces a sign-in that happened while the app was closed', async () => {
+    const { phone } = await launchSignedIn({ location: '/devices' })
+    await screen.findByText('This device')
+    await closeApp()
+    await server.createUser({ phone })
+
+    await launchApp()
+
+    expect(await screen.findByText(SIGN_IN_NOTICE)).toBeOnTheScreen()
+  })
+})
