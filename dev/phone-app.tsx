@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 
 import { nativeServices } from '@/device/native/services'
 import type { DeviceServices } from '@/device/services'
+import { defineBackgroundBackup } from '@/features/backup/background-backup'
 import { DialpostApp } from '@/root/DialpostApp'
 
 import { getDevServerUrls } from './dev-server-urls'
@@ -19,6 +20,7 @@ const services: DeviceServices = {
 }
 
 insertTestSim()
+defineBackgroundBackup(services, apiUrl)
 
 export default function PhoneApp(): ReactElement {
   return <DialpostApp apiUrl={apiUrl} services={services} />

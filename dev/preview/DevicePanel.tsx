@@ -2,6 +2,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import { type ReactElement, useState } from 'react'
 import { Pressable, ScrollView, View } from 'react-native'
 
+import { Button } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Text } from '@/components/ui/text'
@@ -11,6 +12,7 @@ import { createThemedStyles } from '@/theme/use-theme'
 import { insertTestSim } from '../stand-ins/carrier'
 import { type PermissionName, setPermission, useDeviceState } from '../stand-ins/device-state'
 import { getFloatingCardStyle } from './floating-card-style'
+import { shareSampleFile, takeSamplePhoto } from './sample-phone'
 
 /** A handle at the top edge that opens the settings of the simulated phone. */
 export function DevicePanel(): ReactElement {
@@ -31,6 +33,18 @@ export function DevicePanel(): ReactElement {
         <View style={styles.panel}>
           <ScrollView contentContainerStyle={styles.settings}>
             <DeviceSettings />
+            <Button
+              label="Add a photo to the library"
+              onPress={() => takeSamplePhoto()}
+              size="small"
+              variant="secondary"
+            />
+            <Button
+              label="Share a file from a chat"
+              onPress={shareSampleFile}
+              size="small"
+              variant="secondary"
+            />
           </ScrollView>
         </View>
       )}

@@ -18,7 +18,7 @@ type ChooseFiles = (filter: {
 
 let pickedFileCount = 0
 
-function storeChosenFile({ name, mime, content }: ChosenFile): PickedFile {
+export function storeChosenFile({ name, mime, content }: ChosenFile): PickedFile {
   pickedFileCount += 1
   const path = `cache/picker/${pickedFileCount}`
   const bytes = new Uint8Array(typeof content === 'string' ? utf8ToBytes(content) : content)

@@ -1,12 +1,15 @@
 import { type ComponentType, createContext, use } from 'react'
 
+import type { AddressBook } from './address-book'
 import type { AppLifecycle } from './app-lifecycle'
+import type { BackgroundTask } from './background-task'
 import type { Carrier } from './carrier'
 import type { Clipboard } from './clipboard'
 import type { FilePickers } from './file-pickers'
 import type { FileStorage } from './file-storage'
 import type { Haptics } from './haptics'
 import type { HtmlViewProps } from './html-view'
+import type { IncomingShares } from './incoming-shares'
 import type { Links } from './links'
 import type { Media } from './media'
 import type { Microphone } from './microphone'
@@ -14,12 +17,15 @@ import type { Network } from './network'
 import type { SecureStorage } from './secure-storage'
 import type { ShareSheet } from './share-sheet'
 import type { Notifications } from './notifications'
+import type { PhotoLibrary } from './photo-library'
 import type { PushGateway } from './push-gateway'
 import type { CaptureView } from './view-capture'
 
 /** Every device capability that the app uses. The entry point supplies the implementations. */
 export interface DeviceServices {
+  addressBook: AddressBook
   appLifecycle: AppLifecycle
+  backgroundTask: BackgroundTask
   captureView: CaptureView
   carrier: Carrier
   clipboard: Clipboard
@@ -28,11 +34,13 @@ export interface DeviceServices {
   files: FileStorage
   haptics: Haptics
   HtmlView: ComponentType<HtmlViewProps>
+  incomingShares: IncomingShares
   links: Links
   media: Media
   microphone: Microphone
   network: Network
   notifications: Notifications
+  photoLibrary: PhotoLibrary
   pickers: FilePickers
   push: PushGateway
   secureStorage: SecureStorage

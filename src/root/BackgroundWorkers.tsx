@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 
 import { AlertWorker } from '@/features/alerts/AlertWorker'
+import { BackupWorker } from '@/features/backup/BackupWorker'
 import { SignInNoticeWorker } from '@/features/devices/SignInNoticeWorker'
 import { NotesWorker } from '@/features/notes/NotesWorker'
 import { OutboxWorker } from '@/features/outbox/OutboxWorker'
@@ -20,6 +21,7 @@ export function BackgroundWorkers(): ReactElement {
       <UploadQueueWorker />
       <OutboxWorker />
       <NotesWorker />
+      <BackupWorker />
     </>
   )
 }

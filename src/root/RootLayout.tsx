@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react'
 
 import { AppFrame } from '@/components/common/app-frame'
 import { resetOverlays } from '@/components/ui/overlay-store'
+import { useIncomingShares } from '@/features/backup/use-incoming-shares'
 import { useSessionStore } from '@/session/session-store'
 import { useTheme } from '@/theme/use-theme'
 
@@ -26,6 +27,9 @@ export function RootLayout(): ReactElement {
       resetOverlays()
     }
   }, [])
+  useIncomingShares()
+  // An open sheet would keep showing the user's data above Sign-in.
+  useEffect(() => (isSignedIn ? resetOverlays : undefined), [isSignedIn])
 
   return (
     <ThemeProvider value={theme}>

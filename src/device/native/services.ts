@@ -1,17 +1,21 @@
 import { modelName } from 'expo-device'
 
 import type { DeviceServices } from '../services'
+import { nativeAddressBook } from './address-book'
 import { nativeAppLifecycle } from './app-lifecycle'
+import { nativeBackgroundTask } from './background-task'
 import { nativeCarrier } from './carrier'
 import { nativeClipboard } from './clipboard'
 import { nativeFilePickers } from './file-pickers'
 import { nativeFileStorage } from './file-storage'
 import { nativeHaptics } from './haptics'
 import { NativeHtmlView } from './html-view'
+import { nativeIncomingShares } from './incoming-shares'
 import { nativeLinks } from './links'
 import { nativeMedia } from './media'
 import { nativeMicrophone } from './microphone'
 import { nativeNetwork } from './network'
+import { nativePhotoLibrary } from './photo-library'
 import { nativeSecureStorage } from './secure-storage'
 import { nativeShareSheet } from './share-sheet'
 import { nativeNotifications } from './notifications'
@@ -19,7 +23,9 @@ import { nativePushGateway } from './push-gateway'
 import { captureNativeView } from './view-capture'
 
 export const nativeServices: DeviceServices = {
+  addressBook: nativeAddressBook,
   appLifecycle: nativeAppLifecycle,
+  backgroundTask: nativeBackgroundTask,
   captureView: captureNativeView,
   carrier: nativeCarrier,
   clipboard: nativeClipboard,
@@ -27,11 +33,13 @@ export const nativeServices: DeviceServices = {
   files: nativeFileStorage,
   haptics: nativeHaptics,
   HtmlView: NativeHtmlView,
+  incomingShares: nativeIncomingShares,
   links: nativeLinks,
   media: nativeMedia,
   microphone: nativeMicrophone,
   network: nativeNetwork,
   notifications: nativeNotifications,
+  photoLibrary: nativePhotoLibrary,
   pickers: nativeFilePickers,
   push: nativePushGateway,
   secureStorage: nativeSecureStorage,

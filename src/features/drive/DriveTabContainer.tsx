@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { SegmentedControl } from '@/components/ui/segmented-control'
+import { BackupContainer } from '@/features/backup/BackupContainer'
 import { GroupListContainer } from '@/features/groups/GroupListContainer'
 
 import { FileBrowserContainer } from './FileBrowserContainer'
@@ -11,6 +12,7 @@ import { FileBrowserContainer } from './FileBrowserContainer'
 const segments = [
   { value: 'files', labelKey: 'drive:segments.files', Container: FileBrowserContainer },
   { value: 'groups', labelKey: 'drive:segments.groups', Container: GroupListContainer },
+  { value: 'backup', labelKey: 'drive:segments.backup', Container: BackupContainer },
 ] as const
 
 /** The route's `segment` parameter lets other screens link to a segment. */

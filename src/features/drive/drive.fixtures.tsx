@@ -10,9 +10,9 @@ import { defineFixtures, noop } from '@/lib/fixtures'
 import { FileBrowserView, type FileBrowserViewProps } from './FileBrowserView'
 import { createSampleFile, getSampleThumbnail, sampleFiles, sampleFolders } from './sample-files'
 
-export function SampleSegments({ value }: { value: 'files' | 'groups' }): ReactElement {
+export function SampleSegments({ value }: { value: 'files' | 'groups' | 'backup' }): ReactElement {
   const { t } = useTranslation('drive')
-  const options = (['files', 'groups'] as const).map((segment) => ({
+  const options = (['files', 'groups', 'backup'] as const).map((segment) => ({
     value: segment,
     label: t(`segments.${segment}`),
   }))

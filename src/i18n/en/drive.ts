@@ -1,7 +1,7 @@
 export const drive = {
   title: 'Drive',
   myDrive: 'My drive',
-  segments: { files: 'Files', groups: 'Groups' },
+  segments: { files: 'Files', groups: 'Groups', backup: 'Backup' },
   folderRoles: {
     photos: 'Photos',
     contacts: 'Contacts',

@@ -1,0 +1,106 @@
+import { Image } from 'expo-image'
+import Smartphone from 'lucide-react-native/icons/smartphone'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Banner } from '@/components/ui/banner'
+import { Button } from '@/components/ui/button'
+import { Screen } from '@/components/ui/screen'
+import { EmptyState } from '@/components/ui/states'
+import { Text } from '@/components/ui/text'
+import type { ListState } from '@/lib/list-state'
+import { useFormatters } from '@/lib/use-formatters'
+import { radius, spacing } from '@/theme/tokens'
+import { createThemedStyles } from '@/theme/use-theme'
+
+import { sumSizes } from './asset-content'
+import type { BackedUpAsset } from './free-up-space'
+import { PhotoGrid } from './PhotoGrid'
+
+export interface FreeUpViewProps {
+  assets: BackedUpAsset[]
+  partialCount: number
+  listState: ListState
+  isApplePhotos: boolean
+  getThumbnailUri: (assetId: string) => string
+  onFreeUp: () => void
+  onBack: () => void
+}
+
+function Summary({ assets, partialCount, isApplePhotos }: FreeUpViewProps): ReactElement {
+  const { t } = useTranslation('backup')
+  const { formatSize } = useFormatters()
+  const styles = useStyles()
+  const notes = [
+    t('freeUp.check'),
+    isApplePhotos && t('freeUp.livePhotos'),
+    partialCount > 0 && t('freeUp.partialCount', { count: partialCount }),
+  ]
+  return (
+    <View style={styles.summary}>
+      <Text variant="largeTitle">{formatSize(sumSizes(assets))}</Text>
+      <Text>{t('freeUp.summary', { count: assets.length })}</Text>
+      {isApplePhotos && <Banner message={t('freeUp.iCloud')} />}
+      <Text color="textTertiary" variant="caption">
+        {notes.filter(Boolean).join(' ')}
+      </Text>
+    </View>
+  )
+}
+
+/** Shows every item that "Free up space" would remove. */
+export function FreeUpView(props: FreeUpViewProps): ReactElement {
+  const { assets, partialCount, listState } = props
+  const { t } = useTranslation(['backup', 'common'])
+  const { formatSize } = useFormatters()
+  const styles = useStyles()
+  const label = t('freeUp.action', { size: formatSize(sumSizes(assets)) })
+  return (
+    <Screen
+      footer={
+        assets.length > 0 && <Button label={label} onPress={props.onFreeUp} variant="danger" />
+      }
+      onBack={props.onBack}
+      title={t('freeUp.title')}
+    >
+      <PhotoGrid
+        empty={
+          <EmptyState
+            action={{ label: t('common:done'), onPress: props.onBack }}
+            icon={Smartphone}
+            message={
+              partialCount > 0
+                ? t('freeUp.partialCount', { count: partialCount })
+                : t('freeUp.emptyMessage')
+            }
+            title={t('freeUp.emptyTitle')}
+          />
+        }
+        getTime={({ capturedAtMs }) => capturedAtMs}
+        introduction={<Summary {...props} />}
+        items={assets}
+        renderTile={({ id, name }) => (
+          <Image
+            accessibilityLabel={name}
+            accessible
+            recyclingKey={id}
+            source={{ uri: props.getThumbnailUri(id) }}
+            style={styles.thumbnail}
+          />
+        )}
+        state={listState}
+      />
+    </Screen>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  summary: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  thumbnail: {
+    aspectRatio: 1,
+    backgroundColor: colors.fill,
+    borderRadius: radius.lg,
+    width: '100%',
+  },
+}))

@@ -1,0 +1,74 @@
+import { type ReactElement, type ReactNode } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { PagedList } from '@/components/ui/paged-list'
+import { Text } from '@/components/ui/text'
+import type { ListState } from '@/lib/list-state'
+import { useFormatters } from '@/lib/use-formatters'
+import { spacing } from '@/theme/tokens'
+
+import { arrangeByDay, type DayRow } from './backup-model'
+
+const MIN_COLUMN_COUNT = 3
+const TILE_WIDTH = 130
+
+interface PhotoGridProps<Item> {
+  /** Newest first. */
+  items: Item[]
+  getTime: (item: Item) => string | number
+  renderTile: (item: Item) => ReactElement
+  state: ListState
+  /** Scrolls with the tiles. */
+  introduction?: ReactElement
+  empty: ReactNode
+}
+
+/** Square tiles under one heading per day. */
+export function PhotoGrid<Item extends { id: string }>(props: PhotoGridProps<Item>): ReactElement {
+  const { items, getTime, renderTile, introduction } = props
+  const { formatDay } = useFormatters()
+  const columnCount = Math.max(
+    MIN_COLUMN_COUNT,
+    Math.round(useWindowDimensions().width / TILE_WIDTH),
+  )
+  const rows = arrangeByDay(items, getTime, columnCount)
+
+  function renderRow({ startsDay, items: rowItems }: DayRow<Item>): ReactElement {
+    return (
+      <View style={styles.row}>
+        {startsDay && (
+          <Text role="heading" style={styles.heading} variant="label">
+            {formatDay(new Date(getTime(rowItems[0])).toISOString())}
+          </Text>
+        )}
+        <View style={styles.tiles}>
+          {rowItems.map((item, index) => (
+            <View key={index} style={[styles.tile, { width: `${100 / columnCount}%` }]}>
+              {renderTile(item)}
+            </View>
+          ))}
+        </View>
+      </View>
+    )
+  }
+
+  return (
+    <PagedList<DayRow<Item> | ReactElement>
+      empty={props.empty}
+      getItemType={(row) => ('items' in row ? 'tiles' : 'introduction')}
+      getKey={(row) => ('items' in row ? row.items[0].id : 'introduction')}
+      items={introduction && rows.length > 0 ? [introduction, ...rows] : rows}
+      renderItem={(row) => ('items' in row ? renderRow(row) : row)}
+      separatorInset={null}
+      skeleton={{ leading: 'tile', lineCount: 1 }}
+      state={props.state}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.md },
+  heading: { paddingBottom: 6, paddingHorizontal: spacing.xs, paddingTop: spacing.lg },
+  tiles: { flexDirection: 'row' },
+  tile: { padding: 2 },
+})

@@ -1,0 +1,42 @@
+import {
+  type BackupHashCheck,
+  checkBackupHashes,
+  forgetBackupHashes,
+  listDeletedBackupHashes,
+} from '@/api/generated'
+
+const MAX_HASHES_PER_REQUEST = 1000
+
+export function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  )
+}
+
+/** Asks the server. The answer is never cached. */
+export async function checkHashes(hashes: string[], signal: AbortSignal): Promise<BackupHashCheck> {
+  const check: BackupHashCheck = { storedHashes: [], deletedHashes: [] }
+  for (const batch of splitIntoBatches(hashes, MAX_HASHES_PER_REQUEST)) {
+    const { data } = await checkBackupHashes({ body: { hashes: batch }, signal })
+    check.storedHashes.push(...data.storedHashes)
+    check.deletedHashes.push(...data.deletedHashes)
+  }
+  return check
+}
+
+export async function listDeletedHashes(): Promise<Set<string>> {
+  const hashes = new Set<string>()
+  let cursor: string | undefined
+  do {
+    const { data } = await listDeletedBackupHashes({ query: { cursor } })
+    data.items.forEach((hash) => hashes.add(hash))
+    cursor = data.nextCursor
+  } while (cursor)
+  return hashes
+}
+
+export async function forgetHashes(hashes: string[]): Promise<void> {
+  for (const batch of splitIntoBatches(hashes, MAX_HASHES_PER_REQUEST)) {
+    await forgetBackupHashes({ body: { hashes: batch } })
+  }
+}

@@ -1,0 +1,94 @@
+import { randomUUID } from 'expo-crypto'
+
+import type { FileSource } from '@/api/generated'
+import type { FileStorage } from '@/device/file-storage'
+import type { LibraryAsset } from '@/device/photo-library'
+import {
+  enqueueUpload,
+  listUploads,
+  type QueuedUpload,
+  removeUpload,
+  type UploadTarget,
+  waitForUpload,
+} from '@/features/uploads/upload-queue'
+
+import { EXPORT_DIRECTORY, type HashedResource } from './asset-content'
+import { checkHashes } from './backup-hashes'
+import { JobInterruption, type JobKind, throwIfAborted } from './backup-job'
+import { UploadFailure } from './photo-job'
+
+const sources: Record<JobKind, FileSource> = {
+  photos: 'backup_photo',
+  contacts: 'backup_contact',
+  messenger: 'messenger',
+}
+
+export function listJobUploads(
+  kind: JobKind,
+  uploads?: Record<string, QueuedUpload>,
+): QueuedUpload[] {
+  return listUploads('backup', uploads).filter(({ target }) => target.source === sources[kind])
+}
+
+export async function removeJobUploads(kind: JobKind): Promise<void> {
+  await Promise.all(listJobUploads(kind).map(({ id }) => removeUpload(id)))
+}
+
+/** An abort leaves the upload in the queue, so that the next run continues it in mid-file. */
+export function waitUntilFinished(id: string, signal: AbortSignal): Promise<QueuedUpload | null> {
+  return new Promise((resolve, reject) => {
+    throwIfAborted(signal)
+    const rejectWait = (): void => reject(new Error(`the wait for upload id=${id} was aborted`))
+    signal.addEventListener('abort', rejectWait)
+    void waitForUpload(id)
+      .then(resolve)
+      .finally(() => signal.removeEventListener('abort', rejectWait))
+  })
+}
+
+/** Resolves once the server has verified the file. The server derives its type from its name. */
+export async function uploadResource(
+  files: FileStorage,
+  { path, name, sha256 }: Omit<HashedResource, 'sizeBytes'>,
+  target: UploadTarget,
+  signal: AbortSignal,
+): Promise<void> {
+  throwIfAborted(signal)
+  const earlierUpload = listUploads('backup').find(
+    (upload) => upload.sha256 === sha256 && upload.target.source === target.source,
+  )
+  const id = earlierUpload?.id ?? randomUUID()
+  // Any other path is the user's own file in the photo library, which the queue must never move.
+  const ownsFile = path.startsWith(`${EXPORT_DIRECTORY}/`)
+  await enqueueUpload(files, {
+    id,
+    owner: 'backup',
+    path,
+    ownsFile,
+    name,
+    mime: '',
+    target,
+    sha256,
+  })
+  const upload = await waitUntilFinished(id, signal)
+  await removeUpload(id)
+  if (upload?.state === 'done') return
+  if (upload?.errorCode === 'storageFull') throw new JobInterruption('failed', 'storageFull')
+  throw new UploadFailure(upload?.errorCode ?? 'unknown')
+}
+
+/** Uploads the resources that the drive has never held. */
+export async function storePhotoResources(
+  files: FileStorage,
+  asset: LibraryAsset,
+  resources: HashedResource[],
+  signal: AbortSignal,
+): Promise<void> {
+  const hashes = resources.map(({ sha256 }) => sha256)
+  const { storedHashes, deletedHashes } = await checkHashes(hashes, signal)
+  const knownHashes = [...storedHashes, ...deletedHashes]
+  const target = { source: sources.photos, capturedAt: new Date(asset.capturedAtMs).toISOString() }
+  for (const resource of resources.filter(({ sha256 }) => !knownHashes.includes(sha256))) {
+    await uploadResource(files, resource, target, signal)
+  }
+}

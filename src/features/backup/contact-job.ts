@@ -1,0 +1,76 @@
+import { format } from 'date-fns/format'
+
+import { createFetch } from '@/api/client'
+import { downloadFile, listTimeline } from '@/api/generated'
+import type { AddressBook, Contact } from '@/device/address-book'
+import type { DeviceServices } from '@/device/services'
+import { createUserStore } from '@/storage/user-store'
+
+import { EXPORT_DIRECTORY } from './asset-content'
+import { JobInterruption, type JobRun, throwIfAborted } from './backup-job'
+import { removeJobUploads, uploadResource } from './backup-uploads'
+import { listMissingContacts } from './contact-matching'
+import { formatVCards, parseVCards } from './vcard'
+
+const SNAPSHOT_PATH = `${EXPORT_DIRECTORY}/contacts.vcf`
+const DOWNLOAD_TIMEOUT_MS = 120_000
+
+/** The hash of the contacts, without a revision time, that this phone last saw backed up. */
+const useLastSnapshot = createUserStore('lastContactSnapshot', { sha256: '' })
+
+async function downloadSnapshot(id: string, signal?: AbortSignal): Promise<Contact[]> {
+  const fetch = createFetch(DOWNLOAD_TIMEOUT_MS)
+  const { data } = await downloadFile({ path: { id }, parseAs: 'text', fetch, signal })
+  return parseVCards(String(data))
+}
+
+/** After a reinstall, only the server knows what the last snapshot holds. */
+async function isLatestSnapshot(cards: string, signal: AbortSignal): Promise<boolean> {
+  const { data } = await listTimeline({ query: { source: 'backup_contact', limit: 1 }, signal })
+  const [latestFile] = data.items
+  return !!latestFile && formatVCards(await downloadSnapshot(latestFile.id, signal)) === cards
+}
+
+/** Writes a dated snapshot when the contacts differ from the last one. */
+export async function backUpContacts(
+  { addressBook, files }: DeviceServices,
+  run: JobRun,
+): Promise<void> {
+  async function writeSnapshot(cards: string): Promise<string> {
+    await files.writeBytes(SNAPSHOT_PATH, new TextEncoder().encode(cards))
+    return files.computeSha256(SNAPSHOT_PATH)
+  }
+
+  const access = await addressBook.getAccess()
+  if (access === 'denied') throw new JobInterruption('failed', 'accessDenied')
+  const contacts = await addressBook.listContacts()
+  const cards = formatVCards(contacts)
+  const contentHash = await writeSnapshot(cards)
+  const hasChanged = contacts.length > 0 && contentHash !== useLastSnapshot.getState().sha256
+  const itemsTotal = contacts.length
+  run.report({
+    itemsTotal,
+    itemsDone: hasChanged ? 0 : itemsTotal,
+    isLimited: access === 'limited',
+  })
+  await removeJobUploads('contacts')
+  if (!hasChanged) return
+
+  run.requireConnection()
+  if (!(await isLatestSnapshot(cards, run.signal))) {
+    // Without the time, the drive would refuse a return to earlier contacts as a duplicate file.
+    const now = new Date()
+    const sha256 = await writeSnapshot(formatVCards(contacts, now.toISOString()))
+    const name = `Contacts ${format(now, 'yyyy-MM-dd HH.mm')}.vcf`
+    const resource = { path: SNAPSHOT_PATH, name, sha256 }
+    await uploadResource(files, resource, { source: 'backup_contact' }, run.signal)
+  }
+  throwIfAborted(run.signal)
+  useLastSnapshot.setState({ sha256: contentHash })
+  run.report({ itemsDone: itemsTotal })
+}
+
+/** Resolves to the contacts of the snapshot that the phone lacks. It needs full access. */
+export async function planRestore(addressBook: AddressBook, fileId: string): Promise<Contact[]> {
+  return listMissingContacts(await downloadSnapshot(fileId), await addressBook.listContacts())
+}

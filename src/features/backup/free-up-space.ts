@@ -1,0 +1,136 @@
+import { listPendingMutations } from '@/api/pending-mutations'
+import type { DeviceServices } from '@/device/services'
+import type { LibraryAsset } from '@/device/photo-library'
+
+import { sumSizes, withHashedContent } from './asset-content'
+import { checkHashes, forgetHashes, listDeletedHashes, splitIntoBatches } from './backup-hashes'
+import { getPhotoIndex, useBackupSettings } from './backup-store'
+import { isBackedUp } from './photo-index'
+
+/** The system asks the user once per batch. Android accepts at most 2,000 items in one request. */
+const DELETION_BATCH_SIZE = 1000
+
+type PhotoServices = Pick<DeviceServices, 'files' | 'photoLibrary'>
+
+export interface BackedUpAsset extends LibraryAsset {
+  hashes: string[]
+  sizeBytes: number
+}
+
+/** What "Free up space" expects to do. It is only a proposal: `freeUpSpace` trusts none of its hashes. */
+export interface SpacePlan {
+  /** Newest first. */
+  removableAssets: BackedUpAsset[]
+  /** The user deleted their copies from the drive. */
+  unprotectedAssets: BackedUpAsset[]
+  /** How many are backed up, but hold more on the phone: edits, a burst or the location. */
+  partialCount: number
+}
+
+export interface FreeUpResult {
+  removedCount: number
+  freedBytes: number
+  /** How many could not be confirmed. */
+  keptCount: number
+  /** Why it ended early. `declined` covers every refusal by the system. */
+  interruption?: 'cancelled' | 'declined' | 'checkFailed'
+}
+
+export async function planFreeUp({ photoLibrary }: PhotoServices): Promise<SpacePlan> {
+  const plan: SpacePlan = { removableAssets: [], unprotectedAssets: [], partialCount: 0 }
+  if ((await photoLibrary.getAccess()) === 'denied') return plan
+  const assets = await photoLibrary.listAssets(useBackupSettings.getState().albumIds)
+  const deletedHashes = await listDeletedHashes()
+  for (const asset of assets) {
+    const entry = getPhotoIndex().getEntry(asset.id)
+    if (!isBackedUp(entry) || entry.modifiedAtMs !== asset.modifiedAtMs) continue
+    const item = { ...asset, hashes: entry.hashes, sizeBytes: entry.sizeBytes }
+    if (entry.hashes.some((hash) => deletedHashes.has(hash))) plan.unprotectedAssets.push(item)
+    else if (entry.limitation) plan.partialCount += 1
+    else plan.removableAssets.push(item)
+  }
+  plan.removableAssets.sort((first, second) => second.capturedAtMs - first.capturedAtMs)
+  return plan
+}
+
+/** Makes the next run upload these assets, although the user deleted their copies. */
+export async function allowBackupAgain(assets: BackedUpAsset[]): Promise<void> {
+  await forgetHashes(assets.flatMap(({ hashes }) => hashes))
+  await getPhotoIndex().removeEntries(assets.map(({ id }) => id))
+}
+
+/** Resolves to null unless the hashes cover everything that deleting the asset would delete. */
+function hashCurrentContent(
+  services: PhotoServices,
+  asset: LibraryAsset,
+  signal: AbortSignal,
+): Promise<BackedUpAsset | null> {
+  // An asset that is only in iCloud uses no space here, so it is not worth a download.
+  const options = { allowsDownload: false, signal }
+  return withHashedContent(services, asset, options, async ({ resources, limitation }) => {
+    if (limitation) return null
+    const hashes = resources.map(({ sha256 }) => sha256)
+    return { ...asset, hashes, sizeBytes: sumSizes(resources) }
+  }).catch(() => null)
+}
+
+/** Keeps the assets whose every resource the drive holds now, and that are unchanged since the hash. */
+async function selectConfirmed(
+  { photoLibrary }: PhotoServices,
+  assets: BackedUpAsset[],
+  signal: AbortSignal,
+): Promise<BackedUpAsset[]> {
+  // The server would confirm a file whose deletion this phone has not sent yet.
+  if (listPendingMutations().some(({ operation }) => operation === 'deleteFiles')) {
+    throw new Error('a deleteFiles mutation is pending')
+  }
+  const check = await checkHashes(
+    assets.flatMap(({ hashes }) => hashes),
+    signal,
+  )
+  const storedHashes = new Set(check.storedHashes)
+  const currentAssets = await photoLibrary.listAssets(null)
+  const currentTimes = new Map(currentAssets.map(({ id, modifiedAtMs }) => [id, modifiedAtMs]))
+  return assets.filter(
+    ({ id, modifiedAtMs, hashes }) =>
+      currentTimes.get(id) === modifiedAtMs && hashes.every((hash) => storedHashes.has(hash)),
+  )
+}
+
+/**
+ * Deletes those of `assets` that it can confirm. For each batch it hashes every resource again, then
+ * asks the server, then looks for changes in the library, and deletes right after that.
+ */
+export async function freeUpSpace(
+  services: PhotoServices,
+  assets: LibraryAsset[],
+  { signal, onAssetChecked }: { signal: AbortSignal; onAssetChecked: () => void },
+): Promise<FreeUpResult> {
+  const result: FreeUpResult = { removedCount: 0, freedBytes: 0, keptCount: 0 }
+  for (const batch of splitIntoBatches(assets, DELETION_BATCH_SIZE)) {
+    const hashedAssets: BackedUpAsset[] = []
+    for (const asset of batch) {
+      if (signal.aborted) return { ...result, interruption: 'cancelled' }
+      const hashedAsset = await hashCurrentContent(services, asset, signal)
+      if (hashedAsset) hashedAssets.push(hashedAsset)
+      onAssetChecked()
+    }
+
+    const confirmedAssets = await selectConfirmed(services, hashedAssets, signal).catch(() => null)
+    if (signal.aborted) return { ...result, interruption: 'cancelled' }
+    if (!confirmedAssets) return { ...result, interruption: 'checkFailed' }
+    const confirmedIds = confirmedAssets.map(({ id }) => id)
+    try {
+      if (confirmedIds.length > 0) await services.photoLibrary.deleteAssets(confirmedIds)
+    } catch {
+      return { ...result, interruption: 'declined' }
+    }
+    result.removedCount += confirmedAssets.length
+    result.freedBytes += sumSizes(confirmedAssets)
+    result.keptCount += batch.length - confirmedAssets.length
+
+    // The index was wrong about the readable assets that stay, so the next run examines them again.
+    await getPhotoIndex().removeEntries(hashedAssets.map(({ id }) => id))
+  }
+  return result
+}

@@ -1,0 +1,139 @@
+import { getErrorCode, isTransientError } from '@/api/api-error'
+import type { LibraryAsset, PhotoLibrary } from '@/device/photo-library'
+
+import {
+  type ContentServices,
+  type HashedResource,
+  sumSizes,
+  withHashedContent,
+} from './asset-content'
+import { JobInterruption, type JobRun, throwIfAborted } from './backup-job'
+import { type IndexEntry, isBackedUp, type PhotoIndex } from './photo-index'
+
+const CONCURRENT_ASSET_COUNT = 4
+const FAILURE_RETRY_INTERVAL_MS = 24 * 60 * 60_000
+
+export interface PhotoJob extends ContentServices {
+  photoLibrary: ContentServices['photoLibrary'] & Pick<PhotoLibrary, 'getAccess' | 'listAssets'>
+  index: PhotoIndex
+  albumIds: string[] | null
+  /** Resolves once the drive holds each resource, or knows it as deleted by the user. */
+  storeResources: (
+    asset: LibraryAsset,
+    resources: HashedResource[],
+    signal: AbortSignal,
+  ) => Promise<void>
+}
+
+/** The upload queue refused one file. */
+export class UploadFailure extends Error {
+  constructor(readonly errorCode: string) {
+    super(`upload failed with errorCode=${errorCode}`)
+  }
+}
+
+interface Scan {
+  /** Newest first. */
+  pendingAssets: LibraryAsset[]
+  itemsDone: number
+  itemsFailed: number
+}
+
+function isPending(
+  asset: LibraryAsset,
+  entry: IndexEntry | undefined,
+  hasLocation: boolean,
+): boolean {
+  if (entry?.modifiedAtMs !== asset.modifiedAtMs) return true
+  if (isBackedUp(entry)) return hasLocation && entry.limitation === 'locationStripped'
+  return Date.now() - entry.failedAtMs > FAILURE_RETRY_INTERVAL_MS
+}
+
+/** Compares the library's metadata with the index. It reads no file content. */
+async function scanLibrary(job: PhotoJob, isLimited: boolean, signal: AbortSignal): Promise<Scan> {
+  const { photoLibrary, index, albumIds } = job
+  const assets = await photoLibrary.listAssets(albumIds)
+  const hasLocation = await photoLibrary.canReadLocation()
+  throwIfAborted(signal)
+  const scan: Scan = { pendingAssets: [], itemsDone: 0, itemsFailed: 0 }
+  for (const asset of assets) {
+    const entry = index.getEntry(asset.id)
+    if (isPending(asset, entry, hasLocation)) scan.pendingAssets.push(asset)
+    else if (isBackedUp(entry)) scan.itemsDone += 1
+    else scan.itemsFailed += 1
+  }
+  scan.pendingAssets.sort((first, second) => second.capturedAtMs - first.capturedAtMs)
+
+  // An asset outside the chosen albums or the permitted items may still exist, so its hashes stay.
+  const isWholeLibrary = albumIds === null && !isLimited
+  const listedIds = new Set(assets.map(({ id }) => id))
+  const staleEntries = index
+    .listEntries()
+    .filter(([id, entry]) => !listedIds.has(id) && (isWholeLibrary || !isBackedUp(entry)))
+  await index.removeEntries(staleEntries.map(([id]) => id))
+  return scan
+}
+
+/** Resolves to a failed entry when only this asset is at fault, and rejects when the job must stop. */
+async function backUpAsset(
+  job: PhotoJob,
+  asset: LibraryAsset,
+  signal: AbortSignal,
+): Promise<IndexEntry> {
+  const { name, modifiedAtMs } = asset
+  try {
+    return await withHashedContent(
+      job,
+      asset,
+      { allowsDownload: true, signal },
+      async (content) => {
+        const { resources, limitation } = content
+        await job.storeResources(asset, resources, signal)
+        const hashes = resources.map(({ sha256 }) => sha256)
+        return { modifiedAtMs, hashes, sizeBytes: sumSizes(resources), limitation }
+      },
+    )
+  } catch (error) {
+    if (error instanceof JobInterruption || isTransientError(error)) throw error
+    const errorCode = error instanceof UploadFailure ? error.errorCode : getErrorCode(error)
+    return { modifiedAtMs, name, errorCode: errorCode ?? 'fileUnreadable', failedAtMs: Date.now() }
+  }
+}
+
+/** Backs up the new and changed assets. Each finished asset is a checkpoint in the index. */
+export async function backUpPhotos(job: PhotoJob, run: JobRun): Promise<void> {
+  const access = await job.photoLibrary.getAccess()
+  if (access === 'denied') throw new JobInterruption('failed', 'accessDenied')
+  const isLimited = access === 'limited'
+  const { pendingAssets, ...counts } = await scanLibrary(job, isLimited, run.signal)
+  const itemsTotal = counts.itemsDone + counts.itemsFailed + pendingAssets.length
+  run.report({ ...counts, itemsTotal, isLimited })
+
+  const startedAtMs = Date.now()
+  const queue = pendingAssets.values()
+  const errors: unknown[] = []
+  let finishedCount = 0
+  async function backUpRemainingAssets(): Promise<void> {
+    for (const asset of queue) {
+      if (errors.length > 0) return
+      // Reading an asset may download it from iCloud.
+      run.requireConnection()
+      const entry = await backUpAsset(job, asset, run.signal)
+      throwIfAborted(run.signal)
+      await job.index.putEntry(asset.id, entry)
+      counts[isBackedUp(entry) ? 'itemsDone' : 'itemsFailed'] += 1
+      finishedCount += 1
+      const secondsPerAsset = (Date.now() - startedAtMs) / 1000 / finishedCount
+      run.report({
+        ...counts,
+        secondsLeft: secondsPerAsset * (pendingAssets.length - finishedCount),
+      })
+    }
+  }
+  await Promise.all(
+    Array.from({ length: CONCURRENT_ASSET_COUNT }, () =>
+      backUpRemainingAssets().catch((error: unknown) => errors.push(error)),
+    ),
+  )
+  if (errors.length > 0) throw errors[0]
+}
