@@ -16,6 +16,7 @@ export function RootLayout(): ReactElement {
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.chrome } }
 
   useDeferredLink(isSignedIn)
+  useIncomingShares()
   // An open sheet would keep showing the user's data above Sign-in. The reset is synchronous with
   // the end of the session, so that it spares a toast that follows.
   useEffect(() => {
@@ -27,9 +28,6 @@ export function RootLayout(): ReactElement {
       resetOverlays()
     }
   }, [])
-  useIncomingShares()
-  // An open sheet would keep showing the user's data above Sign-in.
-  useEffect(() => (isSignedIn ? resetOverlays : undefined), [isSignedIn])
 
   return (
     <ThemeProvider value={theme}>
