@@ -43,11 +43,6 @@ func computeKeys(searchKey, raw []byte) messageKeys {
 	return keys
 }
 
-// matchesSentCopy reports whether other is the provider's copy of the sent message with these keys.
-func (k messageKeys) matchesSentCopy(other messageKeys) bool {
-	return k.MessageKey == other.MessageKey || k.EnvelopeKey == other.EnvelopeKey
-}
-
 // unlinkedRows are a folder's message rows without a UID.
 type unlinkedRows struct {
 	// movedIDs holds row IDs. A moved message is unchanged, so both of its keys match.
@@ -75,7 +70,11 @@ func (u *unlinkedRows) take(keys messageKeys) (rowID int64, isFound bool) {
 		u.movedIDs[keys] = rowIDs[1:]
 		return rowIDs[0], true
 	}
-	index := slices.IndexFunc(u.sentCopies, func(row messageRow) bool { return row.Keys.matchesSentCopy(keys) })
+	// Two mails that were sent in one second can share EnvelopeKey, so MessageKey is compared first.
+	index := slices.IndexFunc(u.sentCopies, func(row messageRow) bool { return row.Keys.MessageKey == keys.MessageKey })
+	if index < 0 {
+		index = slices.IndexFunc(u.sentCopies, func(row messageRow) bool { return row.Keys.EnvelopeKey == keys.EnvelopeKey })
+	}
 	if index < 0 {
 		return 0, false
 	}

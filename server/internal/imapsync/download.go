@@ -3,8 +3,6 @@ package imapsync
 import (
 	"cmp"
 	"context"
-	"errors"
-	"fmt"
 	"slices"
 	"time"
 
@@ -14,7 +12,6 @@ import (
 	"gorm.io/gorm"
 
 	"dialpost.example/server/internal/mail"
-	"dialpost.example/server/internal/provider"
 )
 
 const (
@@ -45,6 +42,8 @@ type download struct {
 	batch        []mail.Incoming
 	batchRows    []messageRow
 	batchBytes   int
+	// disconnectCount is the number of FETCH commands that have ended the connection since a message last arrived.
+	disconnectCount int
 }
 
 func (s *session) countQueuedMessages() int {
@@ -74,7 +73,7 @@ func (s *session) downloadMessages(ctx context.Context) error {
 			return nil
 		}
 	}
-	if _, err := s.selectFolder(ctx, target); provider.IsRefusal(err) {
+	if _, err := s.selectFolder(ctx, target); isResponse(err) {
 		target.queuedUIDs, target.lastScan = nil, nil
 		return nil
 	} else if err != nil {
@@ -95,43 +94,10 @@ func (s *session) downloadSlice(ctx context.Context, target *folder) error {
 		start := max(len(target.queuedUIDs)-downloadBatchSize, 0)
 		uids := target.queuedUIDs[start:]
 		target.queuedUIDs = target.queuedUIDs[:start]
-		err = cmp.Or(current.fetchBatch(storeContext, uids), storeContext.Err())
-		current.storeBatch(storeContext)
+		err = cmp.Or(current.fetchBatch(ctx, uids), storeContext.Err())
+		current.storeBatch(ctx)
 	}
 	return cmp.Or(stores.Wait(), err)
-}
-
-// fetchBatch downloads uids. A message that arrives without a body is asked for once more on its own,
-// because one damaged message can end the whole command, and is then left for the next poll.
-func (d *download) fetchBatch(ctx context.Context, uids []imap.UID) error {
-	absentUIDs := slices.Clone(uids)
-	err := readMessages(d.client.Fetch(imap.UIDSetNum(uids...), messageItems), func(message fetchedMessage) error {
-		index := slices.Index(absentUIDs, message.uid)
-		if index < 0 || message.content == nil {
-			return nil
-		}
-		absentUIDs = slices.Delete(absentUIDs, index, index+1)
-		return d.addMessage(ctx, message)
-	})
-	if err != nil && !isResponse(err) {
-		return fmt.Errorf("fetch %d messages of folder %s: %w", len(uids), d.target.FolderID, err)
-	}
-	if len(uids) == 1 {
-		d.target.hasAbsentMessages = d.target.hasAbsentMessages || len(absentUIDs) > 0
-		return nil
-	}
-	for _, uid := range absentUIDs {
-		if err := d.fetchBatch(ctx, []imap.UID{uid}); err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
-// isResponse reports that the server answered a command with NO or BAD, and so is still connected.
-func isResponse(err error) bool {
-	response, hasResponse := errors.AsType[*imap.Error](err)
-	return hasResponse && response.Type != imap.StatusResponseTypeBye
 }
 
 // addMessage links message to the mail that was moved or sent to its folder, or else adds it to the batch.

@@ -2,6 +2,7 @@ package imapsync
 
 import (
 	"cmp"
+	"errors"
 	"io"
 	"time"
 
@@ -52,4 +53,10 @@ func readMessage(data *imapclient.FetchMessageData) (message fetchedMessage, err
 		}
 	}
 	return message, err
+}
+
+// isResponse reports that the server answered a command with NO or BAD, and so is still connected.
+func isResponse(err error) bool {
+	response, hasResponse := errors.AsType[*imap.Error](err)
+	return hasResponse && response.Type != imap.StatusResponseTypeBye
 }

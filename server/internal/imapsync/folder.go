@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"slices"
+	"time"
 
 	"github.com/emersion/go-imap/v2"
 	"github.com/emersion/go-imap/v2/imapclient"
@@ -24,10 +25,25 @@ type folder struct {
 	mayHaveFlagChanges bool
 	// queuedUIDs are the messages to download, in ascending order.
 	queuedUIDs []imap.UID
-	// hasAbsentMessages records a download that returned no body. The next poll then scans in full.
+	// hasAbsentMessages records that a message was not fetched. The next poll then scans in full.
 	hasAbsentMessages bool
+	// retryTimesByUID holds the deferred messages, and when each may be queued again.
+	retryTimesByUID map[imap.UID]time.Time
 	// hasUnresolvedCopies asks resolveCopies to check the folder.
 	hasUnresolvedCopies bool
+}
+
+// queueMessages adds uids to the download queue, except those that are deferred at now.
+func (f *folder) queueMessages(uids []imap.UID, now time.Time) {
+	for _, uid := range uids {
+		if now.Before(f.retryTimesByUID[uid]) {
+			f.hasAbsentMessages = true
+		} else {
+			f.queuedUIDs = append(f.queuedUIDs, uid)
+		}
+	}
+	slices.Sort(f.queuedUIDs)
+	f.queuedUIDs = slices.Compact(f.queuedUIDs)
 }
 
 func listRemoteFolders(client *imapclient.Client) (folders []remoteFolder, namePrefix string, err error) {
@@ -146,7 +162,7 @@ func (s *session) selectFolder(ctx context.Context, target *folder) (*imap.Selec
 		return selected, nil
 	}
 	target.UIDValidity, target.FirstNewUID = selected.UIDValidity, 0
-	target.lastScan, target.queuedUIDs, target.isScanDue = nil, nil, true
+	target.lastScan, target.queuedUIDs, target.retryTimesByUID, target.isScanDue = nil, nil, nil, true
 	defer s.Mails.PublishChange(ctx, s.account.UserID)
 	return selected, s.runTransaction(ctx, func(tx *gorm.DB) error {
 		if err := discardMessages(tx, "folder_id = ? AND uid IS NOT NULL", target.FolderID); err != nil {

@@ -77,6 +77,7 @@ func TestImportResumesAfterTheConnectionIsCut(t *testing.T) {
 	require.NoError(t, f.tryAddAccount())
 	f.proxy.setScript(script{rewriteResponse: func(line string) (string, error) {
 		if strings.HasPrefix(line, "Subject: mail010") {
+			f.proxy.script.isDown = true
 			return "", errors.New("cut")
 		}
 		return line, nil

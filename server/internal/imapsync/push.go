@@ -52,8 +52,12 @@ func groupRows[Value comparable](rows []messageRow, getValue func(messageRow) *V
 }
 
 // pushChanges sends one batch of each folder's pending changes. A change that the provider refuses
-// for good is undone locally, so that the app shows the truth.
+// for good is undone locally, so that the app shows the truth. One that it refuses temporarily stays
+// pending, and holds up neither the other changes nor the rest of the cycle.
 func (s *session) pushChanges(ctx context.Context) error {
+	if s.isPushDeferred {
+		return nil
+	}
 	var folderIDs []uuid.UUID
 	err := s.DB.WithContext(ctx).Model(&messageRow{}).Distinct().
 		Where("account_id = ? AND is_pending", s.account.ID).Pluck("folder_id", &folderIDs).Error
@@ -68,6 +72,9 @@ func (s *session) pushChanges(ctx context.Context) error {
 func (s *session) pushFolderChanges(ctx context.Context, source *folder) error {
 	if _, err := s.selectFolder(ctx, source); provider.IsRefusal(err) {
 		return s.undoChanges(ctx, source, "folder_id = ? AND is_pending", source.FolderID)
+	} else if isResponse(err) {
+		s.isPushDeferred = true
+		return nil
 	} else if err != nil {
 		return err
 	}
@@ -83,6 +90,8 @@ func (s *session) pushFolderChanges(ctx context.Context, source *folder) error {
 	for _, push := range s.planPushes(ctx, source, rows) {
 		if err = push.run(); provider.IsRefusal(err) {
 			err = s.undoChanges(ctx, source, "id IN ?", push.rowIDs)
+		} else if isResponse(err) {
+			s.isPushDeferred, err = true, nil
 		}
 		if err != nil {
 			return fmt.Errorf("push %d changes of folder %s: %w", len(push.rowIDs), source.FolderID, err)

@@ -10,8 +10,6 @@ import (
 	"github.com/emersion/go-imap/v2"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-
-	"dialpost.example/server/internal/provider"
 )
 
 // scanBatchSize bounds the messages whose flags are in memory, and the parameters of a statement.
@@ -32,13 +30,13 @@ func (s *session) scanInbox(ctx context.Context) error {
 }
 
 // scanOtherFolders scans those that are due. One that the provider will not open, such as a shared
-// folder without access, is left for the next poll.
+// folder without access or a damaged one, is left for the next poll.
 func (s *session) scanOtherFolders(ctx context.Context) error {
 	for _, target := range s.folders[1:] {
 		if !target.isScanDue {
 			continue
 		}
-		if err := s.scanFolder(ctx, target); err != nil && !provider.IsRefusal(err) {
+		if err := s.scanFolder(ctx, target); err != nil && !isResponse(err) {
 			return err
 		}
 		target.isScanDue = false
@@ -74,7 +72,7 @@ func (s *session) scanFolder(ctx context.Context, target *folder) error {
 // in the message count.
 func (s *session) scanChangedMessages(ctx context.Context, target *folder, selected *imap.SelectData) error {
 	last := target.lastScan
-	flagsByUID, err := s.fetchFlags(imap.UIDRange{Start: 1, Stop: 0}, last.HighestModSeq)
+	flagsByUID, err := s.fetchFlags(target, imap.UIDRange{Start: 1, Stop: 0}, last.HighestModSeq)
 	if err != nil {
 		return err
 	}
@@ -104,7 +102,7 @@ func (s *session) scanAllMessages(ctx context.Context, target *folder, selected 
 		}
 	}
 	for uids := range slices.Chunk(remoteUIDs, scanBatchSize) {
-		flagsByUID, err := s.fetchFlags(imap.UIDRange{Start: uids[0], Stop: uids[len(uids)-1]}, 0)
+		flagsByUID, err := s.fetchFlags(target, imap.UIDRange{Start: uids[0], Stop: uids[len(uids)-1]}, 0)
 		if err != nil {
 			return err
 		}
@@ -152,14 +150,17 @@ func (s *session) discardUIDs(ctx context.Context, target *folder, uids []imap.U
 }
 
 // fetchFlags returns the flags in uidRange. A changedSince above 0 limits them to later changes.
-func (s *session) fetchFlags(uidRange imap.UIDRange, changedSince uint64) (map[imap.UID]messageFlags, error) {
+// A server that cannot read one message reports the others and then answers NO.
+func (s *session) fetchFlags(target *folder, uidRange imap.UIDRange, changedSince uint64) (map[imap.UID]messageFlags, error) {
 	flagsByUID := map[imap.UID]messageFlags{}
 	command := s.client.Fetch(imap.UIDSet{uidRange}, &imap.FetchOptions{UID: true, Flags: true, ChangedSince: changedSince})
 	err := readMessages(command, func(message fetchedMessage) error {
 		flagsByUID[message.uid] = message.flags
 		return nil
 	})
-	if err != nil {
+	if isResponse(err) {
+		target.hasAbsentMessages = true
+	} else if err != nil {
 		return nil, fmt.Errorf("fetch flags: %w", err)
 	}
 	return flagsByUID, nil
@@ -202,9 +203,7 @@ func (s *session) applyFlags(ctx context.Context, target *folder, flagsByUID map
 		}
 	}
 	maps.DeleteFunc(flagsByUID, func(_ imap.UID, flags messageFlags) bool { return flags.isDeleted })
-	target.queuedUIDs = slices.AppendSeq(target.queuedUIDs, maps.Keys(flagsByUID))
-	slices.Sort(target.queuedUIDs)
-	target.queuedUIDs = slices.Compact(target.queuedUIDs)
+	target.queueMessages(slices.Collect(maps.Keys(flagsByUID)), s.Clock.Now())
 	return s.discardUIDs(ctx, target, deletedUIDs)
 }
 

@@ -54,12 +54,17 @@ func (s *Service) StoreSent(ctx context.Context, accountID, mailID uuid.UUID, ra
 	if err != nil {
 		return err
 	}
-	isWaiting, err := s.registerSentCopy(ctx, mailID, computeKeys(searchKey, raw))
+	keys := computeKeys(searchKey, raw)
+	isWaiting, err := s.registerSentCopy(ctx, mailID, keys)
 	if err != nil || !isWaiting {
 		return err
 	}
 	if account.Status == mail.StatusAuthFailed {
 		return errAuthFailed
+	}
+	isCopy, err := s.buildCopyPredicate(ctx, accountID, searchKey, keys)
+	if err != nil {
+		return err
 	}
 	client, err := s.Connector.ConnectIMAP(ctx, row.Connection, nil)
 	if err != nil {
@@ -67,7 +72,7 @@ func (s *Service) StoreSent(ctx context.Context, accountID, mailID uuid.UUID, ra
 	}
 	defer client.Close()
 	defer context.AfterFunc(ctx, func() { _ = client.Close() })()
-	if err := s.appendUnlessFiled(client, searchKey, raw); err != nil {
+	if err := s.appendUnlessFiled(client, raw, isCopy); err != nil {
 		return fmt.Errorf("store sent mail %s at the provider: %w", mailID, err)
 	}
 	return s.requestSync(ctx, account)
@@ -89,13 +94,28 @@ func (s *Service) registerSentCopy(ctx context.Context, mailID uuid.UUID, keys m
 	return isWaiting, err
 }
 
+// copyPredicate reports whether header is that of the provider's copy of one sent message.
+type copyPredicate func(header []byte) bool
+
+// buildCopyPredicate recognises the message with keys. Another mail that was sent in the same second
+// can have the same envelope, and is told apart by its Message-ID.
+func (s *Service) buildCopyPredicate(ctx context.Context, accountID uuid.UUID, searchKey []byte, keys messageKeys) (copyPredicate, error) {
+	var sentMessageKeys []int64
+	err := s.DB.WithContext(ctx).Model(&messageRow{}).
+		Where("account_id = ? AND envelope_key = ? AND is_sent_copy", accountID, keys.EnvelopeKey).Pluck("message_key", &sentMessageKeys).Error
+	return func(header []byte) bool {
+		other := computeKeys(searchKey, header)
+		return other.MessageKey == keys.MessageKey || other.EnvelopeKey == keys.EnvelopeKey && !slices.Contains(sentMessageKeys, other.MessageKey)
+	}, err
+}
+
 // appendUnlessFiled appends raw to the Sent folder, unless the provider or an earlier attempt has.
-func (s *Service) appendUnlessFiled(client *imapclient.Client, searchKey, raw []byte) error {
+func (s *Service) appendUnlessFiled(client *imapclient.Client, raw []byte, isCopy copyPredicate) error {
 	sentName, err := findOrCreateSentFolder(client)
 	if err != nil {
 		return err
 	}
-	if isFiled, err := findSentCopy(client, sentName, searchKey, raw); err != nil || isFiled {
+	if isFiled, err := findSentCopy(client, sentName, raw, isCopy); err != nil || isFiled {
 		return err
 	}
 	command := client.Append(sentName, int64(len(raw)), &imap.AppendOptions{Flags: []imap.Flag{imap.FlagSeen}, Time: s.Clock.Now()})
@@ -119,7 +139,7 @@ func findOrCreateSentFolder(client *imapclient.Client) (string, error) {
 
 // findSentCopy compares raw with the newest messages and with those that a search for its Message-ID
 // returns. A search alone is not enough: some providers rewrite the ID, and some ignore the criterion.
-func findSentCopy(client *imapclient.Client, sentName string, searchKey, raw []byte) (isFound bool, err error) {
+func findSentCopy(client *imapclient.Client, sentName string, raw []byte, isCopy copyPredicate) (isFound bool, err error) {
 	selected, err := client.Select(sentName, &imap.SelectOptions{ReadOnly: true}).Wait()
 	if err != nil || selected.NumMessages == 0 {
 		return false, err
@@ -131,10 +151,9 @@ func findSentCopy(client *imapclient.Client, sentName string, searchKey, raw []b
 		numbers := found.AllSeqNums()
 		candidates.AddNum(numbers[max(len(numbers)-recentSentCount, 0):]...)
 	}
-	keys := computeKeys(searchKey, raw)
 	items := &imap.FetchOptions{UID: true, BodySection: []*imap.FetchItemBodySection{{Specifier: imap.PartSpecifierHeader, Peek: true}}}
 	err = readMessages(client.Fetch(candidates, items), func(message fetchedMessage) error {
-		isFound = isFound || keys.matchesSentCopy(computeKeys(searchKey, message.content))
+		isFound = isFound || isCopy(message.content)
 		return nil
 	})
 	return isFound, err

@@ -88,3 +88,20 @@ func TestRefusedSMTPPasswordSuspendsTheAccount(t *testing.T) {
 	require.ErrorContains(t, err, "authFailed")
 	assert.Equal(t, mail.StatusAuthFailed, f.getAccount().Status)
 }
+
+func TestMailsWithOneEnvelopeAreBothStoredInSent(t *testing.T) {
+	f, firstID := newSendingFixture(t)
+	f.storeSent(firstID)
+	f.waitForLinks()
+	second := mail.Incoming{
+		ID: uuid.New(), FolderID: f.GetFolderID(f.account, mail.RoleSent), Read: true,
+		Raw: bytes.Replace(buildMessage("sent"), []byte("<sent@"), []byte("<second@"), 1),
+	}
+	_, err := f.Mails.Ingest(t.Context(), f.account.ID, []mail.Incoming{second}, nil)
+	require.NoError(t, err)
+
+	require.NoError(t, f.service.StoreSent(t.Context(), f.account.ID, second.ID, second.Raw))
+
+	f.waitForLinks()
+	assert.Equal(t, []string{"sent read", "sent read"}, f.remote.describeFolder("Sent Messages"))
+}

@@ -37,8 +37,10 @@ type worker struct {
 type session struct {
 	*Service
 	worker
-	client    *imapclient.Client
-	searchKey []byte
+	client *imapclient.Client
+	// stopClosing keeps the end of the context from closing client.
+	stopClosing func() bool
+	searchKey   []byte
 	// remoteSignal fires when the provider announces a change in the selected folder.
 	remoteSignal signal
 	// folders starts with the Inbox.
@@ -47,6 +49,8 @@ type session struct {
 	namePrefix                 string
 	nextPollAt, nextFullPollAt time.Time
 	hasCompletedCycle          bool
+	// isPushDeferred records a temporary refusal. Pending changes then wait for the next poll.
+	isPushDeferred bool
 }
 
 // syncAccount runs sessions until one fails. Providers drop healthy connections routinely, so one that
@@ -67,19 +71,10 @@ func (s *session) run(ctx context.Context) (err error) {
 	if s.searchKey, err = search.LoadKey(s.DB.WithContext(ctx), s.account.UserID); err != nil {
 		return err
 	}
-	s.client, err = s.Connector.ConnectIMAP(ctx, s.settings, &imapclient.UnilateralDataHandler{
-		Mailbox: func(*imapclient.UnilateralDataMailbox) { s.remoteSignal.notify() },
-		Expunge: func(uint32) { s.remoteSignal.notify() },
-		Fetch: func(message *imapclient.FetchMessageData) {
-			_, _ = message.Collect() // The client waits until the data is consumed.
-			s.remoteSignal.notify()
-		},
-	})
-	if err != nil {
+	if err := s.connect(ctx); err != nil {
 		return err
 	}
-	defer s.client.Close()
-	defer context.AfterFunc(ctx, func() { _ = s.client.Close() })()
+	defer s.disconnect()
 
 	for {
 		if err := s.runCycle(ctx); err != nil {
@@ -92,6 +87,28 @@ func (s *session) run(ctx context.Context) (err error) {
 			return err
 		}
 	}
+}
+
+// connect sets client, which is closed when ctx ends or by disconnect.
+func (s *session) connect(ctx context.Context) error {
+	client, err := s.Connector.ConnectIMAP(ctx, s.settings, &imapclient.UnilateralDataHandler{
+		Mailbox: func(*imapclient.UnilateralDataMailbox) { s.remoteSignal.notify() },
+		Expunge: func(uint32) { s.remoteSignal.notify() },
+		Fetch: func(message *imapclient.FetchMessageData) {
+			_, _ = message.Collect() // The client waits until the data is consumed.
+			s.remoteSignal.notify()
+		},
+	})
+	if err != nil {
+		return err
+	}
+	s.client, s.stopClosing = client, context.AfterFunc(ctx, func() { _ = client.Close() })
+	return nil
+}
+
+func (s *session) disconnect() {
+	s.stopClosing()
+	_ = s.client.Close()
 }
 
 // runCycle does a bounded amount of work, so that a long import delays neither the user's changes nor
@@ -127,7 +144,7 @@ func (s *session) scheduleScans(ctx context.Context) error {
 		target.hasUnresolvedCopies = target.hasUnresolvedCopies || isRequested && target.role == mail.RoleSent
 		target.mayHaveFlagChanges = target.mayHaveFlagChanges || isFullPollDue || target.role == mail.RoleInbox
 	}
-	s.nextPollAt = now.Add(pollInterval)
+	s.nextPollAt, s.isPushDeferred = now.Add(pollInterval), false
 	if isFullPollDue {
 		s.nextFullPollAt = now.Add(fullPollInterval)
 	}
@@ -166,8 +183,9 @@ func (s *session) waitForSignal(ctx context.Context) error {
 	for {
 		var hasLocalWork bool
 		err := s.DB.WithContext(ctx).Raw(`
-			SELECT is_sync_requested OR EXISTS (SELECT FROM imap_messages WHERE account_id = @id AND is_pending)
-			FROM imap_accounts WHERE account_id = @id`, map[string]any{"id": s.account.ID}).Scan(&hasLocalWork).Error
+			SELECT is_sync_requested OR NOT @isPushDeferred AND EXISTS (SELECT FROM imap_messages WHERE account_id = @id AND is_pending)
+			FROM imap_accounts WHERE account_id = @id`,
+			map[string]any{"id": s.account.ID, "isPushDeferred": s.isPushDeferred}).Scan(&hasLocalWork).Error
 		if err != nil || hasLocalWork {
 			return err
 		}
