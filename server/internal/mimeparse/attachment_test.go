@@ -99,3 +99,16 @@ func TestParseUnpacksTheFilesInWinmailDat(t *testing.T) {
 	require.Len(t, message.Attachments, 2)
 	assert.Equal(t, mimeparse.Attachment{Name: "会议.pdf", MIME: "application/pdf", Content: []byte("%PDF-1.7")}, message.Attachments[0])
 }
+
+func TestParseAttachesAFileThatIsUuencodedInTheText(t *testing.T) {
+	actual := mimeparse.Parse([]byte("Subject: Report\r\n\r\nSee the file.\r\nbegin 644 sales report.txt\r\n#0V%T\r\n`\r\nend\r\n"))
+
+	assert.Equal(t, "See the file.", actual.Body.Text)
+	assert.Equal(t, []mimeparse.Attachment{{Name: "sales report.txt", MIME: "text/plain", Content: []byte("Cat")}}, actual.Attachments)
+}
+
+func TestParseIgnoresTextAfterPaddedBase64(t *testing.T) {
+	part := "Content-Type: application/pdf\r\nContent-Transfer-Encoding: base64\r\n\r\ncGxhbg==\r\n\r\nScanned for viruses."
+
+	assert.Equal(t, "plan", string(parseAttachment(t, "text", part).Content))
+}

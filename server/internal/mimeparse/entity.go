@@ -28,7 +28,11 @@ type treeParser struct{ entityCount int }
 
 func parseEntityTree(raw []byte) *entity {
 	parser := treeParser{}
-	return parser.parseEntity(raw, "text/plain", 0)
+	root := parser.parseEntity(raw, "text/plain", 0)
+	if root.mediaType == "text/plain" && root.header.Get("Content-Disposition") == "" {
+		root.children = splitUuencodedFiles(root)
+	}
+	return root
 }
 
 func (p *treeParser) parseEntity(raw []byte, defaultType string, depth int) *entity {

@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"encoding/base64"
 	"encoding/hex"
-	"slices"
 	"strings"
 )
 
@@ -25,7 +24,7 @@ func (e *entity) decodeBody() []byte {
 }
 
 // decodeBase64 accepts missing padding, padding between chunks, and characters outside the alphabet.
-// It stops at the footer that a mailing list appends after the encoded text.
+// It stops at the footer that a mailing list or a virus scanner appends after the encoded text.
 func decodeBase64(encoded []byte) []byte {
 	if decoded, err := base64.StdEncoding.AppendDecode(nil, encoded); err == nil {
 		return decoded
@@ -35,6 +34,10 @@ func decodeBase64(encoded []byte) []byte {
 	}
 	var decoded []byte
 	for chunk := range bytes.SplitSeq(encoded, []byte("=")) {
+		firstLine, _ := cutLine(bytes.TrimLeft(chunk, "\r\n"))
+		if isFooter := len(decoded) > 0 && bytes.ContainsRune(bytes.TrimRight(firstLine, " "), ' '); isFooter {
+			break
+		}
 		chunk = bytes.Map(keepBase64Character, chunk)
 		// The only possible error is a final lone character, which holds no whole byte.
 		decoded, _ = base64.RawStdEncoding.AppendDecode(decoded, chunk)
@@ -76,27 +79,6 @@ func decodeHexEscapes(encoded []byte, marker byte) []byte {
 			}
 		}
 		decoded = append(decoded, value[0])
-	}
-	return decoded
-}
-
-// uuencoding is base64 over the 64 characters from space to underscore.
-var uuencoding = base64.NewEncoding(" !\"#$%&'()*+,-./0123456789:;<=>?@ABCDEFGHIJKLMNOPQRSTUVWXYZ[\\]^_").WithPadding(base64.NoPadding)
-
-// decodeUuencode decodes the lines of encoded. The "begin" and "end" lines are outside the alphabet.
-func decodeUuencode(encoded []byte) []byte {
-	var decoded []byte
-	for line := range bytes.Lines(encoded) {
-		line = bytes.ReplaceAll(bytes.TrimRight(line, "\r\n"), []byte("`"), []byte(" "))
-		if len(line) == 0 || line[0] <= ' ' || line[0] > '_' {
-			continue
-		}
-		// Transports strip trailing spaces, which stand for zero bits.
-		byteCount := int(line[0] - ' ')
-		padded := slices.Concat(line[1:], bytes.Repeat([]byte(" "), 2*byteCount+4))
-		if content, err := uuencoding.AppendDecode(nil, padded[:(byteCount+2)/3*4]); err == nil {
-			decoded = append(decoded, content[:byteCount]...)
-		}
 	}
 	return decoded
 }
