@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/internal/httpapi/generated"
+	"dialpost.example/server/internal/quota"
 )
 
 func (a author) getOnlySend() generated.Send {
@@ -149,4 +150,58 @@ func TestRecalledSendKeepsItsAttachments(t *testing.T) {
 	sender.sendMail(draft)
 
 	assert.Equal(t, "plan.pdf", sender.getOnlyMail("sent").Attachments[0].Name)
+}
+
+func TestFullRecipientMailboxIsReported(t *testing.T) {
+	server := startServer(t)
+	sender, recipient := newAuthor(t, server), newAuthor(t, server)
+	const fillStorage = "UPDATE users SET storage_used_bytes = storage_quota_bytes + ? WHERE id = ?"
+	require.NoError(t, server.App.DB.Exec(fillStorage, quota.MailGraceBytes, recipient.User.ID).Error)
+
+	sender.sendMail(sender.composeMail(recipient.User.HomeAddress))
+
+	assert.Equal(t, []generated.SendFailure{{Address: recipient.User.HomeAddress, Reason: "mailboxFull"}}, sender.getOnlySend().Failures)
+}
+
+func TestWaitingSendOfADetachedAccountIsNeverDelivered(t *testing.T) {
+	sender, _ := startWithSubscriber(t)
+	sender.server.StandIns.Relay.IsDown.Store(true)
+	sender.sendMail(sender.composeMail(outsideAddress))
+
+	sender.loseNumber()
+	sender.server.StandIns.Relay.IsDown.Store(false)
+	sender.runAttemptsAfter(time.Hour)
+
+	assert.Empty(t, sender.listRelayed())
+}
+
+const changedProviderPassword = "changed"
+
+// sendWithRefusedLogin sends from an IMAP account whose password has changed since its import.
+func sendWithRefusedLogin(t *testing.T) (sender author, accountPath, sendPath string) {
+	t.Helper()
+	sender = newAuthor(t, startServer(t))
+	mailbox := sender.server.StandIns.Provider.CreateEmptyMailbox(providerAddress)
+	sender.accountID, accountPath = importProviderAccount(t, sender.Client)
+	mailbox.SetPassword(changedProviderPassword)
+	return sender, accountPath, sender.sendMail(sender.composeMail(outsideAddress))
+}
+
+func TestRefusedProviderLoginIsReported(t *testing.T) {
+	sender, _, _ := sendWithRefusedLogin(t)
+
+	assert.Equal(t, []generated.SendFailure{{Address: outsideAddress, Reason: "authFailed"}}, sender.getOnlySend().Failures)
+}
+
+func TestRetrySucceedsWithTheProvidersNewPassword(t *testing.T) {
+	sender, accountPath, sendPath := sendWithRefusedLogin(t)
+	connection := newAccountRequest().Connection
+	connection.Password = changedProviderPassword
+	requireSuccess(t, sender.Client, "PUT "+accountPath+"/connection", connection)
+
+	requireSuccess(t, sender.Client, "POST "+sendPath+"/retry", nil)
+	sender.waitForAttempts()
+
+	assert.Empty(t, sender.listOutbox())
+	assert.Len(t, sender.listMails("sent"), 1)
 }

@@ -2,6 +2,8 @@ package tests
 
 import (
 	"regexp"
+	"slices"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -123,4 +125,34 @@ func TestLinkedFileGoesAsWorkingDriveLink(t *testing.T) {
 	assert.Empty(t, actual.Attachments)
 	linkPath := regexp.MustCompile(`/s/\w+`).FindString(actual.Body.HTML)
 	assert.Contains(t, string(requireSuccess(t, sender.Client, "GET "+linkPath, nil)), "film.pdf")
+}
+
+const forwardedFileBytes = 1 << 20
+
+func (a author) composeForwardWithFile() generated.Composition {
+	original := a.receiveMail("Content-Type: multipart/mixed; boundary=part\r\n\r\n--part\r\n" +
+		"Content-Type: video/mp4; name=film.mp4\r\n\r\n" + strings.Repeat("x", forwardedFileBytes) + "\r\n--part--\r\n")
+	composition := a.composeResponse(original, "forward")
+	composition.Attachments = []generated.OutgoingAttachment{{ID: original.Attachments[0].ID, Origin: "mail", Name: "film.mp4", Mime: "video/mp4"}}
+	return composition
+}
+
+func TestForwardedAttachmentsCountTowardsTheSizeLimit(t *testing.T) {
+	sender := newAuthor(t, startServer(t))
+	composition := sender.composeForwardWithFile()
+	composition.Attachments = slices.Repeat(composition.Attachments, 50)
+
+	assert.Equal(t, "mailTooLarge", sender.requireRefusal(composition))
+}
+
+func TestLinkedForwardedAttachmentGoesAsWorkingDriveLink(t *testing.T) {
+	sender := newAuthor(t, startServer(t))
+	composition := sender.composeForwardWithFile()
+	composition.Attachments[0].IsLink = true
+
+	actual := sender.sendAndParse(composition)
+
+	assert.Empty(t, actual.Attachments)
+	linkPath := regexp.MustCompile(`/s/\w+`).FindString(actual.Body.HTML)
+	assert.Len(t, requireSuccess(t, sender.Client, "GET "+linkPath+"/files/0", nil), forwardedFileBytes)
 }

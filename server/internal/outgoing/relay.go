@@ -2,6 +2,8 @@ package outgoing
 
 import (
 	"context"
+	"crypto/tls"
+	"crypto/x509"
 	"errors"
 
 	gomail "github.com/wneessen/go-mail"
@@ -19,6 +21,9 @@ type Relay struct {
 	// An empty Username skips authentication.
 	Username string `env:"RELAY_USERNAME"`
 	Password string `env:"RELAY_PASSWORD"`
+
+	// rootCAs verifies the relay. Nil means the system's roots.
+	rootCAs *x509.CertPool
 }
 
 // TLSMode is how the connection to the relay is encrypted.
@@ -43,7 +48,8 @@ func (r Relay) dial(ctx context.Context, heloName string) (*smtp.Client, error) 
 	if r.Host == "" {
 		return nil, errRelayNotConfigured
 	}
-	options := []gomail.Option{gomail.WithPort(r.Port), gomail.WithHELO(heloName)}
+	tlsConfig := &tls.Config{ServerName: r.Host, RootCAs: r.rootCAs, MinVersion: tls.VersionTLS12}
+	options := []gomail.Option{gomail.WithPort(r.Port), gomail.WithHELO(heloName), gomail.WithTLSConfig(tlsConfig)}
 	switch r.TLSMode {
 	case tlsStartTLS:
 		options = append(options, gomail.WithTLSPolicy(gomail.TLSMandatory))
