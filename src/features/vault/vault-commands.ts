@@ -1,0 +1,90 @@
+import { router } from 'expo-router'
+import { create } from 'zustand'
+
+import { deleteFile, type DriveFile, resetVault } from '@/api/generated'
+import { invalidateTopic } from '@/api/query-client'
+import { confirmAction, promptText } from '@/components/ui/dialogs'
+import { showToast } from '@/components/ui/toast-store'
+import type { PickedFile } from '@/device/file-pickers'
+import type { DeviceServices } from '@/device/services'
+import { toViewableFile } from '@/features/drive/drive-model'
+import { deleteLocalCopies } from '@/features/viewer/file-cache'
+import { i18n } from '@/i18n/i18n'
+
+import { deleteDecryptedFiles } from './decrypted-files'
+import { importDriveFile, importPickedFile, removeImport, useImports } from './import-store'
+import { disableBiometrics } from './vault-access'
+import { getVaultErrorMessage } from './vault-error'
+import type { VaultEntry } from './vault-model'
+import { lockVault, runWithSystemUi, useVaultSession } from './vault-session'
+
+/** The drive file whose move waits until the vault is unlocked. */
+export const useRequestedMove = create<{ file: DriveFile | null }>(() => ({ file: null }))
+
+export function showVaultError(error: unknown): void {
+  showToast({ message: getVaultErrorMessage(error) })
+}
+
+export function requestMoveToVault(file: DriveFile): void {
+  useRequestedMove.setState({ file })
+  if (router.canDismiss()) router.dismissAll()
+  router.navigate({ pathname: '/drive', params: { segment: 'vault' } })
+}
+
+export async function confirmMove({ files }: DeviceServices, file: DriveFile): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: i18n.t('vault:move.title', { name: file.name }),
+    message: i18n.t('vault:move.message'),
+    confirmLabel: i18n.t('move'),
+  })
+  if (!isConfirmed) return
+  await importDriveFile(file)
+  await deleteLocalCopies(files, toViewableFile(file))
+}
+
+export async function addPickedFiles(
+  { files, pickers }: DeviceServices,
+  pickFiles: () => Promise<PickedFile[]>,
+): Promise<void> {
+  for (const file of await runWithSystemUi(pickFiles)) {
+    await importPickedFile(files, file).catch(() => {
+      const isLocked = !useVaultSession.getState().session
+      showToast({ message: i18n.t(isLocked ? 'vault:lockedWhilePicking' : 'uploads:pickFailed') })
+    })
+  }
+  await pickers.deleteCachedCopies()
+}
+
+export async function confirmDelete({ files }: DeviceServices, entry: VaultEntry): Promise<void> {
+  const name = entry.kind === 'readable' ? entry.metadata.name : i18n.t('vault:unreadableFile')
+  const isConfirmed = await confirmAction({
+    title: i18n.t('vault:delete.title', { name }),
+    message: i18n.t('vault:delete.message'),
+    confirmLabel: i18n.t('delete'),
+    isDestructive: true,
+  })
+  if (!isConfirmed) return
+  await deleteFile({ path: { id: entry.file.id } })
+  await deleteDecryptedFiles(files, entry.file.id)
+  await invalidateTopic('files')
+}
+
+/** Deletes the vault after the user has typed the confirmation word. */
+export async function confirmReset(services: DeviceServices): Promise<void> {
+  const word = i18n.t('vault:reset.word')
+  const answer = await promptText({
+    title: i18n.t('vault:reset.title'),
+    message: i18n.t('vault:reset.message'),
+    label: i18n.t('vault:reset.label', { word }),
+    confirmLabel: i18n.t('vault:reset.confirm'),
+    isDestructive: true,
+    validate: (text) =>
+      text.trim().toUpperCase() === word ? undefined : i18n.t('vault:reset.mismatch', { word }),
+  })
+  if (answer === null) return
+  await resetVault()
+  lockVault()
+  for (const id of Object.keys(useImports.getState())) await removeImport(services.files, id)
+  await disableBiometrics(services)
+  await Promise.all([invalidateTopic('vault'), invalidateTopic('files')])
+}

@@ -1,0 +1,25 @@
+import { getErrorMessage } from '@/api/error-message'
+import { i18n } from '@/i18n/i18n'
+
+type VaultErrorCode = 'fileDamaged' | 'newerFormat' | 'copyMismatch' | 'interrupted' | 'vaultGone'
+
+/** A failure that the device detects. `code` selects the user's words. */
+export class VaultError extends Error {
+  constructor(
+    readonly code: VaultErrorCode,
+    detail: string,
+  ) {
+    super(`${code}: ${detail}`)
+    this.name = 'VaultError'
+  }
+}
+
+export function checkNotAborted(signal: AbortSignal): void {
+  if (signal.aborted) throw new VaultError('interrupted', 'signal is aborted')
+}
+
+export function getVaultErrorMessage(error: unknown): string {
+  return error instanceof VaultError
+    ? i18n.t(`vault:errors.${error.code}`)
+    : getErrorMessage(error, 'vault')
+}

@@ -1,0 +1,101 @@
+export const vault = {
+  add: 'Add files',
+  addFrom: 'Add to vault from',
+  lock: 'Lock vault',
+  settings: 'Vault settings',
+  decrypting: 'Decrypting',
+  noFileOpen: 'Choose a file to view it here',
+  unreadableFile: 'Unreadable file',
+  offline: 'The vault needs a connection to check your PIN.',
+  lockedWhilePicking:
+    'The vault locked while you were choosing. Unlock it and add the files again.',
+  unencrypted_one: '{{count}} file isn’t encrypted yet. Unlock the vault to finish adding it.',
+  unencrypted_other:
+    '{{count}} files aren’t encrypted yet. Unlock the vault to finish adding them.',
+  setUp: {
+    title: 'Keep private files in your vault',
+    message: 'Files and their names are encrypted on this phone before they’re uploaded.',
+    warning:
+      'If you lose your PIN, you lose your files. Nobody can recover them, not even Dialpost.',
+    start: 'I understand, choose a PIN',
+  },
+  empty: {
+    title: 'Your vault is empty',
+    message: 'Add files from this phone, or choose “Move to vault” on a file in your drive.',
+  },
+  pin: {
+    titles: {
+      unlock: 'Enter your vault PIN',
+      choose: 'Choose a vault PIN',
+      current: 'Enter your current PIN',
+      new: 'Choose a new PIN',
+      confirm: 'Enter the PIN again',
+    },
+    hints: {
+      unlock: 'Your vault is locked.',
+      choose: 'Six digits that others can’t guess.',
+      current: 'Then you can choose a new one.',
+      new: 'It will apply on all your devices.',
+      confirm: 'A lost PIN means lost files.',
+    },
+    checking: 'Checking…',
+    progress: '{{entered}} of {{total}} digits entered',
+    deleteDigit: 'Delete last digit',
+    wrong_one: 'Wrong PIN. {{count}} try left.',
+    wrong_other: 'Wrong PIN. {{count}} tries left.',
+    mismatch: 'The PINs didn’t match. Start again.',
+    forgot: 'Forgot PIN?',
+    change: 'Change PIN',
+    changed: 'PIN changed',
+  },
+  lockout: {
+    title: 'Vault locked for 15 minutes',
+    message: 'The PIN was wrong five times. You can try again when the time is up.',
+  },
+  biometrics: {
+    unlock: { face: 'Unlock with your face', fingerprint: 'Unlock with your fingerprint' },
+    prompt: 'Unlock your vault',
+    on: 'On',
+    off: 'Off',
+    enabled: 'You can now unlock without typing your PIN',
+    disabled: 'The vault now opens only with your PIN',
+    failed: 'That didn’t work. Your PIN still opens the vault.',
+    expired: 'Your PIN or biometrics changed. Enter your PIN.',
+  },
+  stages: {
+    encrypting: 'Encrypting',
+    uploading: 'Uploading',
+    waitingForNetwork: 'Encrypted · Waiting for a connection',
+    verifying: 'Checking the vault’s copy',
+  },
+  export: { action: 'Export', note: 'The exported copy isn’t encrypted' },
+  delete: {
+    title: 'Delete {{name}}?',
+    message: 'Vault files don’t go to the trash. This can’t be undone.',
+  },
+  move: {
+    action: 'Move to vault',
+    title: 'Move {{name}} to the vault?',
+    message:
+      'Once the encrypted copy is checked, this file is deleted from your drive for good and its link stops working.',
+  },
+  reset: {
+    action: 'Reset vault',
+    title: 'Reset the vault?',
+    message:
+      'A PIN can’t be recovered. Resetting deletes every file in the vault for good, so you can start again with a new PIN.',
+    label: 'Type {{word}} to confirm',
+    word: 'DELETE',
+    mismatch: 'That isn’t {{word}}.',
+    confirm: 'Delete all',
+  },
+  errors: {
+    fileDamaged: 'This file is incomplete or was changed, so it can’t be opened.',
+    newerFormat: 'Update Dialpost to open this.',
+    copyMismatch: 'The encrypted copy didn’t match. Your original is unchanged.',
+    interrupted: 'This was interrupted. Try again.',
+    vaultGone: 'The vault was reset on another device.',
+    vaultExists: 'You already set up a vault on another device.',
+    vaultLocked: 'Enter your PIN to try again.',
+  },
+} as const

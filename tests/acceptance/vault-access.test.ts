@@ -1,0 +1,149 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { screen } from '@testing-library/react-native'
+
+import { getVaultStatus, resetVault, unlockVault as requestUnlock } from '@/api/generated'
+
+import type { TestUser } from '../support/test-server'
+import {
+  closeApp,
+  launchSignedIn,
+  pressButton,
+  restartApp,
+  server,
+  services,
+  typeText,
+} from './support/app'
+import {
+  addToVault,
+  chooseVaultSetting,
+  enterPin,
+  launchWithVault,
+  listVaultFiles,
+  PIN,
+  unlockVault,
+  VAULT_LOCATION,
+} from './support/vault'
+
+const note = { name: 'Codes.txt', mime: 'text/plain', content: 'safe 4-8-15' }
+
+async function causeLockout({ client }: TestUser) {
+  const body = { authenticationKey: '0'.repeat(64) }
+  await Promise.allSettled(Array.from({ length: 5 }, () => requestUnlock({ client, body })))
+}
+
+async function enableBiometricsAndLock() {
+  await chooseVaultSetting(/Unlock with your face/)
+  await screen.findByText('You can now unlock without typing your PIN')
+  await pressButton('Lock vault')
+}
+
+it('warns at set-up that a lost PIN means lost files', async () => {
+  await launchSignedIn({ location: VAULT_LOCATION })
+
+  expect(await screen.findByText(/If you lose your PIN, you lose your files/)).toBeTruthy()
+})
+
+it('creates no vault when the two PINs differ', async () => {
+  const { client } = await launchSignedIn({ location: VAULT_LOCATION })
+  await pressButton('I understand, choose a PIN')
+
+  await enterPin('Choose a vault PIN', PIN)
+  await enterPin('Enter the PIN again', '135791')
+
+  await screen.findByText('The PINs didn’t match. Start again.')
+  expect((await getVaultStatus({ client })).data).toEqual({})
+})
+
+it('locks for 15 minutes after five wrong PINs (acceptance check 8)', async () => {
+  await launchWithVault()
+  await pressButton('Lock vault')
+
+  for (const triesLeft of ['4 tries', '3 tries', '2 tries', '1 try']) {
+    await enterPin('Enter your vault PIN', '000000')
+    await screen.findByText(`Wrong PIN. ${triesLeft} left.`)
+  }
+  await enterPin('Enter your vault PIN', '000000')
+
+  expect(await screen.findByText(/^(15:00|14:\d\d)$/)).toBeTruthy()
+  await restartApp(VAULT_LOCATION)
+  await screen.findByText('Vault locked for 15 minutes')
+  await server.advanceClock(15 * 60)
+  await restartApp(VAULT_LOCATION)
+  await unlockVault()
+})
+
+it('unlocks with biometrics', async () => {
+  await launchWithVault()
+  await enableBiometricsAndLock()
+
+  await pressButton('Unlock with your face')
+
+  expect(await screen.findByText('Your vault is empty')).toBeTruthy()
+})
+
+it('refuses biometrics during a lockout that another device caused', async () => {
+  const user = await launchWithVault()
+  await enableBiometricsAndLock()
+  const { biometricStorage } = services
+  jest.spyOn(biometricStorage, 'readSecret').mockImplementationOnce(async (prompt) => {
+    await causeLockout(user)
+    return biometricStorage.readSecret(prompt)
+  })
+
+  await pressButton('Unlock with your face')
+
+  await screen.findByText('Vault locked for 15 minutes')
+  expect(screen.queryByRole('button', { name: 'Lock vault' })).toBeNull()
+})
+
+it('asks for the PIN after the enrolled biometrics changed', async () => {
+  await launchWithVault()
+  await enableBiometricsAndLock()
+  await services.biometricStorage.deleteSecret()
+
+  await pressButton('Unlock with your face')
+
+  expect(await screen.findByText('Your PIN or biometrics changed. Enter your PIN.')).toBeTruthy()
+})
+
+it('opens the files on a second device with a changed PIN', async () => {
+  const user = await launchWithVault()
+  await addToVault(note)
+  await chooseVaultSetting('Change PIN')
+  await enterPin('Enter your current PIN', PIN)
+  await enterPin('Choose a new PIN', '246802')
+  await enterPin('Enter the PIN again', '246802')
+  await screen.findByText('PIN changed')
+  await closeApp()
+  await AsyncStorage.clear()
+
+  await launchSignedIn({
+    user: await server.createUser({ phone: user.phone }),
+    location: VAULT_LOCATION,
+  })
+  await unlockVault('246802')
+  await pressButton(/^Codes\.txt/)
+
+  expect(await screen.findByText('safe 4-8-15')).toBeTruthy()
+})
+
+it('resets the vault after the confirmation word', async () => {
+  const user = await launchWithVault()
+  await addToVault(note)
+  await pressButton('Lock vault')
+
+  await pressButton('Forgot PIN?')
+  await typeText('Type DELETE to confirm', 'delete')
+  await pressButton('Delete all')
+
+  await screen.findByText('Keep private files in your vault')
+  expect(await listVaultFiles(user)).toEqual([])
+})
+
+it('drops its key when another device resets the vault', async () => {
+  const { client } = await launchWithVault()
+
+  await resetVault({ client })
+
+  expect(await screen.findByText('Keep private files in your vault')).toBeTruthy()
+})
