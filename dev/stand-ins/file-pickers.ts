@@ -3,7 +3,7 @@ import { utf8ToBytes } from '@noble/hashes/utils.js'
 import type { FilePickers, PickedFile } from '@/device/file-pickers'
 
 import { useDeviceState } from './device-state'
-import { storedFiles } from './file-storage'
+import { standInFileStorage, storedFiles } from './file-storage'
 
 export interface ChosenFile {
   name: string
@@ -36,6 +36,7 @@ export function createFilePickers(chooseFiles: ChooseFiles): FilePickers {
     return { status: 'picked', files: chosenFiles.map(storeChosenFile) }
   }
   return {
+    deleteCachedCopies: () => standInFileStorage.deletePath('cache/picker'),
     pickDocuments,
     pickPhotos: ({ allowsMultiple, imagesOnly } = {}) =>
       pickDocuments({

@@ -2,6 +2,8 @@ import type { DeviceServices } from '@/device/services'
 
 import { standInAddressBook } from './address-book'
 import { standInBackgroundTask } from './background-task'
+import { standInBiometricStorage } from './biometric-storage'
+import { standInBulkCrypto } from './bulk-crypto'
 import { standInCarrier } from './carrier'
 import { subscribeToDeviceField, useDeviceState } from './device-state'
 import { standInFilePickers } from './file-pickers'
@@ -30,6 +32,8 @@ export function createStandInServices(): DeviceServices {
       subscribe: (listener) => subscribeToDeviceField('lifecycleState', listener),
     },
     backgroundTask: standInBackgroundTask,
+    biometricStorage: standInBiometricStorage,
+    bulkCrypto: standInBulkCrypto,
     captureView: () => Promise.reject(new Error('nothing is drawn without a screen')),
     carrier: standInCarrier,
     clipboard: { setText: async (text) => useDeviceState.setState({ clipboardText: text }) },

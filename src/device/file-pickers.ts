@@ -21,4 +21,6 @@ export interface FilePickers {
   /** Picks original photos and videos. With `imagesOnly`, iOS converts HEIC to JPEG. */
   pickPhotos: (options?: PickOptions & { imagesOnly?: boolean }) => Promise<PickResult>
   takePhoto: () => Promise<PickResult>
+  /** Deletes every picked copy that was not moved, and the system's own intermediate copies. */
+  deleteCachedCopies: () => Promise<void>
 }

@@ -3,6 +3,8 @@ import { type ComponentType, createContext, use } from 'react'
 import type { AddressBook } from './address-book'
 import type { AppLifecycle } from './app-lifecycle'
 import type { BackgroundTask } from './background-task'
+import type { BiometricStorage } from './biometric-storage'
+import type { BulkCrypto } from './bulk-crypto'
 import type { Carrier } from './carrier'
 import type { Clipboard } from './clipboard'
 import type { FilePickers } from './file-pickers'
@@ -26,6 +28,8 @@ export interface DeviceServices {
   addressBook: AddressBook
   appLifecycle: AppLifecycle
   backgroundTask: BackgroundTask
+  biometricStorage: BiometricStorage
+  bulkCrypto: BulkCrypto
   captureView: CaptureView
   carrier: Carrier
   clipboard: Clipboard

@@ -7,6 +7,7 @@ import { NotesWorker } from '@/features/notes/NotesWorker'
 import { OutboxWorker } from '@/features/outbox/OutboxWorker'
 import { SupportWorker } from '@/features/support/SupportWorker'
 import { UploadQueueWorker } from '@/features/uploads/UploadQueueWorker'
+import { VaultWorker } from '@/features/vault/VaultWorker'
 
 import { SyncWorker } from './SyncWorker'
 
@@ -19,6 +20,7 @@ export function BackgroundWorkers(): ReactElement {
       <SignInNoticeWorker />
       <SupportWorker />
       <UploadQueueWorker />
+      <VaultWorker />
       <OutboxWorker />
       <NotesWorker />
       <BackupWorker />

@@ -34,11 +34,12 @@ function unloadSession({ hasExpired }: { hasExpired: boolean }): void {
   queryClient.clear()
 }
 
-async function deleteUserData({ files, media }: DeviceServices): Promise<void> {
+async function deleteUserData({ biometricStorage, files, media }: DeviceServices): Promise<void> {
   await deleteUserEntries('')
   await files.deletePath(USER_DOCUMENTS_DIRECTORY)
   await files.deletePath(USER_CACHE_DIRECTORY)
   await media.clearImageCache()
+  await biometricStorage.deleteSecret()
 }
 
 /** Deletes the cached server data, but keeps unsent work for the same user's next sign-in. */

@@ -114,7 +114,7 @@ it('uploads a file that was added offline without another unlock', async () => {
   await setNetwork('offline')
   await pickIntoVault(secret)
   await screen.findByText('Encrypted · Waiting for a connection')
-  await restartApp(VAULT_LOCATION)
+  await restartApp()
   expect(await dumpDevice()).not.toMatch(/Passport|E12345678/)
 
   await setNetwork('wifi')

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker'
-import { File } from 'expo-file-system'
+import { Directory, File, Paths } from 'expo-file-system'
 import {
   type ImagePickerResult,
   launchCameraAsync,
@@ -7,6 +7,7 @@ import {
   requestCameraPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode as RepresentationMode,
 } from 'expo-image-picker'
+import { Platform } from 'react-native'
 
 import type { FilePickers, PickedFile, PickResult } from '../file-pickers'
 
@@ -26,6 +27,13 @@ function convertImageResult({ assets }: ImagePickerResult): PickResult {
     describeFile(uri, fileName, mimeType),
   )
   return { status: 'picked', files }
+}
+
+/** iOS puts a picked document in `tmp/<bundle ID>-Inbox`, and expo-document-picker copies it again. */
+function listSystemInboxes(): (Directory | File)[] {
+  if (Platform.OS !== 'ios') return []
+  const temporaryDirectory = new Directory(Paths.document.parentDirectory, 'tmp')
+  return temporaryDirectory.list().filter(({ name }) => name.endsWith('-Inbox'))
 }
 
 export const nativeFilePickers: FilePickers = {
@@ -53,5 +61,11 @@ export const nativeFilePickers: FilePickers = {
   takePhoto: async () => {
     const { granted } = await requestCameraPermissionsAsync()
     return granted ? convertImageResult(await launchCameraAsync()) : { status: 'denied' }
+  },
+  deleteCachedCopies: async () => {
+    const caches = ['DocumentPicker', 'ImagePicker'].map((name) => new Directory(Paths.cache, name))
+    for (const directory of [...caches, ...listSystemInboxes()]) {
+      if (directory.exists) directory.delete()
+    }
   },
 }

@@ -4,6 +4,8 @@ import type { DeviceServices } from '../services'
 import { nativeAddressBook } from './address-book'
 import { nativeAppLifecycle } from './app-lifecycle'
 import { nativeBackgroundTask } from './background-task'
+import { nativeBiometricStorage } from './biometric-storage'
+import { nativeBulkCrypto } from './bulk-crypto'
 import { nativeCarrier } from './carrier'
 import { nativeClipboard } from './clipboard'
 import { nativeFilePickers } from './file-pickers'
@@ -26,6 +28,8 @@ export const nativeServices: DeviceServices = {
   addressBook: nativeAddressBook,
   appLifecycle: nativeAppLifecycle,
   backgroundTask: nativeBackgroundTask,
+  biometricStorage: nativeBiometricStorage,
+  bulkCrypto: nativeBulkCrypto,
   captureView: captureNativeView,
   carrier: nativeCarrier,
   clipboard: nativeClipboard,

@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { BackupContainer } from '@/features/backup/BackupContainer'
 import { GroupListContainer } from '@/features/groups/GroupListContainer'
+import { VaultContainer } from '@/features/vault/VaultContainer'
 
 import { FileBrowserContainer } from './FileBrowserContainer'
 
 /** Each container draws the whole screen, with `segmentedControl` as its toolbar. */
 const segments = [
   { value: 'files', labelKey: 'drive:segments.files', Container: FileBrowserContainer },
+  { value: 'vault', labelKey: 'drive:segments.vault', Container: VaultContainer },
   { value: 'groups', labelKey: 'drive:segments.groups', Container: GroupListContainer },
   { value: 'backup', labelKey: 'drive:segments.backup', Container: BackupContainer },
 ] as const

@@ -10,9 +10,13 @@ import { defineFixtures, noop } from '@/lib/fixtures'
 import { FileBrowserView, type FileBrowserViewProps } from './FileBrowserView'
 import { createSampleFile, getSampleThumbnail, sampleFiles, sampleFolders } from './sample-files'
 
-export function SampleSegments({ value }: { value: 'files' | 'groups' | 'backup' }): ReactElement {
+export function SampleSegments({
+  value,
+}: {
+  value: 'files' | 'vault' | 'groups' | 'backup'
+}): ReactElement {
   const { t } = useTranslation('drive')
-  const options = (['files', 'groups', 'backup'] as const).map((segment) => ({
+  const options = (['files', 'vault', 'groups', 'backup'] as const).map((segment) => ({
     value: segment,
     label: t(`segments.${segment}`),
   }))

@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import CloudDownload from 'lucide-react-native/icons/cloud-download'
 import FolderInput from 'lucide-react-native/icons/folder-input'
 import Link from 'lucide-react-native/icons/link'
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Share from 'lucide-react-native/icons/share'
 import Trash from 'lucide-react-native/icons/trash'
@@ -10,6 +11,7 @@ import Users from 'lucide-react-native/icons/users'
 import type { DriveFile } from '@/api/generated'
 import { type SheetAction, showActionSheet } from '@/components/ui/dialogs'
 import type { DeviceServices } from '@/device/services'
+import { requestMoveToVault } from '@/features/vault/vault-commands'
 import { shareFile } from '@/features/viewer/file-export'
 import { i18n } from '@/i18n/i18n'
 
@@ -60,7 +62,13 @@ function listEditingActions(file: DriveFile, context: FileMenuContext): SheetAct
     isDestructive: true,
     onPress: () => trashWithUndo([file]),
   }
-  return file.role ? [select, trash] : [rename, move, select, trash]
+  const moveToVault = {
+    icon: LockKeyhole,
+    label: i18n.t('vault:move.action'),
+    onPress: () => requestMoveToVault(file),
+  }
+  const moves = file.isFolder || file.groupId ? [move] : [move, moveToVault]
+  return file.role ? [select, trash] : [rename, ...moves, select, trash]
 }
 
 /** Offers only what the server allows this user to do with `file`. */

@@ -6,9 +6,19 @@ import {
   USER_CACHE_DIRECTORY,
 } from '@/device/file-storage'
 
-import { toSafeFileName, type ViewableFile } from './viewer-model'
+import { type RemoteFile, toSafeFileName, type ViewableFile } from './viewer-model'
 
 let downloadCount = 0
+
+function getCacheDirectory(apiPath: string): LocalPath {
+  return `${USER_CACHE_DIRECTORY}/downloads/${toSafeFileName(apiPath)}`
+}
+
+/** Deletes the downloaded copy of `file` and its preview. */
+export async function deleteLocalCopies(files: FileStorage, file: RemoteFile): Promise<void> {
+  await files.deletePath(getCacheDirectory(file.apiPath))
+  if (file.previewApiPath) await files.deletePath(getCacheDirectory(file.previewApiPath))
+}
 
 /** Resolves to a local copy of `file`, and downloads it unless the cache has one. */
 export async function getLocalCopy(
@@ -17,7 +27,7 @@ export async function getLocalCopy(
   options?: DownloadOptions,
 ): Promise<LocalPath> {
   if ('localPath' in file) return file.localPath
-  const directory = `${USER_CACHE_DIRECTORY}/downloads/${toSafeFileName(file.apiPath)}`
+  const directory = getCacheDirectory(file.apiPath)
   const path = `${directory}/${toSafeFileName(file.name)}`
   if ((await files.getSize(path)) === null) {
     // The viewer and the share action may download the same file at the same time.

@@ -1,7 +1,7 @@
 export const drive = {
   title: 'Drive',
   myDrive: 'My drive',
-  segments: { files: 'Files', groups: 'Groups', backup: 'Backup' },
+  segments: { files: 'Files', vault: 'Vault', groups: 'Groups', backup: 'Backup' },
   folderRoles: {
     photos: 'Photos',
     contacts: 'Contacts',

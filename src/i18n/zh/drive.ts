@@ -3,7 +3,7 @@ import type { Translation } from '../translation'
 export const drive: Translation<'drive'> = {
   title: '云盘',
   myDrive: '我的云盘',
-  segments: { files: '文件', groups: '共享群', backup: '备份' },
+  segments: { files: '文件', vault: '保险箱', groups: '共享群', backup: '备份' },
   folderRoles: {
     photos: '照片',
     contacts: '通讯录',
