@@ -35,7 +35,8 @@ export function ProfileCard({
             {displayName || formatPhoneNumber(user.phone)}
           </Text>
           <Text color="textTertiary" variant="mono">
-            {user.homeAddress}
+            {/* The zero-width space lets a narrow screen wrap before the domain. */}
+            {user.homeAddress.replace('@', '\u200b@')}
           </Text>
         </View>
         <IconButton
