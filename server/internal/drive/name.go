@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"mime"
 	"path"
+	"regexp"
 	"slices"
 	"strings"
 	"unicode"
@@ -27,6 +28,8 @@ const (
 
 	defaultMime = "application/octet-stream"
 )
+
+var numberPattern = regexp.MustCompile(`[0-9]+`)
 
 // phoneMimeTypes holds the types of phone media that package mime may not know.
 var phoneMimeTypes = map[string]string{
@@ -88,9 +91,17 @@ func foldName(name string) string {
 // setName also sets the columns that derive from the name. The sort key orders numbers by value and
 // Han characters by pinyin.
 func (f *File) setName(name string) {
-	sortKey := collate.New(language.Chinese, collate.Numeric, collate.Loose).KeyFromString(&collate.Buffer{}, name)
 	f.Name, f.FoldedName = name, foldName(name)
+	sortableName := numberPattern.ReplaceAllStringFunc(f.FoldedName, prefixDigitCount)
+	sortKey := collate.New(language.Chinese, collate.Loose).KeyFromString(&collate.Buffer{}, sortableName)
 	f.SortKey = append([]byte{}, sortKey[:min(len(sortKey), maxSortKeyBytes)]...)
+}
+
+// prefixDigitCount makes numbers compare by value as text. It replaces collate.Numeric, which sorts
+// zero after other numbers.
+func prefixDigitCount(number string) string {
+	digits := strings.TrimLeft(number, "0")
+	return fmt.Sprintf("%03d%s", len(digits), digits)
 }
 
 // assignFreeName numbers the file's name, as in "Plan (2).pdf", if another file in its folder has it.

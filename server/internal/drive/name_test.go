@@ -1,6 +1,8 @@
 package drive
 
 import (
+	"bytes"
+	"slices"
 	"strings"
 	"testing"
 
@@ -33,4 +35,19 @@ func TestNormalizeMime(t *testing.T) {
 	} {
 		assert.Equal(t, test.expected, normalizeMime(test.mimeType, test.name))
 	}
+}
+
+func TestSortKeyOrdersNumbersByValue(t *testing.T) {
+	expected := []string{"0.txt", "1.txt", "02.txt", "３.txt", "10.txt", "Call 09.00.m4a", "Call 09.05.m4a", "call 10.00.m4a"}
+	getSortKey := func(name string) []byte {
+		var file File
+		file.setName(name)
+		return file.SortKey
+	}
+
+	actual := slices.Clone(expected)
+	slices.Reverse(actual)
+	slices.SortStableFunc(actual, func(a, b string) int { return bytes.Compare(getSortKey(a), getSortKey(b)) })
+
+	assert.Equal(t, expected, actual)
 }
