@@ -14,7 +14,7 @@ import { AnswerActions, type AnswerProps } from './AnswerActions'
 import { AnswerScrollArea } from './AnswerScrollArea'
 import { AnswerText } from './AnswerText'
 
-/** Below this width, the Reader's footer has no room for the button's label. */
+/** Below this width, at normal text size, the Reader's footer has no room for the button's label. */
 const minLabelledWidth = 360
 
 interface AiReplyViewProps extends AnswerProps {
@@ -26,7 +26,8 @@ interface AiReplyViewProps extends AnswerProps {
 export function AiReplyView({ onClear, ...props }: AiReplyViewProps): ReactElement {
   const { answer, onGenerate } = props
   const { t } = useTranslation('ai')
-  const hasLabel = useWindowDimensions().width >= minLabelledWidth
+  const { width, fontScale } = useWindowDimensions()
+  const hasLabel = width / fontScale >= minLabelledWidth
   const action = { icon: Sparkles, label: t('reply.title'), onPress: onGenerate }
   return (
     <>
