@@ -136,7 +136,7 @@ it('resets the vault after the confirmation word', async () => {
   await typeText('Type DELETE to confirm', 'delete')
   await pressButton('Delete all')
 
-  await screen.findByText('Keep private files in your vault')
+  await screen.findByText('A vault for private files')
   expect(await listVaultFiles(user)).toEqual([])
 })
 
@@ -145,5 +145,5 @@ it('drops its key when another device resets the vault', async () => {
 
   await resetVault({ client })
 
-  expect(await screen.findByText('Keep private files in your vault')).toBeTruthy()
+  expect(await screen.findByText('A vault for private files')).toBeTruthy()
 })

@@ -82,5 +82,5 @@ export function VaultNoticeView({
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: spacing.lg, maxWidth: 380, width: '100%' },
+  notice: { gap: spacing.md, maxWidth: 380, width: '100%' },
 })

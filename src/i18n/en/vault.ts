@@ -13,7 +13,7 @@ export const vault = {
   unencrypted_other:
     '{{count}} files aren’t encrypted yet. Unlock the vault to finish adding them.',
   setUp: {
-    title: 'Keep private files in your vault',
+    title: 'A vault for private files',
     message: 'Files and their names are encrypted on this phone before they’re uploaded.',
     warning:
       'If you lose your PIN, you lose your files. Nobody can recover them, not even Dialpost.',

@@ -13,7 +13,7 @@ export const vault: Translation<'vault'> = {
   unencrypted_other: '有 {{count}} 个文件尚未加密，解锁保险箱后继续添加。',
   setUp: {
     title: '把私密文件放进保险箱',
-    message: '文件和文件名会先在这台手机上加密，再上传。',
+    message: '文件和文件名会先加密，再上传。',
     warning: '忘记密码，文件就无法找回。任何人都无法恢复，Dialpost 也不例外。',
     start: '我已了解，设置密码',
   },
@@ -42,7 +42,7 @@ export const vault: Translation<'vault'> = {
     change: '修改密码',
     changed: '密码已修改',
   },
-  lockout: { title: '保险箱已锁定 15 分钟', message: '密码连续输错五次，倒计时结束后可以再试。' },
+  lockout: { title: '保险箱已锁定 15 分钟', message: '密码连续输错五次，请稍后再试。' },
   biometrics: {
     unlock: { face: '用面容解锁', fingerprint: '用指纹解锁' },
     prompt: '解锁保险箱',
