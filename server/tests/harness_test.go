@@ -85,12 +85,12 @@ func requireSuccess(t *testing.T, client *apiclient.Client, route string, body a
 }
 
 // requireProblem returns the response to a request that must be refused.
-func requireProblem(t *testing.T, client *apiclient.Client, route string, body any) *apiclient.Problem {
+func requireProblem(t *testing.T, client *apiclient.Client, route string, body any) generated.Problem {
 	t.Helper()
 	_, err := apiclient.Call[any](t.Context(), client, route, body)
 	var problem *apiclient.Problem
 	require.ErrorAs(t, err, &problem, route)
-	return problem
+	return generated.Problem(*problem)
 }
 
 func waitUntil(t *testing.T, description string, condition func() bool) {

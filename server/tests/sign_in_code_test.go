@@ -24,12 +24,12 @@ func sendCode(t *testing.T, server *devserver.Server, phone string) string {
 	return server.StandIns.SMS.GetLatestCode(phone)
 }
 
-func requireSendRefusal(t *testing.T, server *devserver.Server, phone string) *apiclient.Problem {
+func requireSendRefusal(t *testing.T, server *devserver.Server, phone string) generated.Problem {
 	t.Helper()
 	return requireProblem(t, apiclient.New(server.URL), "POST /auth/code/send", object{"phone": phone})
 }
 
-func requireCodeRefusal(t *testing.T, server *devserver.Server, code string) *apiclient.Problem {
+func requireCodeRefusal(t *testing.T, server *devserver.Server, code string) generated.Problem {
 	t.Helper()
 	return requireProblem(t, apiclient.New(server.URL), "POST /auth/code/verify", object{"phone": signInPhone, "code": code})
 }
@@ -46,7 +46,7 @@ func getWrongCode(code string) string {
 	return "000000"
 }
 
-func guessWrongFiveTimes(t *testing.T, server *devserver.Server, code string) (last *apiclient.Problem) {
+func guessWrongFiveTimes(t *testing.T, server *devserver.Server, code string) (last generated.Problem) {
 	t.Helper()
 	for range 5 {
 		last = requireCodeRefusal(t, server, getWrongCode(code))

@@ -34,7 +34,7 @@ func startVault(t *testing.T) driveUser {
 	return user
 }
 
-func (u driveUser) failVaultUnlock(attemptCount int) (lastProblem *apiclient.Problem) {
+func (u driveUser) failVaultUnlock(attemptCount int) (lastProblem generated.Problem) {
 	for range attemptCount {
 		lastProblem = requireProblem(u.t, u.Client, "POST /vault/unlock", otherVaultKey)
 	}

@@ -51,12 +51,12 @@ func buildHugePNG(t *testing.T) []byte {
 	return content
 }
 
-func requireProblem(t *testing.T, client *apiclient.Client, route string, body any) *apiclient.Problem {
+func requireProblem(t *testing.T, client *apiclient.Client, route string, body any) generated.Problem {
 	t.Helper()
 	_, err := apiclient.Call[any](t.Context(), client, route, body)
 	var problem *apiclient.Problem
 	require.ErrorAs(t, err, &problem)
-	return problem
+	return generated.Problem(*problem)
 }
 
 func TestOversizedInputUnderAMemoryCap(t *testing.T) {
