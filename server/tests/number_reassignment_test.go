@@ -64,6 +64,49 @@ func TestDetachedAccountLosesItsLinks(t *testing.T) {
 	assert.Equal(t, http.StatusGone, requireProblem(t, apiclient.New(link.URL), "GET ", nil).Status)
 }
 
+func TestNewSubscriberGetsNoneOfTheEarlierHoldersInvitations(t *testing.T) {
+	owner, _ := startWithSubscriber(t)
+	inviter := signInNewUser(t, owner.server)
+	group := requireJSON[generated.Group](t, inviter, "POST /groups", object{"name": "Family"})
+	requireSuccess(t, inviter, "POST /groups/"+group.ID.String()+"/invitations", object{"phone": owner.User.Phone})
+
+	assert.Empty(t, requireJSON[generated.GroupInvitationList](t, owner.loseNumber(), "GET /group-invitations", nil).Items)
+}
+
+func TestNewSubscriberIsInNoneOfTheEarlierHoldersGroups(t *testing.T) {
+	owner, _ := startWithSubscriber(t)
+	group := requireJSON[generated.Group](t, owner.Client, "POST /groups", object{"name": "Family"})
+
+	assert.Equal(t, http.StatusNotFound, requireProblem(t, owner.loseNumber(), "GET /groups/"+group.ID.String(), nil).Status)
+}
+
+func TestDailyRefreshDoesNotGiveAnIdleAccountToTheNextHolder(t *testing.T) {
+	server := startServer(t)
+	signIn(t, server, signInPhone)
+	server.StandIns.Clock.Advance(100 * oneDay)
+	server.StandIns.Carrier.SetSubscriberID(signInPhone, "second holder")
+
+	require.NoError(t, server.App.Auth.RefreshSubscribers(t.Context()))
+	server.StandIns.Clock.Advance(100 * oneDay)
+
+	assert.True(t, signInByCode(t, server, signInPhone).PreviousAccountDetached)
+}
+
+func TestFailedRefreshIsRepeatedAfterAnHour(t *testing.T) {
+	owner, _ := startWithSubscriber(t)
+	standIns := owner.server.StandIns
+	standIns.Carrier.IsDown.Store(true)
+	standIns.Clock.Advance(oneDay)
+	_ = owner.server.App.Auth.RefreshSubscribers(t.Context()) // It fails, unless the periodic sweep has failed first.
+	standIns.Carrier.SetSubscriberID(owner.User.Phone, "")
+	standIns.Carrier.IsDown.Store(false)
+
+	standIns.Clock.Advance(time.Hour)
+	require.NoError(t, owner.server.App.Auth.RefreshSubscribers(t.Context()))
+
+	waitUntil(t, "the user is no customer", func() bool { return !requireJSON[generated.User](t, owner.Client, "GET /me", nil).IsCarrierCustomer })
+}
+
 func TestDailyRefreshDetachesAReassignedNumber(t *testing.T) {
 	owner, _ := startWithSubscriber(t)
 	owner.server.StandIns.Carrier.SetSubscriberID(owner.User.Phone, "second holder")

@@ -7,6 +7,7 @@ import (
 	"dialpost.example/server/internal/auth"
 	"dialpost.example/server/internal/carrier"
 	"dialpost.example/server/internal/export"
+	"dialpost.example/server/internal/group"
 	"dialpost.example/server/internal/outgoing"
 	"dialpost.example/server/internal/sharelink"
 	"dialpost.example/server/internal/sms"
@@ -36,6 +37,9 @@ func (a *App) buildServices(options Options) {
 // endPublicAccess ends what would outlast the sessions of an account that has lost its number.
 func endPublicAccess(tx *gorm.DB, userID uuid.UUID) error {
 	if err := outgoing.StopSends(tx, userID); err != nil {
+		return err
+	}
+	if err := group.DeleteInvitationsOfDetachedUser(tx, userID); err != nil {
 		return err
 	}
 	return sharelink.RevokeAll(tx, userID)

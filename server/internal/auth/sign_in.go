@@ -17,8 +17,8 @@ import (
 const (
 	// maxIdleWithoutEvidence is how long an account keeps its number when no carrier vouches for it.
 	maxIdleWithoutEvidence = 180 * day
-	// maxIdleDuringOutage is shorter than any carrier's quarantine of a cancelled number.
-	maxIdleDuringOutage = 30 * day
+	// maxIdleWithSameHolder is shorter than any carrier's quarantine of a cancelled number.
+	maxIdleWithSameHolder = 30 * day
 )
 
 // SignIn is a new session.
@@ -107,7 +107,7 @@ func detectReassignment(account user.User, evidence subscriberEvidence, now time
 	switch {
 	case account.SubscriberID != "" && evidence.subscriberID != "":
 		return evidence.subscriberID != account.SubscriberID, nil
-	case account.SubscriberID != "" && !evidence.isAvailable && idleTime > maxIdleDuringOutage:
+	case account.SubscriberID != "" && !evidence.isAvailable && idleTime > maxIdleWithSameHolder:
 		return false, carrier.ErrUnavailable
 	default:
 		return idleTime >= maxIdleWithoutEvidence, nil

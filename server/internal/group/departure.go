@@ -37,3 +37,9 @@ func removeDepartingUser(tx *gorm.DB, groupID, userID uuid.UUID) error {
 	}
 	return nil
 }
+
+// DeleteInvitationsOfDetachedUser deletes the invitations to the number that the user has just lost,
+// so that its next holder cannot accept them.
+func DeleteInvitationsOfDetachedUser(tx *gorm.DB, userID uuid.UUID) error {
+	return tx.Delete(&Invitation{}, "phone = (SELECT detached_phone FROM users WHERE id = ?)", userID).Error
+}
