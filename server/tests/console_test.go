@@ -94,6 +94,21 @@ func TestRemovingAnOperatorEndsTheirSession(t *testing.T) {
 	assert.Contains(t, browser.getPage("/"), "<h1>Sign in</h1>")
 }
 
+func TestConsoleStreamEndsWithTheSession(t *testing.T) {
+	server := startServer(t)
+	client, browser := signInNewUser(t, server), signInOperator(t, server)
+	browser.client.Timeout = waitTimeout
+	stream, err := browser.client.Get(browser.url + "/changes")
+	require.NoError(t, err)
+	defer stream.Body.Close()
+
+	browser.submitForm("/sign-out", nil)
+	requireSuccess(t, client, "POST /support/messages", object{"id": uuid.New(), "text": "Hello"})
+
+	_, err = io.ReadAll(stream.Body)
+	assert.NoError(t, err, "the server ends the stream before the client's timeout")
+}
+
 func TestConsoleRefusesAFormFromAnotherSite(t *testing.T) {
 	browser := signInOperator(t, startServer(t))
 	request, err := http.NewRequest(http.MethodPost, browser.url+"/beta/"+uuid.NewString(), nil)

@@ -14,6 +14,7 @@ import (
 	"dialpost.example/server/internal/httpapi"
 	"dialpost.example/server/internal/lmtp"
 	"dialpost.example/server/internal/ratelimit"
+	"dialpost.example/server/internal/stall"
 )
 
 const (
@@ -33,7 +34,6 @@ func (a *App) Run(ctx context.Context, listeners Listeners, apiMiddleware ...gin
 		Events:         a.Events,
 		HomeDomain:     a.Config.HomeDomain,
 		TrustedProxies: a.Config.TrustedProxies,
-		StallTimeout:   a.Config.StallTimeout,
 		CheckReadiness: a.checkReadiness,
 		RequestLimiter: &ratelimit.LocalLimiter{
 			Rule:  ratelimit.Rule{Name: "requests", Limit: a.Config.RequestsPerMinute, Window: time.Minute, Code: "tooManyRequests"},
@@ -45,14 +45,19 @@ func (a *App) Run(ctx context.Context, listeners Listeners, apiMiddleware ...gin
 	if err != nil {
 		return err
 	}
+	consoleHandler := a.newConsole(ctx.Done()).NewHandler()
 
 	group.Go(func() error { return a.Events.Run(ctx) })
 	group.Go(func() error { return a.Jobs.Run(ctx) })
 	group.Go(func() error { return a.IMAP.Run(ctx) })
 	group.Go(func() error { return a.Notes.Run(ctx) })
-	group.Go(func() error { return ServeHTTP(ctx, listeners.HTTP, apiHandler) })
+	group.Go(func() error {
+		return ServeHTTP(ctx, listeners.HTTP, stall.NewHandler(apiHandler, a.Config.StallTimeout))
+	})
 	group.Go(func() error { return lmtp.Serve(ctx, listeners.LMTP, a.Mails) })
-	group.Go(func() error { return ServeHTTP(ctx, listeners.Console, a.newConsole(ctx.Done()).NewHandler()) })
+	group.Go(func() error {
+		return ServeHTTP(ctx, listeners.Console, stall.NewHandler(consoleHandler, a.Config.StallTimeout))
+	})
 	group.Go(func() error { return ServeHTTP(ctx, listeners.Metrics, promhttp.Handler()) })
 	return group.Wait()
 }

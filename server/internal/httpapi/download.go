@@ -8,6 +8,8 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+
+	"dialpost.example/server/internal/stall"
 )
 
 // serveBlob writes a blob as the whole response, with Range support. Its handler returns no response object.
@@ -35,5 +37,5 @@ type blockWriter struct {
 
 // ReadFrom implements io.ReaderFrom.
 func (w blockWriter) ReadFrom(body io.Reader) (int64, error) {
-	return io.CopyBuffer(w.ResponseWriter, body, make([]byte, maxWriteBytes))
+	return io.CopyBuffer(w.ResponseWriter, body, make([]byte, stall.MaxWriteBytes))
 }

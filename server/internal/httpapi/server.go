@@ -7,7 +7,6 @@ import (
 	"fmt"
 	"net/http"
 	"net/netip"
-	"time"
 
 	"github.com/gin-gonic/gin"
 
@@ -26,8 +25,6 @@ type Server struct {
 	HomeDomain string
 	// TrustedProxies are the addresses whose X-Forwarded-For header is believed.
 	TrustedProxies []netip.Prefix
-	// StallTimeout is how long a client may send or accept nothing in the middle of a request.
-	StallTimeout time.Duration
 	// RequestLimiter counts requests per user, or per IP address for a public operation.
 	RequestLimiter *ratelimit.LocalLimiter
 	// CheckReadiness returns an error when a dependency does not answer.
@@ -55,7 +52,7 @@ func (s *Server) NewHandler(middleware ...gin.HandlerFunc) (http.Handler, error)
 		return nil, fmt.Errorf("set trusted proxies: %w", err)
 	}
 	router.Use(middleware...)
-	router.Use(observeRequest, recoverPanic, setDefaultHeaders, s.disconnectStalledClient)
+	router.Use(observeRequest, recoverPanic, setDefaultHeaders)
 	router.NoRoute(func(c *gin.Context) { writeProblem(c, apperror.NewNotFound("route")) })
 
 	handlers := generated.NewStrictHandlerWithOptions(s, []generated.StrictMiddlewareFunc{copyContext}, generated.StrictGinServerOptions{
