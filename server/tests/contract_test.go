@@ -84,18 +84,42 @@ func TestBodyOfUnknownLengthIsRefusedAtTheLimit(t *testing.T) {
 	assert.Equal(t, http.StatusRequestEntityTooLarge, response.StatusCode)
 }
 
-func TestStalledClientIsDisconnected(t *testing.T) {
-	server := startServer(t, map[string]string{"STALL_TIMEOUT": "200ms"})
-	connection, err := net.Dial("tcp", strings.TrimPrefix(server.URL, "http://"))
+// assertStalledPostIsDisconnected sends the first byte of a body, and then nothing.
+func assertStalledPostIsDisconnected(t *testing.T, origin, path, contentType string) {
+	t.Helper()
+	connection, err := net.Dial("tcp", strings.TrimPrefix(origin, "http://"))
 	require.NoError(t, err)
 	defer connection.Close()
 	require.NoError(t, connection.SetDeadline(time.Now().Add(waitTimeout)))
 
-	_, err = fmt.Fprint(connection, "POST /auth/code/send HTTP/1.1\r\nHost: test\r\nContent-Type: application/json\r\nContent-Length: 50\r\n\r\n{")
+	_, err = fmt.Fprintf(connection, "POST %s HTTP/1.1\r\nHost: test\r\nContent-Type: %s\r\nContent-Length: 50\r\n\r\n{", path, contentType)
 	require.NoError(t, err)
 
 	_, err = io.ReadAll(connection)
 	assert.NoError(t, err, "the server closes the connection before the test's deadline")
+}
+
+func TestStalledClientIsDisconnected(t *testing.T) {
+	server := startServer(t, map[string]string{"STALL_TIMEOUT": "200ms"})
+
+	assertStalledPostIsDisconnected(t, server.URL, "/auth/code/send", "application/json")
+}
+
+func TestStalledConsoleClientIsDisconnected(t *testing.T) {
+	server := startServer(t, map[string]string{"STALL_TIMEOUT": "200ms"})
+
+	assertStalledPostIsDisconnected(t, server.ConsoleURL, "/sign-in", "application/x-www-form-urlencoded")
+}
+
+func TestKeyCheckNamesTheVariableWhenStoredDataDoesNotDecrypt(t *testing.T) {
+	server := startServer(t)
+	signInNewUser(t, server)
+	require.NoError(t, server.App.CheckEncryptionKeys(t.Context()))
+
+	// The second byte of a ciphertext is its key version.
+	require.NoError(t, server.App.DB.Exec("UPDATE users SET search_key = set_byte(search_key, 1, 99)").Error)
+
+	assert.ErrorContains(t, server.App.CheckEncryptionKeys(t.Context()), "ENCRYPTION_KEYS")
 }
 
 func TestReadinessFailsWithoutRedis(t *testing.T) {

@@ -23,6 +23,7 @@ import (
 	"dialpost.example/server/internal/operator"
 	"dialpost.example/server/internal/provider"
 	"dialpost.example/server/internal/ratelimit"
+	"dialpost.example/server/internal/user"
 )
 
 const readinessTimeout = 3 * time.Second
@@ -72,6 +73,9 @@ func New(ctx context.Context, settings config.Config, options Options) (*App, er
 	if a.DB, err = database.OpenGORM(pool, a.Clock); err != nil {
 		return nil, errors.Join(err, a.Close())
 	}
+	if err := a.CheckEncryptionKeys(ctx); err != nil {
+		return nil, errors.Join(err, a.Close())
+	}
 	a.Blobs = blob.NewStore(a.DB, &a.Config.Keyring, a.Clock, settings.Blob)
 	a.Events = event.NewBus(a.redis)
 	a.Jobs = job.NewQueue(a.redis)
@@ -79,6 +83,15 @@ func New(ctx context.Context, settings config.Config, options Options) (*App, er
 	a.buildServices(options)
 	a.registerJobs()
 	return a, nil
+}
+
+// CheckEncryptionKeys decrypts the oldest user's row. An instance with a wrong key would otherwise
+// start, and write values that no other instance can read.
+func (a *App) CheckEncryptionKeys(ctx context.Context) error {
+	if _, err := gorm.G[user.User](a.DB).Order("created_at").Limit(1).Find(ctx); err != nil {
+		return fmt.Errorf("read existing data with ENCRYPTION_KEYS: %w", err)
+	}
+	return nil
 }
 
 // Close releases the connections to PostgreSQL and Redis.

@@ -86,6 +86,8 @@ func (c *Config) validate() error {
 		checkRule(redisErr == nil, "REDIS_URL must be a redis or rediss URL"),
 		checkRule(len(c.Auth.SessionSecret) >= minSecretLength, "SESSION_SECRET must have at least 32 characters"),
 		checkRule(c.Auth.StorageQuotaBytes > 0, "STORAGE_QUOTA_BYTES must be positive"),
+		checkRule(c.Auth.HourlyLimitPerIP > 0, "SIGN_IN_HOURLY_LIMIT_PER_IP must be positive"),
+		checkRule(c.Auth.DailyCodeLimit > 0, "SIGN_IN_DAILY_CODE_LIMIT must be positive"),
 		checkRule(isHTTPURL(c.Blob.Endpoint), "S3_ENDPOINT must be an http or https URL"),
 		checkRule(c.Outgoing.Relay.Port >= 1 && c.Outgoing.Relay.Port <= 65535, "RELAY_PORT must be between 1 and 65535"),
 		checkRule(c.Outgoing.DailyRecipientLimit > 0, "SEND_DAILY_RECIPIENT_LIMIT must be positive"),

@@ -37,16 +37,18 @@ func TestLoadNormalisesTheDomainAndTheURL(t *testing.T) {
 
 func TestLoadNamesTheBadVariable(t *testing.T) {
 	for variable, value := range map[string]string{
-		"HOME_DOMAIN":         "not a domain",
-		"PUBLIC_URL":          "api.example.com",
-		"TRUSTED_PROXIES":     "",
-		"DATABASE_URL":        "",
-		"REDIS_URL":           "127.0.0.1:6379",
-		"ENCRYPTION_KEYS":     "1:short",
-		"SESSION_SECRET":      "short",
-		"STORAGE_QUOTA_BYTES": "20 GB",
-		"SMS_GATEWAY_URL":     "",
-		"LOG_LEVEL":           "loud",
+		"HOME_DOMAIN":                 "not a domain",
+		"PUBLIC_URL":                  "api.example.com",
+		"TRUSTED_PROXIES":             "",
+		"DATABASE_URL":                "",
+		"REDIS_URL":                   "127.0.0.1:6379",
+		"ENCRYPTION_KEYS":             "1:short",
+		"SESSION_SECRET":              "short",
+		"STORAGE_QUOTA_BYTES":         "20 GB",
+		"SMS_GATEWAY_URL":             "",
+		"SIGN_IN_HOURLY_LIMIT_PER_IP": "0",
+		"SIGN_IN_DAILY_CODE_LIMIT":    "0",
+		"LOG_LEVEL":                   "loud",
 	} {
 		_, err := loadWith(map[string]string{variable: value})
 
