@@ -37,7 +37,7 @@ type fault struct {
 }
 
 // injectFaults applies each fault faultRoundCount times in a seeded order. After each, it waits until
-// every kind of operation succeeds again.
+// every kind of operation succeeds again, and each connected device has caught up.
 func injectFaults(t *testing.T, faults []fault, load *workload) {
 	schedule := slices.Repeat(faults, faultRoundCount)
 	rand.New(rand.NewPCG(faultSeed, 0)).Shuffle(len(schedule), func(a, b int) { schedule[a], schedule[b] = schedule[b], schedule[a] })
@@ -47,6 +47,14 @@ func injectFaults(t *testing.T, faults []fault, load *workload) {
 		require.NoError(t, next.process.Start(t.Context()))
 		progress := load.getSlowestProgress()
 		waitUntil(t, "the workload recovers from the restart of "+next.process.Program, func() bool { return load.getSlowestProgress() >= progress+3 })
+		waitForDevices(t, load)
+	}
+}
+
+func waitForDevices(t *testing.T, load *workload) {
+	expectedCount := load.getDeliveryCount()
+	for _, device := range load.devices {
+		waitUntil(t, "the device on "+device.client.URL+" has the newest mail", func() bool { return device.mailCount.Load() >= expectedCount })
 	}
 }
 
@@ -63,6 +71,11 @@ func runUnderFaults(t *testing.T) (*localservice.Deployment, *workload) {
 	load := &workload{
 		instances: []*localservice.Instance{first, second}, token: client.Token, accountID: getHomeAccountID(t, client),
 		hashByFileID: map[uuid.UUID][sha256.Size]byte{}, subjectBySendID: map[uuid.UUID]string{},
+	}
+	for _, instance := range load.instances {
+		device := &liveDevice{client: load.getClient(instance)}
+		load.devices = append(load.devices, device)
+		go device.run(t.Context())
 	}
 
 	stop, stopped := make(chan struct{}), make(chan struct{})
@@ -94,6 +107,9 @@ func TestFaults(t *testing.T) {
 		for _, subject := range load.mailSubjects {
 			assert.Equal(t, subject, contentBySubject[subject])
 		}
+	})
+	t.Run("a device that stayed connected has the last mail", func(t *testing.T) {
+		waitForDevices(t, load)
 	})
 	t.Run("every completed upload matches its hash", func(t *testing.T) {
 		for fileID, expected := range load.hashByFileID {

@@ -23,6 +23,7 @@ const (
 	maxOperationsPerKind = 2000
 	operationInterval    = 100 * time.Millisecond
 	attemptTimeout       = 20 * time.Second
+	mailSubjectFormat    = "mail-%d"
 )
 
 // workload delivers, uploads and sends as the MTA and the app do: it repeats an operation, under the
@@ -31,6 +32,8 @@ type workload struct {
 	instances []*localservice.Instance
 	token     string
 	accountID uuid.UUID
+	// devices stay connected, one to each instance.
+	devices []*liveDevice
 
 	mailSubjects    []string
 	hashByFileID    map[uuid.UUID][sha256.Size]byte
@@ -80,7 +83,7 @@ func (w *workload) getClient(instance *localservice.Instance) *apiclient.Client 
 }
 
 func (w *workload) prepareDelivery(index int) attemptFunc {
-	subject := fmt.Sprintf("mail-%d", index)
+	subject := fmt.Sprintf(mailSubjectFormat, index)
 	return func(ctx context.Context, instance *localservice.Instance) error {
 		err := standin.DeliverMail(ctx, instance.LMTPAddress, buildMail(subject), userAddress)
 		if err == nil {
@@ -122,4 +125,8 @@ func (w *workload) prepareSend(index int) attemptFunc {
 // getSlowestProgress returns the number of acknowledged operations of the kind that has the fewest.
 func (w *workload) getSlowestProgress() int64 {
 	return min(w.progressByKind[0].Load(), w.progressByKind[1].Load(), w.progressByKind[2].Load())
+}
+
+func (w *workload) getDeliveryCount() int64 {
+	return w.progressByKind[0].Load()
 }
