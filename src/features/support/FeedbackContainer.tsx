@@ -32,8 +32,8 @@ export function FeedbackContainer(): ReactElement {
 
   async function pickScreenshot(): Promise<void> {
     const [file] = await pickFiles('photos', { imagesOnly: true, allowsMultiple: false })
-    if (file && file.sizeBytes > MAX_SCREENSHOT_BYTES)
-      showToast({ message: t('errors.invalidScreenshot') })
+    if (!file) return
+    if (file.sizeBytes > MAX_SCREENSHOT_BYTES) showToast({ message: t('errors.invalidScreenshot') })
     else setScreenshot(file)
   }
 
