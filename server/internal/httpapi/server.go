@@ -19,7 +19,6 @@ import (
 
 // Server implements every operation of the contract.
 type Server struct {
-	generated.StrictServerInterface
 	Services
 
 	HomeDomain string

@@ -26,10 +26,14 @@ type fetchedMessage struct {
 func readMessages(command *imapclient.FetchCommand, handle func(fetchedMessage) error) error {
 	for data := command.Next(); data != nil; data = command.Next() {
 		message, err := readMessage(data)
-		if err == nil && message.uid != 0 {
-			err = handle(message)
-		}
 		if err != nil {
+			// The connection is broken. Close would read it again, concurrently with go-imap's own goroutine.
+			return err
+		}
+		if message.uid == 0 {
+			continue
+		}
+		if err := handle(message); err != nil {
 			return cmp.Or(err, command.Close())
 		}
 	}
@@ -37,7 +41,7 @@ func readMessages(command *imapclient.FetchCommand, handle func(fetchedMessage) 
 }
 
 func readMessage(data *imapclient.FetchMessageData) (message fetchedMessage, err error) {
-	for item := data.Next(); item != nil && err == nil; item = data.Next() {
+	for item := data.Next(); item != nil; item = data.Next() {
 		switch item := item.(type) {
 		case imapclient.FetchItemDataUID:
 			message.uid = item.UID
@@ -48,11 +52,13 @@ func readMessage(data *imapclient.FetchMessageData) (message fetchedMessage, err
 		case imapclient.FetchItemDataBodySection:
 			if item.Literal != nil && item.Literal.Size() > 0 {
 				message.content = make([]byte, min(item.Literal.Size(), maxMessageBytes))
-				_, err = io.ReadFull(item.Literal, message.content)
+				if _, err := io.ReadFull(item.Literal, message.content); err != nil {
+					return message, err
+				}
 			}
 		}
 	}
-	return message, err
+	return message, nil
 }
 
 // isResponse reports that the server answered a command with NO or BAD, and so is still connected.
