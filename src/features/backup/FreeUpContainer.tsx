@@ -46,7 +46,10 @@ export function FreeUpContainer(): ReactElement {
       })
     },
     onError: showDriveError,
-    onSettled: () => restartJob('photos'),
+    onSettled: () => {
+      restartJob('photos')
+      void plan.refetch()
+    },
   })
 
   async function startRemoval(): Promise<void> {
