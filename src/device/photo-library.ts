@@ -43,7 +43,7 @@ export interface PhotoLibrary extends AccessControl {
   listAssets: (albumIds: string[] | null) => Promise<LibraryAsset[]>
   getThumbnailUri: (assetId: string) => string
   readAsset: (asset: LibraryAsset, options: ReadOptions) => Promise<AssetContent>
-  /** The system asks the user first. Rejects, and deletes nothing, when the user declines. */
+  /** iOS and Android 11 or later ask the user first. Rejects when the user declines. */
   deleteAssets: (assetIds: string[]) => Promise<void>
   /** Adds a photo or video, whose type is taken from the extension of `path`. */
   saveFile: (path: LocalPath) => Promise<void>
