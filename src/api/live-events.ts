@@ -1,9 +1,10 @@
-import { focusManager, onlineManager } from '@tanstack/react-query'
+import { focusManager } from '@tanstack/react-query'
 
 import { getBackoffDelayMs } from '@/lib/backoff'
 import { coalesceByKey } from '@/lib/coalesce'
 
 import { openAuthorizedWebSocket } from './client'
+import { useNetworkStore } from './connectivity'
 import type { Event as LiveEvent } from './generated'
 import { invalidateTopic } from './query-client'
 
@@ -35,7 +36,7 @@ export function startLiveEvents(): () => void {
 
   function reconnect(): void {
     disconnect()
-    if (!onlineManager.isOnline()) return
+    if (useNetworkStore.getState().type === 'offline') return
     socket = openAuthorizedWebSocket('/events')
     socket.onmessage = (message) => {
       const event = JSON.parse(String(message.data)) as LiveEvent
@@ -51,7 +52,10 @@ export function startLiveEvents(): () => void {
     }
   }
 
-  const unsubscribeFromNetwork = onlineManager.subscribe(reconnect)
+  // A move between Wi-Fi and cellular can break the connection without a close event.
+  const unsubscribeFromNetwork = useNetworkStore.subscribe((network, previousNetwork) => {
+    if (network.type !== previousNetwork.type) reconnect()
+  })
   // The system may have dropped the connection of a suspended app without a close event.
   const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
     if (isFocused) reconnect()

@@ -1,6 +1,6 @@
 import { configureApiClient } from '@/api/client'
 import { startConnectivityTracking } from '@/api/connectivity'
-import { type SignIn, signOut } from '@/api/generated'
+import type { SignIn } from '@/api/generated'
 import { getMeQueryKey } from '@/api/generated/@tanstack/react-query.gen'
 import { queryClient } from '@/api/query-client'
 import { QUERY_KEY_PREFIX, startQueryPersistence } from '@/api/query-persistence'
@@ -14,6 +14,7 @@ import {
 } from '@/storage/user-storage'
 
 import { type Session, useSessionStore } from './session-store'
+import { queueTokenRevocation, revokeQueuedToken, startTokenRevocation } from './token-revocation'
 
 const SESSION_KEY = 'session'
 
@@ -67,15 +68,17 @@ async function initializeRuntime(services: DeviceServices, apiUrl: string): Prom
   })
   const stopConnectivityTracking = await startConnectivityTracking(services)
   await restoreSession(services)
+  const stopTokenRevocation = startTokenRevocation(services.secureStorage)
   return () => {
+    stopTokenRevocation()
     stopConnectivityTracking()
     unloadSession({ hasExpired: false })
   }
 }
 
 /**
- * Connects the API client and restores the stored session with its local data, without any network
- * request. The React tree and a background task may overlap, so they share one runtime, which stops
+ * Connects the API client and restores the stored session with its local data, without waiting for the
+ * network. The React tree and a background task may overlap, so they share one runtime, which stops
  * when each has called the function that this resolves to.
  */
 export async function startRuntime(services: DeviceServices, apiUrl: string): Promise<() => void> {
@@ -97,14 +100,15 @@ export async function startSession(services: DeviceServices, signIn: SignIn): Pr
   await loadUserData(session.userId)
   queryClient.setQueryData(getMeQueryKey(), signIn.user)
   useSessionStore.setState({ session, hasExpired: false })
+  void revokeQueuedToken(services.secureStorage)
 }
 
 /** Signs out and deletes the user's local data, whether or not the server is reachable. */
 export async function endSession(services: DeviceServices): Promise<void> {
   const token = useSessionStore.getState().session?.token
   unloadSession({ hasExpired: false })
-  // The request runs after the store is cleared, so it carries the token itself.
-  void signOut({ auth: token, throwOnError: false })
   await services.secureStorage.removeItem(SESSION_KEY)
+  if (token) await queueTokenRevocation(services.secureStorage, token)
   await deleteUserData(services)
+  await revokeQueuedToken(services.secureStorage)
 }

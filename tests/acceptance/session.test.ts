@@ -66,6 +66,16 @@ it('sends a change made offline after a restart and a reconnect', async () => {
   await waitFor(async () => expect((await getMe({ client })).data.smsAlert).toBe(true))
 })
 
+it('opens a new event socket when the phone moves from Wi-Fi to cellular', async () => {
+  await launchSignedIn()
+  await screen.findByText('No mail yet')
+  const openWebSocket = jest.spyOn(services.network, 'openWebSocket')
+
+  await setNetwork('cellular')
+
+  expect(openWebSocket).toHaveBeenCalledTimes(1)
+})
+
 it('returns to Sign-in when the session is revoked', async () => {
   const { client } = await launchSignedIn()
   await screen.findByText('No mail yet')
@@ -136,6 +146,17 @@ describe('sign-out', () => {
     const { client } = await launchSignedIn()
 
     await confirmSignOut()
+
+    await waitFor(() => expect(getMe({ client })).rejects.toMatchObject({ status: 401 }))
+  })
+
+  it('ends the session on the server after an offline sign-out, a restart and a reconnect', async () => {
+    const { client } = await launchSignedIn()
+    await setNetwork('offline')
+    await confirmSignOut()
+    await restartApp()
+
+    await setNetwork('wifi')
 
     await waitFor(() => expect(getMe({ client })).rejects.toMatchObject({ status: 401 }))
   })
