@@ -46,7 +46,10 @@ export function ReaderContainer({
   function openLink(href: string): void {
     const link = parseMailLink(href)
     if (link?.kind === 'compose') {
-      router.push({ pathname: '/compose', params: { to: link.to, accountId: summary?.accountId } })
+      router.push({
+        pathname: '/compose',
+        params: { ...link.fields, accountId: summary?.accountId },
+      })
     } else if (link) {
       links.openUrl(link.url).catch(() => showToast({ message: t('linkFailed') }))
     }

@@ -7,7 +7,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
-import type { Attachment, Mail, MailSummary, TriageAction } from '@/api/generated'
+import type { Attachment, ComposeMode, Mail, MailSummary, TriageAction } from '@/api/generated'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
@@ -30,7 +30,7 @@ import { AttachmentList } from './AttachmentList'
 import { ConversationList } from './ConversationList'
 import { MailBody } from './MailBody'
 import { MailHeader } from './MailHeader'
-import { canReplyAll, type ComposeMode } from './reader-model'
+import { canReplyAll } from './reader-model'
 
 export interface ReaderViewProps {
   status: ListState['status'] | 'missing'

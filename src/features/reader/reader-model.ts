@@ -1,19 +1,35 @@
 import type { Mail, MailAddress } from '@/api/generated'
 
-export type ComposeMode = 'reply' | 'replyAll' | 'forward'
+interface MailtoFields {
+  to: string
+  subject?: string
+  body?: string
+}
 
-export type MailLink = { kind: 'compose'; to: string } | { kind: 'external'; url: string }
+export type MailLink = { kind: 'compose'; fields: MailtoFields } | { kind: 'external'; url: string }
+
+/** Reads the fields of RFC 6068. A link cannot add Cc or Bcc recipients, which are easy to miss. */
+function parseMailtoFields(recipients: string, query: string): MailtoFields {
+  // URLSearchParams tolerates a malformed escape, but would read "+" as a space.
+  const encodedFields = `to=${recipients.replaceAll('&', '%26')}&${query}`.replaceAll('+', '%2B')
+  const fields = [...new URLSearchParams(encodedFields)]
+  const listValues = (name: keyof MailtoFields): string[] =>
+    fields.filter(([key, value]) => key.toLowerCase() === name && value).map(([, value]) => value)
+  return {
+    to: listValues('to').join(','),
+    subject: listValues('subject')[0],
+    body: listValues('body')[0],
+  }
+}
 
 /** Returns what a tap on `href` may do, or undefined for a scheme that mail must not launch. */
 export function parseMailLink(href: string): MailLink | undefined {
   const url = href.trim()
   if (/^(https?:\/\/|tel:)/i.test(url)) return { kind: 'external', url }
 
-  const recipients = /^mailto:([^?]*)/i.exec(url)?.[1]
+  const [, recipients, query = ''] = /^mailto:([^?]*)(?:\?(.*))?$/is.exec(url) ?? []
   if (recipients === undefined) return undefined
-  // URLSearchParams tolerates a malformed escape, but would read "+" as a space.
-  const to = new URLSearchParams(`to=${recipients.replaceAll('+', '%2B')}`).get('to') ?? ''
-  return { kind: 'compose', to }
+  return { kind: 'compose', fields: parseMailtoFields(recipients, query) }
 }
 
 export function isOwnAddress(address: string, ownAddress: string | undefined): boolean {
