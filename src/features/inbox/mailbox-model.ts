@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next'
 
 import type { Account, Folder, FolderRole, MailSummary } from '@/api/generated'
+import { getDomain } from '@/features/accounts/connection-model'
 import { getFolderName } from '@/features/mail/mail-labels'
 import type { MailSource } from '@/features/mail/mail-list-query'
 import type { ListState } from '@/lib/list-state'
@@ -70,4 +71,13 @@ export function replaceRows(list: MailList, mails: MailSummary[]): MailList {
     mails,
     state: mails.length > 0 ? { ...list.state, status: 'ready' } : list.state,
   }
+}
+
+/** Names a row's account by its domain, or by its address if another account shares the domain. */
+export function getAccountTag(accountId: string, accounts: Account[]): string | undefined {
+  const address = accounts.find(({ id }) => id === accountId)?.address
+  if (!address) return undefined
+  const domain = getDomain(address)
+  const sameDomainCount = accounts.filter((account) => getDomain(account.address) === domain).length
+  return sameDomainCount > 1 ? address : domain
 }
