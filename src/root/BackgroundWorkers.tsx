@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 
+import { AccountCacheWorker } from '@/features/accounts/AccountCacheWorker'
 import { AlertWorker } from '@/features/alerts/AlertWorker'
 import { BackupWorker } from '@/features/backup/BackupWorker'
 import { SignInNoticeWorker } from '@/features/devices/SignInNoticeWorker'
@@ -16,6 +17,7 @@ export function BackgroundWorkers(): ReactElement {
   return (
     <>
       <SyncWorker />
+      <AccountCacheWorker />
       <AlertWorker />
       <SignInNoticeWorker />
       <SupportWorker />

@@ -1,11 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { router } from 'expo-router'
 
-import { addAccount, listAccounts } from '@/api/generated'
+import { addAccount, listAccounts, removeAccount } from '@/api/generated'
 import { suggestValues, toAccountConnection } from '@/features/accounts/connection-model'
 
 import type { TestUser } from '../support/test-server'
-import { launchSignedIn, pressButton, server, typeText } from './support/app'
+import { launchSignedIn, pressButton, server, setNetwork, typeText } from './support/app'
+import { runRowAction, waitUntilRowIsGone } from './support/mail'
 
 const providerPassword = 'dialpost-dev'
 const providerSubject = 'Photos from the reunion'
@@ -29,6 +31,16 @@ async function launchWithTwoAccounts() {
   await launchSignedIn({ user })
   await screen.findByText('Sent to my number')
   return { user, address, accountId: body.id }
+}
+
+async function selectAllInboxes() {
+  await pressButton(/^Switch account/)
+  await pressButton(/All inboxes/)
+}
+
+async function readDeviceStorage(keySubstring = '') {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes(keySubstring))
+  return JSON.stringify(await AsyncStorage.multiGet(keys))
 }
 
 async function submitNewAccount(password: string) {
@@ -66,11 +78,55 @@ it('check 4: after a switch, the Inbox lists only the selected account’s mail'
 it('lists the mail of every account under All inboxes', async () => {
   await launchWithTwoAccounts()
 
-  await pressButton(/^Switch account/)
-  await pressButton(/All inboxes/)
+  await selectAllInboxes()
 
   expect(await screen.findByText(providerSubject)).toBeOnTheScreen()
   expect(screen.getByText('Sent to my number')).toBeOnTheScreen()
+})
+
+it('moves a mail deleted under All inboxes to the Trash of its own account', async () => {
+  await launchWithTwoAccounts()
+  await selectAllInboxes()
+
+  await runRowAction(providerSubject, 'Delete')
+  await waitUntilRowIsGone(providerSubject)
+  await pressButton(/^Switch to .*@post\.example/)
+  await pressButton('Trash')
+
+  expect(await screen.findByText(providerSubject)).toBeOnTheScreen()
+})
+
+it('shows new mail live under All inboxes', async () => {
+  const { user } = await launchWithTwoAccounts()
+  await selectAllInboxes()
+  await screen.findByText(providerSubject)
+
+  await server.deliverMail({ to: user.homeAddress, subject: 'Just arrived', html: 'Hello' })
+
+  expect(await screen.findByText('Just arrived')).toBeOnTheScreen()
+})
+
+it('has the new mail of an account that was not selected when the phone went offline', async () => {
+  const { user } = await launchWithTwoAccounts()
+  await pressButton(/^Switch to .*@post\.example/)
+  await screen.findByText(providerSubject)
+  await server.deliverMail({ to: user.homeAddress, subject: 'Just arrived', html: 'Hello' })
+  await waitFor(async () => expect(await readDeviceStorage('mailList')).toContain('Just arrived'))
+  await setNetwork('offline')
+
+  await pressButton(/^Switch to .*@dialpost\.example/)
+
+  expect(await screen.findByText('Just arrived')).toBeOnTheScreen()
+})
+
+it('deletes the device’s copy of the mail of a removed account', async () => {
+  const { user, accountId } = await launchWithTwoAccounts()
+  await pressButton(/^Switch to .*@post\.example/)
+  await waitFor(async () => expect(await readDeviceStorage()).toContain(providerSubject))
+
+  await removeAccount({ client: user.client, path: { id: accountId } })
+
+  await waitFor(async () => expect(await readDeviceStorage()).not.toContain(providerSubject))
 })
 
 it('offers no password form for Outlook', async () => {

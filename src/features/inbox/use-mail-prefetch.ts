@@ -1,9 +1,10 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query'
-import { useEffect } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 
 import { useIsOnline } from '@/api/connectivity'
 import type { Folder, MailSummary } from '@/api/generated'
 import { getMailOptions } from '@/api/generated/@tanstack/react-query.gen'
+import { canRefetchQuery } from '@/api/pending-mutations'
 import { getMailListOptions } from '@/features/mail/mail-list-query'
 
 const PREFETCHED_BODY_COUNT = 20
@@ -20,16 +21,23 @@ async function prefetchBodies(
   }
 }
 
-function joinIds(items: { id: string }[]): string {
-  return items.map(({ id }) => id).join(' ')
+function prefetchInbox(queryClient: QueryClient, folderId: string): void {
+  const options = getMailListOptions({ kind: 'folder', folderId })
+  const isOnScreen = queryClient.getQueryCache().find({ queryKey: options.queryKey })?.isActive()
+  if (isOnScreen || !canRefetchQuery(options)) return
+  void queryClient.prefetchInfiniteQuery({ ...options, staleTime: 0 })
 }
 
 /** Caches the first page of each account's Inbox, and the bodies of the first of `inboxMails`. */
 export function useMailPrefetch(inboxMails: MailSummary[], folders: Folder[]): void {
   const queryClient = useQueryClient()
   const isOnline = useIsOnline()
-  const mailIds = joinIds(inboxMails.slice(0, PREFETCHED_BODY_COUNT))
-  const inboxIds = joinIds(folders.filter(({ role }) => role === 'inbox'))
+  const mailIds = inboxMails
+    .slice(0, PREFETCHED_BODY_COUNT)
+    .map(({ id }) => id)
+    .join(' ')
+  const inboxes = folders.filter(({ role }) => role === 'inbox')
+  const inboxCounts = inboxes.map(({ id, unreadCount }) => `${id}:${unreadCount}`).join(' ')
 
   useEffect(() => {
     if (!isOnline || mailIds === '') return undefined
@@ -38,13 +46,11 @@ export function useMailPrefetch(inboxMails: MailSummary[], folders: Folder[]): v
     return () => controller.abort()
   }, [isOnline, mailIds, queryClient])
 
+  // A change to an unread count means that the cached Inbox is out of date.
+  const prefetchAllInboxes = useEffectEvent(() =>
+    inboxes.forEach(({ id }) => prefetchInbox(queryClient, id)),
+  )
   useEffect(() => {
-    if (!isOnline || inboxIds === '') return
-    for (const folderId of inboxIds.split(' ')) {
-      void queryClient.prefetchInfiniteQuery({
-        ...getMailListOptions({ kind: 'folder', folderId }),
-        staleTime: 'static',
-      })
-    }
-  }, [inboxIds, isOnline, queryClient])
+    if (isOnline) prefetchAllInboxes()
+  }, [inboxCounts, isOnline])
 }

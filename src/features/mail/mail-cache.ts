@@ -3,6 +3,7 @@ import type { InfiniteData, QueryClient, QueryFilters } from '@tanstack/react-qu
 import type { AccountList, FolderList, Mail, MailPage, MailSummary } from '@/api/generated'
 import { getMailQueryKey, listAccountsQueryKey } from '@/api/generated/@tanstack/react-query.gen'
 import type { Sdk } from '@/api/pending-mutations'
+import { invalidateTopic } from '@/api/query-client'
 
 import { getMembershipTest, type MailSource } from './mail-list-query'
 import { applyChangesToPages, copyTriageFields, listPagedMails } from './mail-pages'
@@ -85,4 +86,29 @@ export function updateMailCache(queryClient: QueryClient, changes: MailChange[])
   updateLists(queryClient, changes)
   updateDetails(queryClient, changes)
   updateUnreadCounts(queryClient, changes)
+}
+
+type AccountData = { accountId: string } | { items: { accountId: string }[] }
+
+/** Deletes the cached mail, drafts and folders of every account that is not in `accountIds`. */
+export function pruneMailCache(queryClient: QueryClient, accountIds: string[]): void {
+  const isOrphaned = ({ accountId }: { accountId: string }): boolean =>
+    !accountIds.includes(accountId)
+  const changes = listCachedMails(queryClient)
+    .filter(isOrphaned)
+    .map((mail) => ({ before: mail, after: undefined }))
+  if (changes.length > 0) {
+    updateLists(queryClient, changes)
+    // Writing a list marks it as fresh, which would cancel a refetch that it still needs.
+    void invalidateTopic('mails')
+  }
+
+  for (const operation of ['getMail', 'getDraft', 'getConversation', 'listFolders'] as const) {
+    for (const [queryKey, data] of queryClient.getQueriesData<AccountData>(
+      matchOperation(operation),
+    )) {
+      const records = data && ('items' in data ? data.items : [data])
+      if (records?.some(isOrphaned)) queryClient.removeQueries({ queryKey, exact: true })
+    }
+  }
 }
