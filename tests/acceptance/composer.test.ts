@@ -87,6 +87,22 @@ it('signs a new mail with the name and signature of the account', async () => {
   ])
 })
 
+it('signs an open mail with the signature that the user sets from its From row', async () => {
+  const user = await launchSignedIn()
+  await writeMail({ to: user.homeAddress, body: 'Hello' })
+  await pressButton(/Cc/)
+  await pressButton(/^From/)
+  await pressButton(/signature/i)
+  await typeText('Signature', 'Jo Lee')
+  await pressButton('Save')
+
+  await pressButton('Send')
+
+  await waitFor(async () =>
+    expect(await listServerMails(user, 'sent')).toMatchObject([{ snippet: 'Hello Jo Lee' }]),
+  )
+})
+
 it('deletes a draft that was written and swiped away offline', async () => {
   const user = await launchSignedIn()
   await screen.findByText('No mail yet')
@@ -156,4 +172,35 @@ it('reopens a draft written offline after a restart', async () => {
   await pressButton(/Train notes/)
 
   await waitFor(() => expect(screen.getByLabelText('Subject').props.value).toBe('Train notes'))
+})
+
+it('sends text that the editor reports without a focus event', async () => {
+  const user = await launchSignedIn()
+  await pressButton('Write')
+  await typeText('To', user.homeAddress)
+  const nativeEvent = { value: '<html><p>Friday works</p></html>' }
+
+  fireEvent(screen.getByLabelText('Message'), 'changeHtml', { nativeEvent })
+  await pressButton('Send')
+
+  await waitFor(async () =>
+    expect(await listServerMails(user, 'sent')).toMatchObject([{ snippet: 'Friday works' }]),
+  )
+})
+
+it('leaves a draft that was sent offline out of the search results', async () => {
+  const user = await launchSignedIn()
+  await writeMail({ to: user.homeAddress, subject: 'Train notes' })
+  await pressButton('Close')
+  await waitForSubjects(user, 'drafts', ['Train notes'])
+  await restartApp()
+  await pressButton('Drafts')
+  await pressButton(/Train notes/)
+  await screen.findByLabelText('Subject')
+  await setNetwork('offline')
+  await pressButton('Send')
+
+  await typeText('Search mail', 'train')
+
+  expect(await screen.findByText('No results')).toBeOnTheScreen()
 })

@@ -6,7 +6,7 @@ import { EnrichedTextInput } from 'react-native-enriched-html'
 import { spacing, typography } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
-import { fromEditorHtml, toEditorHtml } from './body-html'
+import { fromEditorHtml, removeMarkup, toEditorHtml } from './body-html'
 import type { RichText } from './use-rich-text'
 
 interface BodyEditorProps {
@@ -29,8 +29,15 @@ export function BodyEditor({
   const { colors } = useTheme()
   const { editorRef, setFormatState, setSelection } = richText
   const [defaultValue] = useState(() => toEditorHtml(initialHtml))
-  // The editor also reports its initial content, normalised, which is not an edit.
   const wasFocusedRef = useRef(false)
+
+  // The editor also reports its initial content, normalised, which is not an edit. Focus alone cannot
+  // tell them apart: iOS applies `autoFocus` before the view can send its focus event.
+  function handleChange(editorHtml: string): void {
+    const isEdit = wasFocusedRef.current || removeMarkup(editorHtml) !== removeMarkup(initialHtml)
+    if (isEdit) onChange(fromEditorHtml(editorHtml))
+    wasFocusedRef.current = isEdit
+  }
 
   function handleFocus(): void {
     const startsAboveSignature = !wasFocusedRef.current && defaultValue.startsWith('<html><br>')
@@ -59,9 +66,7 @@ export function BodyEditor({
           ul: { bulletColor: colors.textPrimary, bulletSize: 5 },
         }}
         mentionIndicators={[]}
-        onChangeHtml={({ nativeEvent }) => {
-          if (wasFocusedRef.current) onChange(fromEditorHtml(nativeEvent.value))
-        }}
+        onChangeHtml={({ nativeEvent }) => handleChange(nativeEvent.value)}
         onChangeSelection={({ nativeEvent }) => setSelection(nativeEvent)}
         onChangeState={({ nativeEvent }) => setFormatState(nativeEvent)}
         onFocus={handleFocus}

@@ -23,8 +23,13 @@ export function convertTextToHtml(text: string): string {
     .join('')
 }
 
+/** Returns the characters of `html` without its tags and white space. */
+export function removeMarkup(html: string): string {
+  return html.replace(/<[^>]*>|&nbsp;|\s/g, '')
+}
+
 export function hasText(bodyHtml: string): boolean {
-  return bodyHtml.replace(/<[^>]*>|&nbsp;/g, '').trim() !== ''
+  return removeMarkup(bodyHtml) !== ''
 }
 
 /** Returns the body above its signature, and whether it still ends with that signature. */

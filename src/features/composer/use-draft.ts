@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 
 import type { Account, Composition } from '@/api/generated'
 
@@ -26,6 +26,17 @@ export interface Draft extends DraftContent, DraftSaving {
   getSnapshot: () => Composition
 }
 
+/** Calls `onChange` with the previous value after the sender changes or edits the signature. */
+function useSignatureChange(signature: string, onChange: (oldSignature: string) => void): void {
+  const previousRef = useRef(signature)
+  const reportChange = useEffectEvent(onChange)
+
+  useEffect(() => {
+    if (previousRef.current !== signature) reportChange(previousRef.current)
+    previousRef.current = signature
+  }, [signature])
+}
+
 export function useDraft(id: string, initial: Composition, accounts: Account[]): Draft {
   const [content, setContent] = useState<DraftContent>({
     composition: initial,
@@ -51,12 +62,16 @@ export function useDraft(id: string, initial: Composition, accounts: Account[]):
     )
   }
 
-  function replaceBody(getChanges: (bodyHtml: string) => Partial<Composition>): void {
+  function replaceBody(update: (bodyHtml: string) => string): void {
     updateContent(({ composition, bodyRevision }) => ({
-      composition: { ...composition, ...getChanges(composition.bodyHtml) },
+      composition: { ...composition, bodyHtml: update(composition.bodyHtml) },
       bodyRevision: bodyRevision + 1,
     }))
   }
+
+  useSignatureChange(signature, (oldSignature) =>
+    replaceBody((bodyHtml) => replaceSignature(bodyHtml, oldSignature, signature)),
+  )
 
   const saving = useDraftSaving(id, initial, getSnapshot)
   return {
@@ -68,12 +83,10 @@ export function useDraft(id: string, initial: Composition, accounts: Account[]):
     updateComposition: (update) =>
       updateContent(({ composition }) => ({ composition: update(composition) })),
     sender,
-    insertText: (text) =>
-      replaceBody((bodyHtml) => ({ bodyHtml: appendText(bodyHtml, text, signature) })),
+    insertText: (text) => replaceBody((bodyHtml) => appendText(bodyHtml, text, signature)),
     changeSender: (account) =>
-      replaceBody((bodyHtml) => ({
-        accountId: account.id,
-        bodyHtml: replaceSignature(bodyHtml, signature, account.signature),
+      updateContent(({ composition }) => ({
+        composition: { ...composition, accountId: account.id },
       })),
     getSnapshot,
   }

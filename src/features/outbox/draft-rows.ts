@@ -38,8 +38,8 @@ function toSummary({ id, composition, updatedAt }: LocalDraft, folder: Folder): 
 }
 
 /**
- * Returns the rows of `folder` as this device knows them. In Drafts, unsynced drafts come first, and
- * drafts that were sent or discarded are left out. `folders` holds the folders of every account.
+ * Returns the rows of `folder` as this device knows them. Drafts that were sent or discarded are left
+ * out, and in Drafts, unsynced ones come first. `folders` holds the folders of every account.
  */
 export function useRowsWithLocalDrafts(
   rows: MailSummary[],
@@ -48,9 +48,13 @@ export function useRowsWithLocalDrafts(
 ): MailSummary[] {
   const drafts = localDrafts.useRecords()
   const sends = queuedSends.useRecords()
-  if (folder?.role !== 'drafts') return rows
 
   const sentIds = Object.values(sends).map(({ draftId }) => draftId)
+  const remainingRows = rows.filter(
+    ({ id }) => !sentIds.includes(id) && drafts[id]?.state !== 'deleted',
+  )
+  if (folder?.role !== 'drafts') return remainingRows
+
   // The draft of a removed account shows in every account.
   const isInFolder = ({ composition: { accountId } }: LocalDraft): boolean =>
     accountId === folder.accountId || !folders.some((other) => other.accountId === accountId)
@@ -58,7 +62,7 @@ export function useRowsWithLocalDrafts(
     .filter((draft) => draft.state !== 'deleted' && isInFolder(draft))
     .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt))
     .map((draft) => toSummary(draft, folder))
-  return [...localRows, ...rows.filter(({ id }) => !drafts[id] && !sentIds.includes(id))]
+  return [...localRows, ...remainingRows.filter(({ id }) => !drafts[id])]
 }
 
 /** Queues the save of each unsynced draft in `mails` ahead of a triage action, which needs it on the server. */
