@@ -4,14 +4,9 @@ import {
   forgetBackupHashes,
   listDeletedBackupHashes,
 } from '@/api/generated'
+import { splitIntoBatches } from '@/lib/batches'
 
 const MAX_HASHES_PER_REQUEST = 1000
-
-export function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
-    items.slice(index * batchSize, (index + 1) * batchSize),
-  )
-}
 
 /** Asks the server. The answer is never cached. */
 export async function checkHashes(hashes: string[], signal: AbortSignal): Promise<BackupHashCheck> {

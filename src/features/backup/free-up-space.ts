@@ -1,9 +1,10 @@
 import { listPendingMutations } from '@/api/pending-mutations'
 import type { DeviceServices } from '@/device/services'
 import type { LibraryAsset } from '@/device/photo-library'
+import { splitIntoBatches } from '@/lib/batches'
 
 import { sumSizes, withHashedContent } from './asset-content'
-import { checkHashes, forgetHashes, listDeletedHashes, splitIntoBatches } from './backup-hashes'
+import { checkHashes, forgetHashes, listDeletedHashes } from './backup-hashes'
 import { getPhotoIndex, useBackupSettings } from './backup-store'
 import { isBackedUp } from './photo-index'
 
