@@ -2,16 +2,16 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet } from 'react-native'
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native'
 
 import type { Note } from '@/api/generated'
 import { Banner } from '@/components/ui/banner'
 import { IconButton } from '@/components/ui/icon-button'
 import { Panel } from '@/components/ui/panel'
-import { SkeletonRows } from '@/components/ui/skeleton-rows'
 import { EmptyState } from '@/components/ui/states'
 import { Text } from '@/components/ui/text'
 import { spacing } from '@/theme/tokens'
+import { useTheme } from '@/theme/use-theme'
 
 interface MinutesPaneProps {
   note: Note
@@ -25,6 +25,7 @@ export function MinutesPane({
   onRequestMinutes,
 }: MinutesPaneProps): ReactElement {
   const { t } = useTranslation('notes')
+  const { colors } = useTheme()
   const { recording, summary, segments } = note
   const isPending = recording?.minutesStatus === 'pending'
   const hasTranscript = recording?.status === 'ready' && segments.some(({ text }) => text !== '')
@@ -51,7 +52,7 @@ export function MinutesPane({
           title={t(isPending ? 'minutes.pending' : 'minutes.title')}
         >
           {isPending ? (
-            <SkeletonRows leading="none" lineCount={3} rowCount={2} />
+            <ActivityIndicator color={colors.accentAi} style={styles.spinner} />
           ) : (
             <Text selectable>{summary}</Text>
           )}
@@ -71,4 +72,5 @@ export function MinutesPane({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg },
+  spinner: { paddingVertical: spacing.xl },
 })

@@ -1,11 +1,13 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines'
 import FileText from 'lucide-react-native/icons/file-text'
+import Play from 'lucide-react-native/icons/play'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { HighlightedText } from '@/components/ui/highlighted-text'
+import { Icon } from '@/components/ui/icon'
 import { IconTile } from '@/components/ui/icon-tile'
 import { SwipeRow } from '@/components/ui/swipe-row'
 import { Text } from '@/components/ui/text'
@@ -95,9 +97,12 @@ export function NoteRow({ note, query, isSelected, onOpen, onDelete }: NoteRowPr
           {!!(duration || status) && (
             <View style={styles.line}>
               {!!duration && (
-                <Text color="textSecondary" variant="mono">
-                  {duration}
-                </Text>
+                <View style={styles.duration}>
+                  <Icon color="textSecondary" icon={Play} isFilled size={10} />
+                  <Text color="textSecondary" variant="mono">
+                    {duration}
+                  </Text>
+                </View>
               )}
               {status && (
                 <Text
@@ -126,4 +131,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2, justifyContent: 'center' },
   line: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
   title: { flex: 1 },
+  duration: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
 })

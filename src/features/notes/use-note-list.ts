@@ -20,15 +20,15 @@ function useLocalOverrides(): SummaryOverride[] {
   const captureStatus = useRecorder(({ pauseReason }) => (pauseReason ? 'paused' : 'recording'))
   const recordings = Object.entries(useLocalRecordings())
   const imports = Object.entries(useNoteImports())
-  const drafts = Object.entries(useNoteDrafts())
+  const drafts = useNoteDrafts()
   return [
-    ...drafts.map(([id, { title, body, updatedAt }]): SummaryOverride => {
+    ...Object.entries(drafts).map(([id, { title, body, updatedAt }]): SummaryOverride => {
       const snippet = body === '' ? {} : { snippet: createSnippet(body) }
       return { id, title, ...snippet, updatedAt, localStatus: 'unsynced' }
     }),
     ...recordings.map(([id, { title, createdAt, isStopped }]): SummaryOverride => {
       const localStatus = isStopped ? 'uploading' : captureStatus
-      return { id, title, updatedAt: createdAt, localStatus }
+      return { id, title: drafts[id]?.title ?? title, updatedAt: createdAt, localStatus }
     }),
     ...imports.map(([id, { kind, title, createdAt, refusal }]): SummaryOverride => {
       const progressStatus = kind === 'image' ? 'scanning' : 'uploading'
