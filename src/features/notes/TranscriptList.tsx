@@ -26,6 +26,7 @@ export function TranscriptList({
   ...rowProps
 }: TranscriptListProps): ReactElement {
   const listRef = useRef<FlashListRef<Segment>>(null)
+  const isLive = pendingText !== undefined
   useEffect(() => {
     if (playingIndex < 0) return
     void listRef.current?.scrollToIndex({ index: playingIndex, viewPosition: 0.3, animated: true })
@@ -41,7 +42,8 @@ export function TranscriptList({
       data={items}
       keyboardDismissMode="on-drag"
       keyExtractor={({ startMs }) => String(startMs)}
-      maintainVisibleContentPosition={pendingText === undefined ? undefined : livePosition}
+      maintainVisibleContentPosition={isLive ? livePosition : undefined}
+      onLoad={() => isLive && listRef.current?.scrollToEnd({ animated: false })}
       ref={listRef}
       renderItem={({ item, index }) => (
         <SegmentRow

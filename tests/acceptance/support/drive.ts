@@ -66,5 +66,6 @@ export async function chooseFileAction(fileName: string, actionName: string) {
 }
 
 export async function waitUntilGone(text: string | RegExp) {
-  await waitFor(() => expect(screen.queryByText(text)).toBeNull())
+  // A failed attempt prints its value, which takes seconds for an element.
+  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0))
 }
