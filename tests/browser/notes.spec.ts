@@ -1,12 +1,14 @@
 import { expect } from '@playwright/test'
 
-import { signIn, test } from './support/fixtures'
+import { test } from './support/fixtures'
 
 test.use({ serverSettings: { DEV_SEED: 'true', SPEECH_ENGINE: 'funasr' } })
 
-test('records a meeting live, then plays it and shows its minutes', async ({ page, server }) => {
-  const betaMember = await server.createUser({ phone: '+8613800138000' })
-  await signIn(page, server, betaMember)
+test('records a meeting live, then plays it and shows its minutes', async ({ page }) => {
+  // The seeded beta member has the simulated SIM, and so signs in without a code.
+  await page.goto('/')
+  await page.getByLabel('Phone number').fill('+8613800138000')
+  await page.getByRole('button', { name: 'One-tap sign-in' }).click()
   await page.getByRole('tab', { name: 'Notes' }).click()
 
   await page.getByRole('button', { name: 'Record', exact: true }).click()
