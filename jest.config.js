@@ -36,6 +36,6 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     createProject('ios', ['<rootDir>/{src,dev}/**/*.test.ts?(x)', acceptanceTests]),
-    createProject('android', [acceptanceTests]),
+    createProject('android', ['<rootDir>/tests/android/*.test.ts', acceptanceTests]),
   ],
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { useBackHandler } from './use-back-handler'
+import { useScreenBackHandler } from './use-screen-back-handler'
 
 export interface Selection<Item> {
   items: Item[]
@@ -21,7 +21,7 @@ export function useSelection<Item extends { id: string }>(
   const [selectedItems, setSelectedItems] = useState<Item[]>([])
   const ids = new Set(selectedItems.map(({ id }) => id))
   const clear = (): void => setSelectedItems([])
-  useBackHandler(ids.size > 0, clear)
+  useScreenBackHandler(ids.size > 0, clear)
 
   const [selectionKey, setSelectionKey] = useState(listKey)
   if (selectionKey !== listKey) {

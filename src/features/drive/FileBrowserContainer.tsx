@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router'
 import FileIcon from 'lucide-react-native/icons/file'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -10,8 +9,8 @@ import { EmptyState } from '@/components/ui/states'
 import { showToast } from '@/components/ui/toast-store'
 import { useServices } from '@/device/services'
 import { UploadStatusContainer } from '@/features/uploads/UploadStatusContainer'
-import { useBackHandler } from '@/lib/use-back-handler'
 import { useDebouncedValue } from '@/lib/use-debounced-value'
+import { useScreenBackHandler } from '@/lib/use-screen-back-handler'
 import { useSelection } from '@/lib/use-selection'
 
 import { promptNewFolder, showSortMenu, trashWithUndo } from './drive-commands'
@@ -61,7 +60,7 @@ export function FileBrowserContainer({
     if (searchText !== null) setSearchText(null)
     else openBreadcrumb(Math.max(breadcrumbs.length - 2, 0))
   }
-  useBackHandler(useIsFocused() && canGoBack && selection.ids.size === 0, goBack)
+  useScreenBackHandler(canGoBack && selection.ids.size === 0, goBack)
 
   function submitSelection(operation: 'move' | 'delete'): void {
     const refusalCode = findRefusalCode(operation, selection.items)

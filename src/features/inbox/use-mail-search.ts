@@ -1,8 +1,8 @@
 import { useState } from 'react'
 
 import type { MailSource } from '@/features/mail/mail-list-query'
-import { useBackHandler } from '@/lib/use-back-handler'
 import { useDebouncedValue } from '@/lib/use-debounced-value'
+import { useScreenBackHandler } from '@/lib/use-screen-back-handler'
 
 import { type Search, toSearchParameters } from './search-model'
 
@@ -17,7 +17,7 @@ interface MailSearch {
 export function useMailSearch(accountId: string | undefined): MailSearch {
   const [search, setSearch] = useState<Search>()
   const text = useDebouncedValue(search?.text.trim() ?? '')
-  useBackHandler(search !== undefined, () => setSearch(undefined))
+  useScreenBackHandler(search !== undefined, () => setSearch(undefined))
 
   const hasCriteria = search !== undefined && (text !== '' || search.filters.length > 0)
   return {

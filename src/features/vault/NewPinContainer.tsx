@@ -1,6 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useScreenBackHandler } from '@/lib/use-screen-back-handler'
+
 import { PinView } from './PinView'
 import { usePinEntry } from './use-pin-entry'
 
@@ -18,6 +20,7 @@ export function NewPinContainer(props: NewPinContainerProps): ReactElement {
   const { t } = useTranslation(['vault', 'common'])
   const [isAuthorised, setIsAuthorised] = useState(!checkCurrentPin)
   const [firstPin, setFirstPin] = useState<string | null>(null)
+  useScreenBackHandler(true, props.onCancel)
 
   const { viewProps } = usePinEntry(async (pin) => {
     if (!isAuthorised) {

@@ -88,11 +88,7 @@ function UnlockedContainer(props: SegmentProps & { session: VaultSession }): Rea
           segmentedControl={props.segmentedControl}
         />
       ) : (
-        <VaultFilesContainer
-          {...props}
-          isFocused={isFocused}
-          onChangePin={() => setIsChangingPin(true)}
-        />
+        <VaultFilesContainer {...props} onChangePin={() => setIsChangingPin(true)} />
       )}
     </View>
   )

@@ -12,7 +12,7 @@ import { useServices } from '@/device/services'
 import { joinPages } from '@/features/drive/drive-queries'
 import { getPickActions, type PickSource, usePickFiles } from '@/features/uploads/use-pick-files'
 import { getListState, type ListState } from '@/lib/list-state'
-import { useBackHandler } from '@/lib/use-back-handler'
+import { useScreenBackHandler } from '@/lib/use-screen-back-handler'
 
 import { removeImport, retryImport } from './import-store'
 import { useBiometricOption } from './use-biometric-option'
@@ -27,7 +27,6 @@ import { type OpenedFile, VaultViewerContainer } from './VaultViewerContainer'
 interface VaultFilesContainerProps {
   session: VaultSession
   segmentedControl: ReactNode
-  isFocused: boolean
   onChangePin: () => void
 }
 
@@ -65,7 +64,7 @@ export function VaultFilesContainer(props: VaultFilesContainerProps): ReactEleme
   const [opened, setOpened] = useState<OpenedFile & { key: number }>()
   const isListed = listing.entries.some(({ file }) => file.id === opened?.entry.file.id)
   const closeFile = (): void => setOpened(undefined)
-  useBackHandler(isListed && props.isFocused, closeFile)
+  useScreenBackHandler(isListed, closeFile)
   useMoveConfirmation()
 
   const openFile = (entry: ReadableEntry, isExport: boolean): void =>
