@@ -17,7 +17,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
       {[...overlays].map(([id, element]) => (
         <Fragment key={id}>{element}</Fragment>
       ))}
-      {toast && <Toast toast={toast} />}
+      {/* At the bottom, the toast would cover a sheet's rows. */}
+      {toast && <Toast placement={overlays.size > 0 ? 'top' : 'bottom'} toast={toast} />}
     </>
   )
 }

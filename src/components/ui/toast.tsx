@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
-import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated'
+import Animated, { FadeInDown, FadeInUp, FadeOut } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { floatingShadow, radius, spacing } from '@/theme/tokens'
@@ -14,10 +14,19 @@ import { hideToast, type ToastOptions } from './toast-store'
 /** Clears the tab bar or a screen's footer. */
 const bottomOffset = 66
 
-export function Toast({ toast }: { toast: ToastOptions }): ReactElement {
+interface ToastProps {
+  toast: ToastOptions
+  placement?: 'top' | 'bottom'
+}
+
+export function Toast({ toast, placement = 'bottom' }: ToastProps): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const { message, action } = toast
+  const isAtTop = placement === 'top'
+  const edgeStyle = isAtTop
+    ? { top: insets.top + spacing.sm }
+    : { bottom: insets.bottom + bottomOffset }
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message)
@@ -31,10 +40,10 @@ export function Toast({ toast }: { toast: ToastOptions }): ReactElement {
   }
 
   return (
-    <View style={[styles.anchor, { bottom: insets.bottom + bottomOffset }]}>
-      <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.column}>
+    <View style={[styles.anchor, edgeStyle]}>
+      <KeyboardStickyView enabled={!isAtTop} offset={{ opened: insets.bottom }} style={styles.column}>
         <Animated.View
-          entering={FadeInDown.duration(180)}
+          entering={(isAtTop ? FadeInUp : FadeInDown).duration(180)}
           exiting={FadeOut.duration(120)}
           style={styles.toast}
         >
