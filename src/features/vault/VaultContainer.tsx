@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query'
-import { useIsFocused } from 'expo-router'
+import { router, useIsFocused } from 'expo-router'
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -41,7 +41,12 @@ function LockedContainer({ segmentedControl }: SegmentProps): ReactElement {
   const status = useQuery({ ...getVaultStatusOptions(), staleTime: 0 })
   const vault = status.data?.vault
   if (status.isPaused) {
-    return <VaultNoticeView notice={{ kind: 'offline' }} segmentedControl={segmentedControl} />
+    return (
+      <VaultNoticeView
+        notice={{ kind: 'offline', onShowFiles: () => router.setParams({ segment: 'files' }) }}
+        segmentedControl={segmentedControl}
+      />
+    )
   }
   if (vault) {
     const lockedUntilMs =

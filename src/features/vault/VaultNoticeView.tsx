@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import Timer from 'lucide-react-native/icons/timer'
 import type { ReactElement } from 'react'
@@ -15,7 +16,8 @@ import { useTheme } from '@/theme/use-theme'
 import { VaultPanel, type VaultPanelProps } from './VaultPanel'
 
 type Notice =
-  | { kind: 'loading' | 'offline' }
+  | { kind: 'loading' }
+  | { kind: 'offline'; onShowFiles: () => void }
   | { kind: 'error'; onRetry: () => void }
   | { kind: 'introduction'; onStart: () => void }
   | { kind: 'lockout'; remainingSeconds: number; onForgotPin: () => void }
@@ -28,7 +30,15 @@ function NoticeContent({ notice }: { notice: Notice }): ReactElement {
     case 'loading':
       return <ActivityIndicator aria-label={t('common:loading')} color={colors.textTertiary} />
     case 'offline':
-      return <ErrorState isOffline message={t('offline')} />
+      return (
+        <EmptyState
+          action={{ label: t('showFiles'), onPress: notice.onShowFiles }}
+          color="accentNotes"
+          icon={CloudOff}
+          message={t('offline')}
+          title={t('common:states.offlineTitle')}
+        />
+      )
     case 'error':
       return <ErrorState onRetry={notice.onRetry} />
     case 'introduction':

@@ -14,7 +14,7 @@ export const fixtures = defineFixtures(
       notice: { kind: 'lockout', remainingSeconds: 872, onForgotPin: noop },
     },
     loading: { segmentedControl, notice: { kind: 'loading' } },
-    offline: { segmentedControl, notice: { kind: 'offline' } },
+    offline: { segmentedControl, notice: { kind: 'offline', onShowFiles: noop } },
     error: { segmentedControl, notice: { kind: 'error', onRetry: noop } },
   },
   { tab: 'drive' },

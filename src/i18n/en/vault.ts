@@ -7,6 +7,7 @@ export const vault = {
   noFileOpen: 'Choose a file to view it here',
   unreadableFile: 'Unreadable file',
   offline: 'The vault needs a connection to check your PIN.',
+  showFiles: 'Go to Files',
   lockedWhilePicking:
     'The vault locked while you were choosing. Unlock it and add the files again.',
   unencrypted_one: '{{count}} file isn’t encrypted yet. Unlock the vault to finish adding it.',

@@ -9,6 +9,7 @@ export const vault: Translation<'vault'> = {
   noFileOpen: '选择文件后在此查看',
   unreadableFile: '无法读取的文件',
   offline: '保险箱需要联网才能验证密码。',
+  showFiles: '查看其他文件',
   lockedWhilePicking: '选择文件时保险箱已锁定，请解锁后重新添加。',
   unencrypted_other: '有 {{count}} 个文件尚未加密，解锁保险箱后继续添加。',
   setUp: {
