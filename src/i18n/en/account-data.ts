@@ -10,7 +10,7 @@ export const accountData = {
     progress: 'Downloading, {{size}} so far',
     omissions:
       'Not included: mail from accounts that you added, group files and the drive’s Trash. Export vault files from the vault.',
-    offline: 'You’re offline. Connect to export your data.',
+    offline: 'Offline. Connect to export your data.',
     failed: 'The export didn’t finish. Check your connection and the free space on this phone.',
     stop: { title: 'Stop the export?', message: 'It hasn’t finished downloading.', action: 'Stop' },
   },

@@ -11,7 +11,7 @@ export const support = {
     failed: 'Not sent',
     failedBecause: 'Not sent. {{reason}}',
     tooLong: 'A message can have up to {{limit, number}} characters. Send it in parts.',
-    offline: 'You’re offline. New answers arrive when you’re back.',
+    offline: 'Offline. New answers arrive when you’re back.',
     senders: { user: 'You: {{text}}', operator: 'Customer service: {{text}}' },
     answered: 'Customer service answered you',
     open: 'Open',

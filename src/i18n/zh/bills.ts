@@ -15,7 +15,7 @@ export const bills: Translation<'bills'> = {
     same: '与{{month}}持平',
   },
   cache: {
-    offline: '当前处于离线状态。上次更新：{{time}}',
+    offline: '当前没有网络。上次更新：{{time}}',
     carrierFailed: '无法连接运营商。上次更新：{{time}}',
     refreshFailed: '刷新失败。上次更新：{{time}}',
   },

@@ -23,7 +23,7 @@ export const drive: Translation<'drive'> = {
   moreFor: '{{name}} 的更多操作',
   showGrid: '以网格显示',
   showList: '以列表显示',
-  offline: '当前离线，更改和上传将在联网后进行。',
+  offline: '当前没有网络，更改和上传将在联网后进行。',
   sort: {
     title: '排序方式',
     fields: { name: '名称', date: '日期', size: '大小' },

@@ -13,8 +13,8 @@ export const notes: Translation<'notes'> = {
   scanTitle: '扫描 {{date}} {{time}}',
   continuedTitle: '录音（续）',
   noNoteOpen: '选择一篇笔记',
-  offline: '已离线，更改将在联网后同步。',
-  offlineSearch: '已离线，仅搜索本机上的笔记。',
+  offline: '当前没有网络，更改将在联网后同步。',
+  offlineSearch: '当前没有网络，仅搜索本机上的笔记。',
   empty: {
     title: '还没有笔记',
     message: '录一场会议、扫描一页文字，或者随手写点什么。',
@@ -80,7 +80,7 @@ export const notes: Translation<'notes'> = {
     stopWithMinutes: '结束并将转写发送给 AI',
     minutesNotice: '结束后，转写会发送给 AI 生成纪要。',
     rename: '重命名录音',
-    offline: '已离线。音频会保留，联网后自动转写。',
+    offline: '当前没有网络。音频会保留，联网后自动转写。',
     engineDown: '转写暂不可用，音频仍在保存。',
   },
   pauseReasons: {

@@ -11,13 +11,13 @@ export const outbox: Translation<'outbox'> = {
   sendAgain: '再次发送',
   errors: { sendInProgress: '这封邮件已经发出。', sendFinished: '这封邮件已不在发件箱中。' },
   banner: {
-    offline: '当前离线，显示的是已保存的邮件。',
-    offlineWaiting_other: '当前离线，发件箱中有 {{count}} 封邮件待发送。',
+    offline: '当前没有网络，显示的是已保存的邮件。',
+    offlineWaiting_other: '当前没有网络，发件箱中有 {{count}} 封邮件待发送。',
     waiting_other: '发件箱中有 {{count}} 封邮件待发送。',
     failed_other: '有 {{count}} 封邮件需要处理。',
   },
   statuses: {
-    offline: '等待联网',
+    offline: '等待网络连接',
     uploading: '正在上传附件',
     sending: '正在发送',
     retrying: '等待重试',
