@@ -9,6 +9,8 @@ import { spacing } from '@/theme/tokens'
 import { IconButton } from './icon-button'
 import { Text } from './text'
 
+const maxHeaderFontScale = 1.4
+
 export interface ScreenHeaderProps {
   /** Rendered as a large title unless `onBack` is set. */
   title?: string
@@ -47,7 +49,7 @@ export function ScreenHeader({
       <View style={styles.titles}>
         {!!title && (
           <Text
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={maxHeaderFontScale}
             numberOfLines={1}
             role="heading"
             variant={onBack ? 'headline' : 'largeTitle'}
@@ -56,7 +58,12 @@ export function ScreenHeader({
           </Text>
         )}
         {typeof subtitle === 'string' ? (
-          <Text color="textTertiary" numberOfLines={1} variant="caption">
+          <Text
+            color="textTertiary"
+            maxFontSizeMultiplier={maxHeaderFontScale}
+            numberOfLines={1}
+            variant="caption"
+          >
             {subtitle}
           </Text>
         ) : (

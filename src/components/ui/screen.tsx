@@ -43,6 +43,8 @@ export function Screen({
     paddingRight: insets.right,
     paddingTop: insets.top,
   }
+  // In a wide window, a back button and a toolbar stay at the edge.
+  const isHeaderInColumn = isScrollable && !toolbar && !headerProps.onBack
   const floatingSlot = !!floatingButton && <View style={styles.floating}>{floatingButton}</View>
 
   return (
@@ -53,7 +55,9 @@ export function Screen({
       style={styles.screen}
     >
       <View style={[styles.screen, safeAreaStyle]}>
-        <ScreenHeader {...headerProps} hasToolbar={!!toolbar} />
+        <View style={isHeaderInColumn && styles.column}>
+          <ScreenHeader {...headerProps} hasToolbar={!!toolbar} />
+        </View>
         {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
         <View style={styles.body}>
           {isScrollable ? (

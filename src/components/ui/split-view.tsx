@@ -9,6 +9,8 @@ import { Card } from './card'
 
 const minWideWidth = 768
 
+export const listPaneWidth = 360
+
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= minWideWidth
 }
@@ -49,7 +51,7 @@ export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactE
 
 const useStyles = createThemedStyles((colors) => ({
   split: { backgroundColor: colors.chrome, flex: 1, flexDirection: 'row' },
-  listPane: { width: 360 },
+  listPane: { width: listPaneWidth },
   pane: { flex: 1 },
   placeholder: { marginHorizontal: spacing.sm },
 }))

@@ -42,8 +42,10 @@ export function ScreenshotView({
       ) : (
         <View style={styles.content}>
           <CaptureTile {...tileProps} />
-          <ProgressBar color="barMail" label={t('screenshot.capturing')} value={progress} />
-          <Button label={t('common:cancel')} onPress={onClose} variant="secondary" />
+          <View style={styles.controls}>
+            <ProgressBar color="barMail" label={t('screenshot.capturing')} value={progress} />
+            <Button label={t('common:cancel')} onPress={onClose} variant="secondary" />
+          </View>
         </View>
       )}
     </Sheet>
@@ -52,4 +54,5 @@ export function ScreenshotView({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
+  controls: { gap: spacing.lg, paddingHorizontal: spacing.sm },
 })
