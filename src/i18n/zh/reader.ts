@@ -26,6 +26,6 @@ export const reader: Translation<'reader'> = {
   conversationCount_other: '此会话中还有 {{count}} 封邮件',
   offline: '这封邮件还没有保存到本机，恢复联网后即可查看。',
   missingTitle: '邮件不存在',
-  missingMessage: '邮件已被删除，或所属账号已移除。',
+  missingMessage: '邮件已被删除，或所属账户已移除。',
   linkFailed: '本机没有可以打开此链接的应用。',
 }
