@@ -44,8 +44,11 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
         {header}
         {state.status === 'ready' && <Rows {...props} />}
         {state.status === 'loading' && <SkeletonRows {...props.skeleton} />}
-        {state.status === 'offline' && <ErrorState isOffline />}
-        {state.status === 'error' && <ErrorState onRetry={retryAction.onPress} />}
+        {(state.status === 'offline' || state.status === 'error') && (
+          <ScrollView contentContainerStyle={styles.empty}>
+            <ErrorState isOffline={state.status === 'offline'} onRetry={retryAction.onPress} />
+          </ScrollView>
+        )}
       </Card>
     </>
   )

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/text'
 import type { ContentSource } from '@/device/file-storage'
 import { formatPhoneNumber } from '@/lib/phone-number'
 import { useFormatters } from '@/lib/use-formatters'
-import { radius, spacing } from '@/theme/tokens'
+import { getTint, radius, spacing } from '@/theme/tokens'
 import { createThemedStyles } from '@/theme/use-theme'
 
 import { getDisplayName } from './drive-model'
@@ -72,10 +72,10 @@ export function FileRow(props: FileItemProps): ReactElement {
   const { name, details } = useFileTexts(file)
   const hasMenu = isSelected === undefined && onShowMenu !== undefined
   return (
-    <View style={[styles.row, (isOpen || isSelected) && styles.highlighted]}>
+    <View style={[styles.row, (isOpen || isSelected) && styles.selected]}>
       <Pressable
         {...getPressableProps(props)}
-        style={({ pressed }) => [styles.rowMain, pressed && styles.highlighted]}
+        style={({ pressed }) => [styles.rowMain, pressed && styles.pressed]}
       >
         <View style={styles.rowContent}>
           <RowContent
@@ -103,7 +103,7 @@ export function FileTile(props: FileItemProps): ReactElement {
   const styles = useStyles()
   const { name, size } = useFileTexts(file)
   return (
-    <View style={[styles.tile, (isOpen || isSelected) && styles.highlighted]}>
+    <View style={[styles.tile, (isOpen || isSelected) && styles.selected]}>
       <Pressable {...getPressableProps(props)} style={({ pressed }) => pressed && styles.dimmed}>
         <FileThumbnail file={file} source={thumbnail} variant="tile" />
         <HighlightedText
@@ -133,7 +133,8 @@ export function FileTile(props: FileItemProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  highlighted: { backgroundColor: colors.inset },
+  selected: { backgroundColor: getTint(colors.accentMail) },
+  pressed: { backgroundColor: colors.inset },
   dimmed: { opacity: 0.6 },
   row: { justifyContent: 'center' },
   rowMain: { alignItems: 'center', flexDirection: 'row' },

@@ -54,7 +54,12 @@ export function InboxView(props: InboxViewProps): ReactElement {
           backIcon: 'close' as const,
           onBack: selection.clear,
           actions: (
-            <Button label={t('common:selectAll')} onPress={selection.selectAll} variant="plain" />
+            <Button
+              label={t('common:selectAll')}
+              onPress={selection.selectAll}
+              size="small"
+              variant="plain"
+            />
           ),
           footer: <MailSelectionBar mails={selection.items} onTriage={onTriage} />,
         }
