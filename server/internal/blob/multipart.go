@@ -126,9 +126,15 @@ func (s *Store) writePart(ctx context.Context, row blobRow, object objectRow, co
 
 // confirmPart makes object the stored part, with its hash progress, unless a concurrent write of
 // the same part won. The losing object keeps its delete_at. It returns the blob's current row.
+//
+// The next part waits for the hash progress, so the commit becomes visible before it is durable.
+// confirmPart returns only once it is durable too.
 func (s *Store) confirmPart(ctx context.Context, object objectRow, progress *blobRow) (blobRow, error) {
 	var row blobRow
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := tx.Exec("SET LOCAL synchronous_commit = off").Error; err != nil {
+			return err
+		}
 		if err := tx.Raw("SELECT * FROM blobs WHERE id = ? FOR NO KEY UPDATE", object.BlobID).Take(&row).Error; err != nil {
 			return err
 		}
@@ -141,6 +147,10 @@ func (s *Store) confirmPart(ctx context.Context, object objectRow, progress *blo
 		row = *progress
 		return saveHashProgress(tx, row)
 	})
+	if err == nil {
+		// A synchronous commit flushes the log up to its own record, and so the commit above too.
+		err = s.db.WithContext(ctx).Exec("SELECT pg_logical_emit_message(true, 'dialpost', '')").Error
+	}
 	if err != nil {
 		return blobRow{}, fmt.Errorf("confirm part %d of blob %s: %w", object.PartNumber, object.BlobID, err)
 	}

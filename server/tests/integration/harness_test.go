@@ -26,8 +26,10 @@ const (
 
 type object = map[string]any
 
+// startDeployment marks the test as parallel, since most of a start is waiting for the object store.
 func startDeployment(t *testing.T) *localservice.Deployment {
 	t.Helper()
+	t.Parallel()
 	deployment, err := localservice.StartDeployment(t.Context())
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, deployment.Close()) })
