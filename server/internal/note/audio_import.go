@@ -5,12 +5,12 @@ import (
 	"context"
 	"errors"
 	"io"
-	"os"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"dialpost.example/server/internal/apperror"
+	"dialpost.example/server/internal/speech"
 	"dialpost.example/server/internal/subprocess"
 )
 
@@ -46,8 +46,7 @@ func (s *Service) ImportRecording(ctx context.Context, userID, noteID, fileID uu
 func (w *worker) decodeSource(ctx context.Context, blobID uuid.UUID) error {
 	decodedBytes, err := w.decodeBlob(ctx, blobID)
 	isUnavailable := errors.Is(err, subprocess.ErrNotInstalled)
-	isUnsupported := subprocess.IsExitError(err) || errors.Is(err, context.DeadlineExceeded)
-	if err != nil && !isUnavailable && !isUnsupported {
+	if err != nil && !isUnavailable && !errors.Is(err, speech.ErrUndecodable) {
 		return err
 	}
 	_, err = w.saveProgress(ctx, func(_ *gorm.DB, recording *Recording) error {
@@ -67,24 +66,13 @@ func (w *worker) decodeSource(ctx context.Context, blobID uuid.UUID) error {
 }
 
 func (w *worker) decodeBlob(ctx context.Context, blobID uuid.UUID) (decodedBytes int64, err error) {
-	content, err := w.Blobs.Open(ctx, blobID)
-	if err != nil {
+	if err := deleteAudioChunks(w.DB.WithContext(ctx), w.noteID); err != nil {
 		return 0, err
 	}
-	defer content.Close()
-	file, err := os.CreateTemp("", "dialpost-audio-")
-	if err != nil {
-		return 0, err
-	}
-	defer os.Remove(file.Name())
-	_, err = io.Copy(file, content)
-	if err := errors.Join(err, file.Close(), deleteAudioChunks(w.DB.WithContext(ctx), w.noteID)); err != nil {
-		return 0, err
-	}
-
+	open := func(ctx context.Context) (io.ReadSeekCloser, error) { return w.Blobs.Open(ctx, blobID) }
 	chunks := &audioWriter{db: w.DB.WithContext(ctx), noteID: w.noteID}
 	buffered := bufio.NewWriterSize(chunks, decodedChunkBytes)
-	decodeErr := w.Transcoder.DecodeFile(ctx, file.Name(), maxDuration, buffered)
+	decodeErr := w.Transcoder.DecodeFile(ctx, open, maxDuration, buffered)
 	// The buffer keeps a database error, which ffmpeg would report as a failure of its own.
 	if err := buffered.Flush(); err != nil {
 		return 0, err

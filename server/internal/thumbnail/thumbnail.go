@@ -43,9 +43,6 @@ var (
 	imageTypes = []string{"image/jpeg", "image/png", "image/gif", "image/webp", "image/heic", "image/heif", "image/avif", "image/tiff"}
 )
 
-// OpenFunc opens the content from its start. Render may call it several times, concurrently.
-type OpenFunc func(ctx context.Context) (io.ReadSeekCloser, error)
-
 // IsSupported reports whether Render accepts the media type.
 func IsSupported(mimeType string) bool {
 	return slices.Contains(imageTypes, mimeType) || isVideo(mimeType)
@@ -66,8 +63,8 @@ func NewRenderer() *Renderer {
 }
 
 // Render returns a JPEG without metadata that fits sizePixels and is no larger than the original.
-func (r *Renderer) Render(ctx context.Context, mimeType string, open OpenFunc, sizePixels int) ([]byte, error) {
-	source := &trackedSource{open: open}
+func (r *Renderer) Render(ctx context.Context, mimeType string, open subprocess.OpenFunc, sizePixels int) ([]byte, error) {
+	source := &subprocess.Source{Open: open}
 	render := r.renderImage
 	if isVideo(mimeType) {
 		render = r.renderVideo
@@ -78,17 +75,17 @@ func (r *Renderer) Render(ctx context.Context, mimeType string, open OpenFunc, s
 		return nil, errNotInstalled
 	case err == nil && len(jpeg) > 0:
 		return jpeg, nil
-	case source.getError() != nil:
+	case source.GetError() != nil:
 		// The program saw truncated input, which says nothing about the content.
-		return nil, source.getError()
+		return nil, source.GetError()
 	case err == nil || subprocess.IsExitError(err) || errors.Is(err, vips.ErrUndecodable):
 		return nil, ErrUndecodable
 	}
 	return nil, err
 }
 
-func (r *Renderer) renderImage(ctx context.Context, source *trackedSource, sizePixels int) ([]byte, error) {
-	content, err := source.openReader(ctx)
+func (r *Renderer) renderImage(ctx context.Context, source *subprocess.Source, sizePixels int) ([]byte, error) {
+	content, err := source.OpenReader(ctx)
 	if err != nil {
 		return nil, err
 	}
@@ -108,8 +105,8 @@ func (r *Renderer) renderImage(ctx context.Context, source *trackedSource, sizeP
 }
 
 // renderVideo serves the content over HTTP, because FFmpeg must seek to a video's index.
-func (r *Renderer) renderVideo(ctx context.Context, source *trackedSource, sizePixels int) ([]byte, error) {
-	url, stopServing, err := source.serveOnLoopback(ctx)
+func (r *Renderer) renderVideo(ctx context.Context, source *subprocess.Source, sizePixels int) ([]byte, error) {
+	url, stopServing, err := source.ServeOnLoopback(ctx)
 	if err != nil {
 		return nil, err
 	}

@@ -1,4 +1,4 @@
-package thumbnail
+package subprocess
 
 import (
 	"context"
@@ -12,13 +12,20 @@ import (
 	"time"
 )
 
-// trackedSource remembers a failure to read the content, which a program reports as bad input.
-type trackedSource struct {
-	open    OpenFunc
+const readHeaderTimeout = 30 * time.Second
+
+// OpenFunc opens content from its start. It may be called several times, concurrently.
+type OpenFunc func(ctx context.Context) (io.ReadSeekCloser, error)
+
+// Source gives content to a program without writing it to disk. It remembers a failure to read the
+// content, which the program takes for bad or short input.
+type Source struct {
+	Open    OpenFunc
 	failure atomic.Pointer[error]
 }
 
-func (s *trackedSource) getError() error {
+// GetError returns the latest failure to open or read the content, or nil.
+func (s *Source) GetError() error {
 	if failure := s.failure.Load(); failure != nil {
 		return *failure
 	}
@@ -26,20 +33,21 @@ func (s *trackedSource) getError() error {
 }
 
 // trackError ignores cancellation, since FFmpeg closes its connection at each seek.
-func (s *trackedSource) trackError(err error) error {
+func (s *Source) trackError(err error) error {
 	if err != nil && !errors.Is(err, io.EOF) && !errors.Is(err, context.Canceled) {
 		s.failure.Store(&err)
 	}
 	return err
 }
 
-func (s *trackedSource) openReader(ctx context.Context) (io.ReadSeekCloser, error) {
-	content, err := s.open(ctx)
+// OpenReader returns the content from its start. The caller must close it.
+func (s *Source) OpenReader(ctx context.Context) (io.ReadSeekCloser, error) {
+	content, err := s.Open(ctx)
 	return trackedReader{ReadSeekCloser: content, source: s}, s.trackError(err)
 }
 
-// serveOnLoopback serves the content with Range support, at a secret path, until stop is called.
-func (s *trackedSource) serveOnLoopback(ctx context.Context) (url string, stop func(), err error) {
+// ServeOnLoopback serves the content with Range support, at a secret path, until stop is called.
+func (s *Source) ServeOnLoopback(ctx context.Context) (url string, stop func(), err error) {
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", "127.0.0.1:0")
 	if err != nil {
 		return "", nil, fmt.Errorf("listen on loopback: %w", err)
@@ -47,7 +55,7 @@ func (s *trackedSource) serveOnLoopback(ctx context.Context) (url string, stop f
 	path := "/" + rand.Text()
 	router := http.NewServeMux()
 	router.HandleFunc("GET "+path, func(writer http.ResponseWriter, request *http.Request) {
-		content, err := s.openReader(request.Context())
+		content, err := s.OpenReader(request.Context())
 		if err != nil {
 			writer.WriteHeader(http.StatusInternalServerError)
 			return
@@ -56,14 +64,14 @@ func (s *trackedSource) serveOnLoopback(ctx context.Context) (url string, stop f
 		writer.Header().Set("Content-Type", "application/octet-stream")
 		http.ServeContent(writer, request, "", time.Time{}, content)
 	})
-	server := &http.Server{Handler: router, ReadHeaderTimeout: renderTimeout}
+	server := &http.Server{Handler: router, ReadHeaderTimeout: readHeaderTimeout}
 	go func() { _ = server.Serve(listener) }() // Serve returns only ErrServerClosed, after stop.
 	return "http://" + listener.Addr().String() + path, func() { _ = server.Close() }, nil
 }
 
 type trackedReader struct {
 	io.ReadSeekCloser
-	source *trackedSource
+	source *Source
 }
 
 func (r trackedReader) Read(buffer []byte) (int, error) {
