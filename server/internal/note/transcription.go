@@ -2,7 +2,6 @@ package note
 
 import (
 	"context"
-	"errors"
 	"io"
 	"log/slog"
 
@@ -70,7 +69,7 @@ func (w *worker) diarizeAudio(ctx context.Context, feed *audioFeed, diarizer *di
 	buffer := make([]byte, diarizerReadBytes)
 	for {
 		byteCount, err := reader.Read(buffer)
-		if errors.Is(err, io.EOF) {
+		if err == io.EOF { //nolint:errorlint // A database error that wraps io.EOF is not the end of the audio.
 			return nil
 		} else if err != nil {
 			return err

@@ -70,21 +70,19 @@ func (s *funASRStream) sendAudio(pcm io.Reader) error {
 	if err := s.sendMessage(websocket.TextMessage, []byte(funASRStartMessage)); err != nil {
 		return err
 	}
-	buffer := make([]byte, funASRFrameBytes)
 	for {
-		byteCount, readErr := io.ReadFull(pcm, buffer)
-		if byteCount > 0 {
-			s.sentBytes.Add(int64(byteCount))
-			if err := s.sendMessage(websocket.BinaryMessage, buffer[:byteCount]); err != nil {
-				return err
-			}
+		// io.ReadFull would report a short last frame and a dropped connection with the same error.
+		frame, err := io.ReadAll(io.LimitReader(pcm, funASRFrameBytes))
+		if err != nil {
+			return err
 		}
-		if errors.Is(readErr, io.EOF) || errors.Is(readErr, io.ErrUnexpectedEOF) {
+		if len(frame) == 0 {
 			s.isAudioEnded.Store(true)
 			return errors.Join(s.extendReadDeadline(), s.sendMessage(websocket.TextMessage, []byte(funASREndMessage)))
 		}
-		if readErr != nil {
-			return readErr
+		s.sentBytes.Add(int64(len(frame)))
+		if err := s.sendMessage(websocket.BinaryMessage, frame); err != nil {
+			return err
 		}
 	}
 }

@@ -3,11 +3,13 @@ package speech_test
 import (
 	"bytes"
 	"errors"
+	"io"
 	"net/http"
 	"net/http/httptest"
 	"os"
 	"strings"
 	"testing"
+	"testing/iotest"
 	"time"
 
 	"github.com/gorilla/websocket"
@@ -101,6 +103,14 @@ func TestFunASRReturnsTheHandlersError(t *testing.T) {
 	actual := startScriptedEngine(t, finalMessage).Recognize(t.Context(), bytes.NewReader(nil), func(speech.Update) error { return expected })
 
 	require.ErrorIs(t, actual, expected)
+}
+
+func TestFunASRDoesNotTakeAReadErrorForTheEndOfTheAudio(t *testing.T) {
+	pcm := iotest.ErrReader(io.ErrUnexpectedEOF)
+
+	actual := startScriptedEngine(t, finalMessage).Recognize(t.Context(), pcm, func(speech.Update) error { return nil })
+
+	require.ErrorIs(t, actual, io.ErrUnexpectedEOF)
 }
 
 func TestFunASRFailsWithoutAURL(t *testing.T) {
