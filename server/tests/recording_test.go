@@ -124,6 +124,15 @@ func TestRecordingStopsAtFourHours(t *testing.T) {
 	}, actual)
 }
 
+func TestDeletedNoteAcceptsNoMoreAudio(t *testing.T) {
+	user := startNotes(t)
+	path := user.record(make([]byte, 100)).Path
+
+	user.send("DELETE "+path, nil)
+
+	require.EqualValues(t, 100, user.appendAudioAt(path, 100, make([]byte, 100)).ReceivedBytes)
+}
+
 func TestStoppedRecordingIsInTheDrive(t *testing.T) {
 	user := startNotes(t)
 

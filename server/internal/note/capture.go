@@ -113,14 +113,12 @@ func (s *Service) StopRecording(ctx context.Context, userID, noteID uuid.UUID, t
 	})
 }
 
-// StopAbandoned stops the recordings that have received no audio for 30 days, or whose note has been
-// deleted for a day, so that their audio reaches the drive.
+// StopAbandoned stops the recordings that have received no audio for 30 days, so that their audio reaches
+// the drive.
 func (s *Service) StopAbandoned(ctx context.Context) error {
-	now := s.Clock.Now()
-	return s.DB.WithContext(ctx).Exec(`
-		UPDATE note_recordings SET status = 'processing' FROM notes
-		WHERE notes.id = note_id AND status = 'recording' AND (received_at < ? OR deleted_at < ?)`,
-		now.Add(-retentionPeriod), now.AddDate(0, 0, -1)).Error
+	return s.DB.WithContext(ctx).Exec(
+		"UPDATE note_recordings SET status = 'processing' WHERE status = 'recording' AND received_at < ?",
+		s.Clock.Now().Add(-retentionPeriod)).Error
 }
 
 var errAudioMissing = apperror.New(apperror.Gone, "audioMissing", "the recording's audio file is no longer in the drive")

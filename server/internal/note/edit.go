@@ -73,23 +73,32 @@ func (n *Note) conflictsWith(edit Edit) bool {
 	return n.Revision > 0 && edit.BaseRevision != n.Revision
 }
 
-// Delete hides a note. Restore brings it back until DeleteExpired removes it.
+// Delete hides a note. Restore brings it back until DeleteExpired removes it. A recording in progress is
+// stopped, so that the device which makes it keeps its further audio in a new note.
 func (s *Service) Delete(ctx context.Context, userID, noteID uuid.UUID) error {
-	return s.setDeletedAt(ctx, userID, noteID, new(s.Clock.Now()))
-}
-
-// Restore undoes Delete.
-func (s *Service) Restore(ctx context.Context, userID, noteID uuid.UUID) error {
-	return s.setDeletedAt(ctx, userID, noteID, nil)
-}
-
-func (s *Service) setDeletedAt(ctx context.Context, userID, noteID uuid.UUID, deletedAt *time.Time) error {
-	result := s.DB.WithContext(ctx).Exec("UPDATE notes SET deleted_at = ? WHERE id = ? AND user_id = ?", deletedAt, noteID, userID)
-	if err := database.RequireRow(result, "note"); err != nil {
-		return err
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := setDeletedAt(tx, userID, noteID, new(s.Clock.Now())); err != nil {
+			return err
+		}
+		return tx.Exec("UPDATE note_recordings SET status = 'processing' WHERE note_id = ? AND status = 'recording'", noteID).Error
+	})
+	if err == nil {
+		s.publishChange(ctx, userID, noteID)
 	}
-	s.publishChange(ctx, userID, noteID)
-	return nil
+	return err
+}
+
+// Restore makes a deleted note visible again.
+func (s *Service) Restore(ctx context.Context, userID, noteID uuid.UUID) error {
+	err := setDeletedAt(s.DB.WithContext(ctx), userID, noteID, nil)
+	if err == nil {
+		s.publishChange(ctx, userID, noteID)
+	}
+	return err
+}
+
+func setDeletedAt(db *gorm.DB, userID, noteID uuid.UUID, deletedAt *time.Time) error {
+	return database.RequireRow(db.Exec("UPDATE notes SET deleted_at = ? WHERE id = ? AND user_id = ?", deletedAt, noteID, userID), "note")
 }
 
 // DeleteExpired removes the notes that were deleted more than 30 days ago.
