@@ -86,6 +86,19 @@ func TestStopSendsNothingToTheAIOutsideTheBeta(t *testing.T) {
 	require.Empty(t, user.server.StandIns.LLM.ListRequests())
 }
 
+func TestIncompleteTranscriptGetsNoMinutes(t *testing.T) {
+	user := startNotes(t)
+	user.joinBeta()
+	recorder := user.record(getFirstTwoLines())
+	user.waitForTranscript(recorder, func(transcript generated.Transcript) bool { return countUtterances(transcript.Segments) > 0 })
+	user.server.StandIns.FunASR.IsDown.Store(true)
+	require.NoError(t, recorder.AppendAudio(t.Context(), getFirstTwoLines()))
+
+	actual := user.finishRecording(recorder)
+
+	require.EqualValues(t, "none", actual.Recording.MinutesStatus)
+}
+
 func TestMinutesAreRefusedOutsideTheBeta(t *testing.T) {
 	user := startNotes(t)
 

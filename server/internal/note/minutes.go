@@ -30,13 +30,14 @@ func (s *Service) RequestMinutes(ctx context.Context, userID, noteID uuid.UUID) 
 }
 
 // generateMinutes keeps the earlier minutes when the AI fails, and sends nothing when there is no text.
+// Nor does it send the start of a failed transcription, whose minutes would pass for the whole meeting's.
 func (w *worker) generateMinutes(ctx context.Context, recording Recording) error {
 	transcript, err := loadTranscript(w.DB.WithContext(ctx), recording, 0)
 	if err != nil {
 		return err
 	}
 	status, summary := MinutesNone, ""
-	if text := transcript.FormatText(); text != "" {
+	if text := transcript.FormatText(); text != "" && !recording.TranscriptionFailed {
 		status = MinutesReady
 		if summary, err = w.Minutes.GenerateMinutes(ctx, w.userID, text); err != nil {
 			slog.WarnContext(ctx, "generate minutes", "noteID", w.noteID, "error", err)
