@@ -7,6 +7,7 @@ import (
 	"errors"
 	"image"
 	"image/png"
+	"log/slog"
 	"runtime"
 	"time"
 
@@ -29,7 +30,7 @@ var (
 	ErrImageTooLarge    = apperror.New(apperror.TooLarge, "imageTooLarge", "image exceeds 25 MiB or 110 megapixels")
 	ErrUnsupportedImage = apperror.New(apperror.Unprocessable, "unsupportedImage", "file is not a decodable image")
 	ErrNoTextFound      = apperror.New(apperror.Unprocessable, "noTextFound", "image contains no legible text")
-	ErrUnavailable      = apperror.New(apperror.Unavailable, "scanUnavailable", "libvips or Tesseract is not installed")
+	ErrUnavailable      = apperror.New(apperror.Unavailable, "scanUnavailable", "libvips or Tesseract is missing, failed or timed out")
 )
 
 // Scanner extracts text from images, a bounded number at a time.
@@ -58,7 +59,8 @@ func (s *Scanner) ExtractText(ctx context.Context, content []byte) (string, erro
 	}
 
 	text, err := s.scanImage(ctx, content)
-	if errors.Is(err, subprocess.ErrNotInstalled) {
+	if errors.Is(err, subprocess.ErrNotInstalled) || subprocess.IsExitError(err) || errors.Is(err, context.DeadlineExceeded) {
+		slog.WarnContext(ctx, "scan image", "error", err)
 		return "", ErrUnavailable
 	}
 	return text, err

@@ -46,6 +46,17 @@ func TestExtractTextReadsHEIC(t *testing.T) {
 	require.Contains(t, actual, "The library closes at six on Friday")
 }
 
+func TestExtractTextIsUnavailableWhenTesseractFails(t *testing.T) {
+	content, programDirectory := createImage(t, "black", "blank.png", "80", "60"), t.TempDir()
+	// Tesseract exits like this when a language's package is not installed.
+	require.NoError(t, os.WriteFile(filepath.Join(programDirectory, "tesseract"), []byte("#!/bin/sh\nexit 1\n"), 0o700))
+	t.Setenv("PATH", programDirectory+":"+os.Getenv("PATH"))
+
+	_, actual := ocr.NewScanner().ExtractText(t.Context(), content)
+
+	require.ErrorIs(t, actual, ocr.ErrUnavailable)
+}
+
 func TestExtractTextRefusals(t *testing.T) {
 	for name, test := range map[string]struct {
 		content  []byte
