@@ -1,9 +1,12 @@
 import { render, screen } from '@testing-library/react-native'
+import { createAudioPlayer } from 'expo-audio'
 import { Platform } from 'react-native'
 
 import { nativeMedia } from './media'
 
-jest.mock('expo-audio', () => ({}))
+jest.mock('expo-audio', () => ({
+  createAudioPlayer: jest.fn(() => ({ addListener: jest.fn() })),
+}))
 jest.mock('expo-video', () => ({}))
 jest.mock('react-native-pdf-renderer', () => 'PdfRendererView')
 
@@ -20,4 +23,15 @@ it.each([
   )
 
   expect(screen.root).toHaveProp('source', expected)
+})
+
+it('creates audio players that leave the session of a recording active', () => {
+  const source = { uri: 'file:///cache/meeting.mp3' }
+
+  nativeMedia.createAudioPlayer(source, jest.fn())
+
+  expect(createAudioPlayer).toHaveBeenCalledWith(
+    source,
+    expect.objectContaining({ keepAudioSessionActive: true }),
+  )
 })

@@ -35,7 +35,11 @@ export const nativeMedia: Media = {
   VideoView,
   clearImageCache: async () => void (await Image.clearDiskCache()),
   createAudioPlayer: (source, onStatus) => {
-    const player = createAudioPlayer(source, { updateInterval: STATUS_INTERVAL_MS })
+    const player = createAudioPlayer(source, {
+      updateInterval: STATUS_INTERVAL_MS,
+      // Otherwise a pause deactivates the app's one iOS audio session, which ends a recording.
+      keepAudioSessionActive: true,
+    })
     const subscription = player.addListener('playbackStatusUpdate', (status) =>
       onStatus({
         state: getPlaybackState(status),
