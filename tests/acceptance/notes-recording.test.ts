@@ -225,6 +225,18 @@ it('plays from the segment that the user taps', async () => {
   expect(actual).toEqual([false, true])
 })
 
+it('seeks to a segment that is tapped while the audio loads', async () => {
+  const player = { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn(), release: jest.fn() }
+  const createAudioPlayer = jest.fn(() => player)
+  services.media = { ...services.media, createAudioPlayer }
+  await recordTwoTurns()
+  await waitFor(() => expect(createAudioPlayer).toHaveBeenCalled())
+
+  await pressTopButton(/sample text/)
+
+  expect(player.seekTo.mock.calls[0][0]).toBeGreaterThan(6000)
+})
+
 it('keeps the speakers and offers a retry while the speech engine is down', async () => {
   await server.callControl('/outages', { speech: true })
 

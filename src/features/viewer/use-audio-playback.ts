@@ -37,7 +37,8 @@ export function useAudioPlayback(
     ...status,
     onPlay: () => playerRef.current?.play(),
     onPause: () => playerRef.current?.pause(),
+    // The duration is 0 until the audio has loaded.
     onSeek: (positionMs) =>
-      playerRef.current?.seekTo(Math.min(Math.max(positionMs, 0), status.durationMs)),
+      playerRef.current?.seekTo(Math.min(Math.max(positionMs, 0), status.durationMs || Infinity)),
   }
 }
