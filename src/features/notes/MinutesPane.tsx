@@ -28,7 +28,8 @@ export function MinutesPane({
   const { colors } = useTheme()
   const { recording, summary, segments } = note
   const isPending = recording?.minutesStatus === 'pending'
-  const hasTranscript = recording?.status === 'ready' && segments.some(({ text }) => text !== '')
+  const isComplete = recording?.status === 'ready' && !recording.transcriptionFailed
+  const hasTranscript = isComplete && segments.some(({ text }) => text !== '')
   const canRequest = isBetaMember && hasTranscript && !isPending
   const rewriteButton = canRequest && (
     <IconButton
