@@ -154,6 +154,17 @@ it('starts a mail from a note', async () => {
   expect((await screen.findByLabelText('Subject')).props.value).toBe('Shopping')
 })
 
+it('keeps the percent escapes of a note that becomes a mail', async () => {
+  await launchWithNote()
+  await pressButton(/^Shopping/)
+  await typeText('Title', 'shop.example/green%20tea')
+
+  await pressButton('Share')
+  await pressButton('Send as mail')
+
+  expect((await screen.findByLabelText('Subject')).props.value).toBe('shop.example/green%20tea')
+})
+
 it('opens a note beside the list on a tablet', async () => {
   const tabletWindow = { width: 834, height: 1194, scale: 2, fontScale: 1 }
   Dimensions.set({ window: tabletWindow, screen: tabletWindow })

@@ -1,7 +1,7 @@
-import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 
 import { replyToMailWithAi } from '@/api/generated'
+import { openComposer } from '@/features/composer/open-composer'
 
 import { AiReplyView } from './AiReplyView'
 import { useAiAnswer } from './use-ai-answer'
@@ -9,10 +9,10 @@ import { useAiAnswer } from './use-ai-answer'
 export function AiReplyContainer({ mailId }: { mailId: string }): ReactElement {
   const controls = useAiAnswer((options) => replyToMailWithAi({ ...options, body: { mailId } }))
 
-  function openComposer(body: string): void {
+  function openReply(body: string): void {
     controls.onClear()
-    router.push({ pathname: '/compose', params: { mode: 'reply', mailId, body } })
+    openComposer({ mode: 'reply', mailId, body })
   }
 
-  return <AiReplyView {...controls} onAccept={openComposer} />
+  return <AiReplyView {...controls} onAccept={openReply} />
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router'
 import Mail from 'lucide-react-native/icons/mail'
 import TextIcon from 'lucide-react-native/icons/text-align-start'
 import { useTranslation } from 'react-i18next'
@@ -9,6 +8,7 @@ import { invalidateTopic } from '@/api/query-client'
 import { confirmAction, showActionSheet } from '@/components/ui/dialogs'
 import { showToast } from '@/components/ui/toast-store'
 import { useServices } from '@/device/services'
+import { openComposer } from '@/features/composer/open-composer'
 import { useFormatters } from '@/lib/use-formatters'
 
 import { formatNoteContent } from './note-model'
@@ -40,7 +40,6 @@ export function useNoteCommands(note: Note): NoteCommands {
   function showShareMenu(): void {
     const content = formatNoteContent(t, formatDuration, note)
     const text = `${title}\n\n${content}`.trim()
-    const params = { subject: title, body: content }
     showActionSheet({
       actions: [
         {
@@ -51,7 +50,7 @@ export function useNoteCommands(note: Note): NoteCommands {
         {
           icon: Mail,
           label: t('shareAsMail'),
-          onPress: () => router.push({ pathname: '/compose', params }),
+          onPress: () => openComposer({ subject: title, body: content }),
         },
       ],
     })
