@@ -198,6 +198,17 @@ it.each([
   expect(screen.getByRole('button', { name: expectedAction })).toBeTruthy()
 })
 
+it('marks a scan in the list when its upload is refused', async () => {
+  const user = await launchSignedIn({ location: '/notes' })
+  await server.callControl('/quota', { phone: user.phone, quotaBytes: 1 })
+  await scanFile('content')
+  await screen.findByText('Storage full')
+
+  await pressButton('Back')
+
+  await screen.findByText('Needs your attention')
+})
+
 it('makes a note of an imported audio file', async () => {
   const user = await launchSignedIn({ location: '/notes' })
   setNextPickedFiles([{ name: 'Interview.m4a', mime: 'audio/mp4', content: 'content' }])

@@ -1,10 +1,13 @@
+import { useShallow } from 'zustand/react/shallow'
+
 import { useIsOnline } from '@/api/connectivity'
+import { useUploadStore } from '@/features/uploads/upload-queue'
 import type { ListState } from '@/lib/list-state'
 
 import { useLocalRecordings } from './local-recordings'
 import { useNoteDeletions } from './note-deletions'
 import { useNoteDrafts } from './note-drafts'
-import { useNoteImports } from './note-imports'
+import { getImportFailure, useNoteImports } from './note-imports'
 import {
   containsAllWords,
   createSnippet,
@@ -20,6 +23,7 @@ function useLocalOverrides(): SummaryOverride[] {
   const captureStatus = useRecorder(({ pauseReason }) => (pauseReason ? 'paused' : 'recording'))
   const recordings = Object.entries(useLocalRecordings())
   const imports = Object.entries(useNoteImports())
+  const uploads = useUploadStore(useShallow((records) => imports.map(([id]) => records[id])))
   const drafts = useNoteDrafts()
   return [
     ...Object.entries(drafts).map(([id, { title, body, updatedAt }]): SummaryOverride => {
@@ -30,9 +34,11 @@ function useLocalOverrides(): SummaryOverride[] {
       const localStatus = isStopped ? 'uploading' : captureStatus
       return { id, title: drafts[id]?.title ?? title, updatedAt: createdAt, localStatus }
     }),
-    ...imports.map(([id, { kind, title, createdAt, refusal }]): SummaryOverride => {
+    ...imports.map(([id, noteImport], index): SummaryOverride => {
+      const { kind, title, createdAt } = noteImport
       const progressStatus = kind === 'image' ? 'scanning' : 'uploading'
-      return { id, title, updatedAt: createdAt, localStatus: refusal ? 'failed' : progressStatus }
+      const localStatus = getImportFailure(noteImport, uploads[index]) ? 'failed' : progressStatus
+      return { id, title, updatedAt: createdAt, localStatus }
     }),
   ]
 }
