@@ -91,6 +91,20 @@ it('transcribes an offline recording on reconnect, after a restart', async () =>
   await waitForServerNotes(user, [wholeMeeting])
 })
 
+it('lists the new title of a recording whose audio is refused', async () => {
+  const user = await launchSignedIn({ location: '/notes' })
+  await server.callControl('/quota', { phone: user.phone, quotaBytes: 0 })
+  await recordMeeting(2000)
+  await pressButton('Stop')
+
+  await screen.findByLabelText('Title')
+  await typeText('Title', 'Budget')
+  await screen.findByText(/Saved$/)
+  await pressButton('Back')
+
+  await screen.findByRole('button', { name: /^Budget, Audio not uploaded yet/ })
+})
+
 it('loses and repeats no audio when the app is killed with audio unsent', async () => {
   const user = await launchSignedIn({ location: '/notes' })
   await recordMeeting(20_000)

@@ -9,7 +9,7 @@ import { PCM_BYTES_PER_MS } from '@/device/microphone'
 import { useServices } from '@/device/services'
 import { useCurrentUser } from '@/session/use-current-user'
 
-import { updateLocalRecording, useLocalRecordings } from './local-recordings'
+import { useLocalRecordings } from './local-recordings'
 import { editNote } from './note-drafts'
 import { MAX_TITLE_LENGTH } from './note-model'
 import { getLiveTranscriptKey } from './note-queries'
@@ -60,9 +60,7 @@ export function RecorderContainer({ note, onBack, onClose }: RecorderContainerPr
       maxLength: MAX_TITLE_LENGTH,
       confirmLabel: t('common:save'),
     })
-    if (title === null) return
-    editNote(note, { title })
-    await updateLocalRecording(note.id, { title })
+    if (title !== null) editNote(note, { title })
   }
 
   function stopRecorder(): void {

@@ -8,6 +8,7 @@ import { i18n } from '@/i18n/i18n'
 import { createRecordStore } from '@/storage/record-store'
 import { createUserStore } from '@/storage/user-store'
 
+import { updateLocalRecording } from './local-recordings'
 import { createBlankNote, type NoteText } from './note-model'
 import { getCachedNote, setCachedNote } from './note-queries'
 
@@ -36,9 +37,10 @@ function getEditorId(): string {
 export function editNote(shownNote: Note, changes: Partial<NoteText>): void {
   const { id, title, body, revision } = shownNote
   const draft = useNoteDrafts.getState()[id] ?? { title, body, baseRevision: revision }
-  putRecord(id, { ...draft, ...changes, updatedAt: new Date().toISOString() }).catch(() =>
-    showToast({ message: i18n.t('notes:localSaveFailed') }),
-  )
+  const nextDraft = { ...draft, ...changes, updatedAt: new Date().toISOString() }
+  // Unsent audio can outlast the draft, and the list shows the title that is stored with it.
+  const writes = [putRecord(id, nextDraft), updateLocalRecording(id, { title: nextDraft.title })]
+  Promise.all(writes).catch(() => showToast({ message: i18n.t('notes:localSaveFailed') }))
 }
 
 export async function syncDraft(id: string, draft: NoteDraft, signal: AbortSignal): Promise<void> {

@@ -32,7 +32,7 @@ function useLocalOverrides(): SummaryOverride[] {
     }),
     ...recordings.map(([id, { title, createdAt, isStopped }]): SummaryOverride => {
       const localStatus = isStopped ? 'uploading' : captureStatus
-      return { id, title: drafts[id]?.title ?? title, updatedAt: createdAt, localStatus }
+      return { id, title, updatedAt: createdAt, localStatus }
     }),
     ...imports.map(([id, noteImport], index): SummaryOverride => {
       const { kind, title, createdAt } = noteImport
