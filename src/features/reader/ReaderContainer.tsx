@@ -1,4 +1,3 @@
-import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -6,6 +5,7 @@ import type { Attachment, TriageAction } from '@/api/generated'
 import { showToast } from '@/components/ui/toast-store'
 import { useServices } from '@/device/services'
 import { useReaderAiSlots } from '@/features/ai/use-ai-slots'
+import { openComposer } from '@/features/composer/open-composer'
 import { SaveAttachmentsButton } from '@/features/drive/SaveAttachmentsButton'
 import { runTriage } from '@/features/mail/triage'
 import { useFolders } from '@/features/mail/use-folders'
@@ -46,10 +46,7 @@ export function ReaderContainer({
   function openLink(href: string): void {
     const link = parseMailLink(href)
     if (link?.kind === 'compose') {
-      router.push({
-        pathname: '/compose',
-        params: { ...link.fields, accountId: summary?.accountId },
-      })
+      openComposer({ ...link.fields, accountId: summary?.accountId })
     } else if (link) {
       links.openUrl(link.url).catch(() => showToast({ message: t('linkFailed') }))
     }
@@ -67,7 +64,7 @@ export function ReaderContainer({
       {...aiSlots}
       attachmentAction={<SaveAttachmentsButton mailId={mailId} />}
       onBack={hasBackButton ? onClose : undefined}
-      onCompose={(mode) => router.push({ pathname: '/compose', params: { mode, mailId } })}
+      onCompose={(mode) => openComposer({ mode, mailId })}
       onOpenAttachment={openAttachment}
       onOpenLink={openLink}
       onOpenMail={onOpenMail}
