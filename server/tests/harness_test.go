@@ -38,6 +38,12 @@ func TestMain(m *testing.M) {
 func startServer(t *testing.T, settings ...map[string]string) *devserver.Server {
 	t.Helper()
 	t.Parallel()
+	return startSerialServer(t, settings...)
+}
+
+// startSerialServer is startServer for a test that changes the process's environment, and so runs alone.
+func startSerialServer(t *testing.T, settings ...map[string]string) *devserver.Server {
+	t.Helper()
 	environment := map[string]string{
 		"DATABASE_URL":             testenv.CreateDatabase(t),
 		"DATABASE_MAX_CONNECTIONS": "8",

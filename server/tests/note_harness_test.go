@@ -73,6 +73,13 @@ func (u noteTaker) finishRecording(recorder *apiclient.Recorder) generated.Note 
 	return u.waitUntilProcessed(recorder.Path)
 }
 
+func (u noteTaker) importAudio(name, content string) generated.Note {
+	u.t.Helper()
+	path, file := newNotePath(), u.upload(name, content, inArea(generated.FileAreaTemporary))
+	u.send("POST "+path+"/recording/import", object{"fileId": file.ID})
+	return u.waitUntilProcessed(path)
+}
+
 func (u noteTaker) waitUntilProcessed(path string) (note generated.Note) {
 	u.t.Helper()
 	waitUntil(u.t, "the recording is processed", func() bool {

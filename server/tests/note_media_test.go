@@ -13,13 +13,6 @@ import (
 	"dialpost.example/server/internal/httpapi/generated"
 )
 
-func (u noteTaker) importAudio(name, content string) generated.Note {
-	u.t.Helper()
-	path, file := newNotePath(), u.upload(name, content, inArea(generated.FileAreaTemporary))
-	u.send("POST "+path+"/recording/import", object{"fileId": file.ID})
-	return u.waitUntilProcessed(path)
-}
-
 func TestPocketSphinxTranscribesEachSpeaker(t *testing.T) {
 	user := startNotes(t, map[string]string{"SPEECH_ENGINE": "pocketsphinx"})
 
