@@ -30,6 +30,8 @@ export interface ReadOptions {
   exportDirectory: LocalPath
   /** Without it, reading an asset that is only in iCloud rejects. */
   allowsDownload: boolean
+  /** No download starts once it is aborted. */
+  signal: AbortSignal
 }
 
 /** The phone's photos and videos. Only `readAsset` reads file content. */

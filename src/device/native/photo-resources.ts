@@ -1,5 +1,7 @@
 import { requireNativeModule } from 'expo'
 
+import { throwIfAborted } from '@/lib/abort'
+
 import type { AssetContent, AssetResource, LibraryAsset, ReadOptions } from '../photo-library'
 import { nativeFileStorage } from './file-storage'
 import { type ResourceDescription, selectResources } from './photo-resource-types'
@@ -12,7 +14,7 @@ interface PhotoResourcesModule {
 
 export async function exportApplePhoto(
   asset: LibraryAsset,
-  { exportDirectory, allowsDownload }: ReadOptions,
+  { exportDirectory, allowsDownload, signal }: ReadOptions,
 ): Promise<AssetContent> {
   const nativeModule = requireNativeModule<PhotoResourcesModule>('PhotoResources')
   const localIdentifier = asset.id.replace('ph://', '')
@@ -20,6 +22,7 @@ export async function exportApplePhoto(
   const { selected, isPartial } = selectResources(asset.name, description.resources)
   const resources: AssetResource[] = []
   for (const { type, name } of selected) {
+    throwIfAborted(signal)
     const path = `${exportDirectory}/${type}`
     const uri = nativeFileStorage.getUri(path)
     await nativeModule.exportResource(localIdentifier, type, uri, allowsDownload)

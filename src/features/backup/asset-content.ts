@@ -33,7 +33,7 @@ export async function withHashedContent<Result>(
   const exportDirectory = `${EXPORT_DIRECTORY}/${exportCount}`
   try {
     const hasLocation = await photoLibrary.canReadLocation()
-    const content = await photoLibrary.readAsset(asset, { exportDirectory, allowsDownload })
+    const content = await photoLibrary.readAsset(asset, { exportDirectory, allowsDownload, signal })
     if (content.resources.length === 0) throw new Error(`asset id=${asset.id} has no resource`)
     const resources: HashedResource[] = []
     for (const resource of content.resources) {

@@ -46,7 +46,3 @@ export interface ItemFailure {
   name: string
   errorCode: string
 }
-
-export function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new Error('the operation was aborted')
-}

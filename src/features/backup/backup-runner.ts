@@ -2,6 +2,7 @@ import { isTransientError } from '@/api/api-error'
 import { useNetworkStore } from '@/api/connectivity'
 import type { DeviceServices } from '@/device/services'
 import { setOwnerPaused } from '@/features/uploads/upload-queue'
+import { throwIfAborted } from '@/lib/abort'
 import { getBackoffDelayMs } from '@/lib/backoff'
 
 import { EXPORT_DIRECTORY } from './asset-content'
@@ -12,7 +13,6 @@ import {
   type JobKind,
   type JobRun,
   type PauseReason,
-  throwIfAborted,
 } from './backup-job'
 import { type BackupSettings, getPhotoIndex, updateJob, useBackupSettings } from './backup-store'
 import { removeJobUploads, storePhotoResources } from './backup-uploads'

@@ -11,10 +11,11 @@ import {
   type UploadTarget,
   waitForUpload,
 } from '@/features/uploads/upload-queue'
+import { throwIfAborted } from '@/lib/abort'
 
 import { EXPORT_DIRECTORY, type HashedResource } from './asset-content'
 import { checkHashes } from './backup-hashes'
-import { JobInterruption, type JobKind, throwIfAborted } from './backup-job'
+import { JobInterruption, type JobKind } from './backup-job'
 import { UploadFailure } from './photo-job'
 
 const sources: Record<JobKind, FileSource> = {

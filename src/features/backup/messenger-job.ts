@@ -9,8 +9,9 @@ import {
   removeUpload,
   resumeUpload,
 } from '@/features/uploads/upload-queue'
+import { throwIfAborted } from '@/lib/abort'
 
-import { JobInterruption, type JobRun, throwIfAborted } from './backup-job'
+import { JobInterruption, type JobRun } from './backup-job'
 import { useBackupSettings } from './backup-store'
 import { listJobUploads, waitUntilFinished } from './backup-uploads'
 

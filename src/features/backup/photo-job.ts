@@ -1,5 +1,6 @@
 import { getErrorCode, isTransientError } from '@/api/api-error'
 import type { LibraryAsset, PhotoLibrary } from '@/device/photo-library'
+import { throwIfAborted } from '@/lib/abort'
 
 import {
   type ContentServices,
@@ -7,7 +8,7 @@ import {
   sumSizes,
   withHashedContent,
 } from './asset-content'
-import { JobInterruption, type JobRun, throwIfAborted } from './backup-job'
+import { JobInterruption, type JobRun } from './backup-job'
 import { type IndexEntry, isBackedUp, type PhotoIndex } from './photo-index'
 
 const CONCURRENT_ASSET_COUNT = 4

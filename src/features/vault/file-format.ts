@@ -7,8 +7,9 @@ import {
   GCM_NONCE_BYTES,
   GCM_TAG_BYTES,
 } from '@/device/bulk-crypto'
+import { throwIfAborted } from '@/lib/abort'
 
-import { checkNotAborted, VaultError } from './vault-error'
+import { VaultError } from './vault-error'
 
 export const FORMAT_VERSION = 1
 export const CHUNK_BYTES = 1024 * 1024
@@ -53,7 +54,7 @@ async function readChunk(source: ByteSource, offset: number, limit: number): Pro
 
 /** Writes the part of `bytes`, which belongs at `position` of the output, that is still missing. */
 async function writeMissing(job: CipherJob, position: number, bytes: Uint8Array): Promise<void> {
-  checkNotAborted(job.signal)
+  throwIfAborted(job.signal)
   await job.write(bytes.slice(Math.max(0, job.outputOffset - position)))
 }
 

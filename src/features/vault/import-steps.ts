@@ -6,11 +6,12 @@ import { invalidateTopic, queryClient } from '@/api/query-client'
 import { hasTopic } from '@/api/query-topics'
 import type { DeviceServices } from '@/device/services'
 import { enqueueUpload, type QueuedUpload } from '@/features/uploads/upload-queue'
+import { throwIfAborted } from '@/lib/abort'
 
 import { openLocalSource, openRemoteSource } from './byte-sources'
 import { decryptFile, encryptFile } from './file-format'
 import { getImportPaths, removeImport, useImportProgress, type VaultImport } from './import-store'
-import { checkNotAborted, VaultError } from './vault-error'
+import { VaultError } from './vault-error'
 
 interface EncryptionTask {
   record: VaultImport
@@ -50,7 +51,7 @@ export async function encryptImport(services: DeviceServices, task: EncryptionTa
   const { record, fileKey, signal } = task
   const { id, driveFileId, encryptedMetadata } = record
   const paths = getImportPaths(id)
-  checkNotAborted(signal)
+  throwIfAborted(signal)
   const driveFile = driveFileId
     ? (await getFileDetails({ path: { id: driveFileId } })).data.file
     : null
@@ -69,7 +70,7 @@ export async function encryptImport(services: DeviceServices, task: EncryptionTa
     ? driveFile.sha256
     : await files.computeSha256(paths.plaintext, signal)
   await verifyCiphertext(services, task, sourceSha256)
-  checkNotAborted(signal)
+  throwIfAborted(signal)
   await enqueueUpload(files, {
     id,
     owner: 'vault',

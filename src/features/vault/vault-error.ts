@@ -14,10 +14,6 @@ export class VaultError extends Error {
   }
 }
 
-export function checkNotAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new VaultError('interrupted', 'signal is aborted')
-}
-
 export function getVaultErrorMessage(error: unknown): string {
   return error instanceof VaultError
     ? i18n.t(`vault:errors.${error.code}`)
