@@ -4,8 +4,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { router } from 'expo-router'
 
-import { downloadFile, listTrash } from '@/api/generated'
+import { downloadFile, listFiles, listTrash } from '@/api/generated'
+import { toViewableFile } from '@/features/drive/drive-model'
+import { listUploads } from '@/features/uploads/upload-queue'
 import { CHUNK_BYTES } from '@/features/vault/file-format'
+import { getLocalCopy } from '@/features/viewer/file-cache'
 
 import { standInBulkCrypto } from '../../dev/stand-ins/bulk-crypto'
 import { useDeviceState } from '../../dev/stand-ins/device-state'
@@ -38,6 +41,16 @@ async function moveDriveFile(user: TestUser) {
   await chooseFileAction('Lease.txt', 'Move to vault')
   await screen.findByText('Move Lease.txt to the vault?')
   await pressTopButton('Move')
+}
+
+/** Starts a move whose upload fails, and then gives the user enough quota for a retry. */
+async function startFailedMove() {
+  const user = await launchWithVault()
+  await server.callControl('/quota', { phone: user.phone, quotaBytes: 30 })
+  await moveDriveFile(user)
+  await screen.findByText('Storage full')
+  await server.callControl('/quota', { phone: user.phone, quotaBytes: 1000 })
+  return user
 }
 
 async function waitForExport() {
@@ -186,4 +199,27 @@ it('keeps the drive file when the vault copy differs from it', async () => {
 
   await screen.findByText('The encrypted copy didn’t match. Your original is unchanged.')
   await waitForServerFiles(user, ['Lease.txt'])
+})
+
+it('keeps the drive file when the queued ciphertext is truncated before its upload', async () => {
+  const user = await startFailedMove()
+  const { path } = listUploads('vault')[0]!
+  storedFiles.set(path, storedFiles.get(path)!.slice(0, -1))
+
+  await pressButton('Try Lease.txt again')
+
+  await screen.findByText('The encrypted copy didn’t match. Your original is unchanged.')
+  await waitForServerFiles(user, ['Lease.txt'])
+  expect(await listVaultFiles(user)).toEqual([])
+})
+
+it('deletes a copy of the drive file that was downloaded during the move', async () => {
+  const user = await startFailedMove()
+  const [file] = (await listFiles({ client: user.client })).data.items
+  const path = await getLocalCopy(services.files, toViewableFile(file!))
+
+  await pressButton('Try Lease.txt again')
+
+  await waitForServerFiles(user, [])
+  expect(storedFiles.has(path)).toBe(false)
 })

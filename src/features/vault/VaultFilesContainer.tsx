@@ -44,13 +44,12 @@ function useEntries({ vaultKey }: VaultSession): { entries: VaultEntry[]; listSt
 }
 
 function useMoveConfirmation(): void {
-  const services = useServices()
   const file = useRequestedMove((state) => state.file)
   useEffect(() => {
     if (!file) return
     useRequestedMove.setState({ file: null })
-    confirmMove(services, file).catch(showVaultError)
-  }, [services, file])
+    confirmMove(file).catch(showVaultError)
+  }, [file])
 }
 
 export function VaultFilesContainer(props: VaultFilesContainerProps): ReactElement {

@@ -5,12 +5,20 @@ import { deleteFile, getFileDetails, getVaultStatus, purgeFiles } from '@/api/ge
 import { invalidateTopic, queryClient } from '@/api/query-client'
 import { hasTopic } from '@/api/query-topics'
 import type { DeviceServices } from '@/device/services'
-import { enqueueUpload, type QueuedUpload } from '@/features/uploads/upload-queue'
+import { toViewableFile } from '@/features/drive/drive-model'
+import { enqueueUpload } from '@/features/uploads/upload-queue'
+import { deleteLocalCopies } from '@/features/viewer/file-cache'
 import { throwIfAborted } from '@/lib/abort'
 
 import { openLocalSource, openRemoteSource } from './byte-sources'
 import { decryptFile, encryptFile } from './file-format'
-import { getImportPaths, removeImport, useImportProgress, type VaultImport } from './import-store'
+import {
+  getImportPaths,
+  removeImport,
+  saveVerifiedSha256,
+  useImportProgress,
+  type VaultImport,
+} from './import-store'
 import { VaultError } from './vault-error'
 
 interface EncryptionTask {
@@ -70,6 +78,9 @@ export async function encryptImport(services: DeviceServices, task: EncryptionTa
     ? driveFile.sha256
     : await files.computeSha256(paths.plaintext, signal)
   await verifyCiphertext(services, task, sourceSha256)
+  const sha256 = await files.computeSha256(paths.ciphertext, signal)
+  throwIfAborted(signal)
+  await saveVerifiedSha256(record, sha256)
   throwIfAborted(signal)
   await enqueueUpload(files, {
     id,
@@ -79,24 +90,33 @@ export async function encryptImport(services: DeviceServices, task: EncryptionTa
     name: id,
     mime: 'application/octet-stream',
     target: { area: 'vault', encryptedMetadata },
+    sha256,
   })
   await files.deletePath(paths.directory)
 }
 
-function ignoreNotFound(error: unknown): void {
+function ignoreNotFound(error: unknown): null {
   if (getErrorCode(error) !== 'notFound') throw error
+  return null
 }
 
-async function verifyServerCopy(record: VaultImport, upload: QueuedUpload): Promise<void> {
-  const { file } = (await getFileDetails({ path: { id: record.id } })).data
-  const isSameContent = file.sha256 !== undefined && file.sha256 === upload.sha256
-  if (!isSameContent || file.encryptedMetadata !== record.encryptedMetadata) {
-    throw new VaultError('copyMismatch', `vault file id=${record.id} differs from its upload`)
-  }
+/**
+ * Deletes the vault file unless it is the verified ciphertext. The upload's own hash proves nothing:
+ * a retry hashes the queued file again, which a power loss may have truncated.
+ */
+async function verifyServerCopy(record: VaultImport): Promise<void> {
+  const { id, verifiedSha256, encryptedMetadata } = record
+  const file = (await getFileDetails({ path: { id } }).catch(ignoreNotFound))?.data.file
+  const isSameContent = verifiedSha256 !== undefined && file?.sha256 === verifiedSha256
+  if (isSameContent && file?.encryptedMetadata === encryptedMetadata) return
+  await deleteFile({ path: { id } }).catch(ignoreNotFound)
+  throw new VaultError('copyMismatch', `vault file id=${id} lacks sha256=${verifiedSha256}`)
 }
 
-/** Deletes the file for good, with the thumbnails and cached listings that show it. */
-async function purgeDriveFile({ media }: DeviceServices, id: string): Promise<void> {
+/** Deletes the file for good, with the downloads, thumbnails and cached listings that show it. */
+async function purgeDriveFile({ files, media }: DeviceServices, id: string): Promise<void> {
+  const details = await getFileDetails({ path: { id } }).catch(ignoreNotFound)
+  if (details) await deleteLocalCopies(files, toViewableFile(details.data.file))
   await deleteFile({ path: { id } }).catch(ignoreNotFound)
   await purgeFiles({ body: { ids: [id] } }).catch(ignoreNotFound)
   await media.clearImageCache()
@@ -108,18 +128,14 @@ async function purgeDriveFile({ media }: DeviceServices, id: string): Promise<vo
 }
 
 /** Ends an uploaded import. It needs no key, so it also runs while the vault is locked. */
-export async function finishImport(
-  services: DeviceServices,
-  record: VaultImport,
-  upload: QueuedUpload,
-): Promise<void> {
+export async function finishImport(services: DeviceServices, record: VaultImport): Promise<void> {
   const { vault } = (await getVaultStatus()).data
   if (vault?.id !== record.vaultId) {
     // The vault was reset on another device, so no key can open this file.
     await deleteFile({ path: { id: record.id } }).catch(ignoreNotFound)
-  } else if (record.driveFileId) {
-    await verifyServerCopy(record, upload)
-    await purgeDriveFile(services, record.driveFileId)
+  } else {
+    await verifyServerCopy(record)
+    if (record.driveFileId) await purgeDriveFile(services, record.driveFileId)
   }
   await invalidateTopic('files')
   await removeImport(services.files, record.id)

@@ -23,6 +23,8 @@ export interface VaultImport {
   createdAt: string
   /** The drive file to move. Without it, the source is a picker's copy in the import directory. */
   driveFileId?: string
+  /** The SHA-256 of the ciphertext when it decrypted to the source. */
+  verifiedSha256?: string
 }
 
 export interface ImportProgress {
@@ -67,6 +69,10 @@ export async function importDriveFile(file: DriveFile): Promise<void> {
   if (records.some(({ driveFileId }) => driveFileId === file.id)) return
   const record = { ...buildImport(file), driveFileId: file.id }
   await putRecord(record.id, record)
+}
+
+export function saveVerifiedSha256(record: VaultImport, verifiedSha256: string): Promise<void> {
+  return putRecord(record.id, { ...record, verifiedSha256 })
 }
 
 export function retryImport(id: string): void {

@@ -28,7 +28,7 @@ export function startImportWorker(services: DeviceServices): () => void {
 
   function findNextStep(record: VaultImport): Step | null {
     const upload = getUpload(record.id)
-    if (upload) return upload.state === 'done' ? () => finishImport(services, record, upload) : null
+    if (upload) return upload.state === 'done' ? () => finishImport(services, record) : null
     const { session } = useVaultSession.getState()
     if (!session) return null
     if (session.vaultId !== record.vaultId) return () => removeImport(services.files, record.id)

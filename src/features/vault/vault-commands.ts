@@ -7,8 +7,6 @@ import { confirmAction, promptText } from '@/components/ui/dialogs'
 import { showToast } from '@/components/ui/toast-store'
 import type { PickedFile } from '@/device/file-pickers'
 import type { DeviceServices } from '@/device/services'
-import { toViewableFile } from '@/features/drive/drive-model'
-import { deleteLocalCopies } from '@/features/viewer/file-cache'
 import { i18n } from '@/i18n/i18n'
 
 import { deleteDecryptedFiles } from './decrypted-files'
@@ -31,15 +29,13 @@ export function requestMoveToVault(file: DriveFile): void {
   router.navigate({ pathname: '/drive', params: { segment: 'vault' } })
 }
 
-export async function confirmMove({ files }: DeviceServices, file: DriveFile): Promise<void> {
+export async function confirmMove(file: DriveFile): Promise<void> {
   const isConfirmed = await confirmAction({
     title: i18n.t('vault:move.title', { name: file.name }),
     message: i18n.t('vault:move.message'),
     confirmLabel: i18n.t('move'),
   })
-  if (!isConfirmed) return
-  await importDriveFile(file)
-  await deleteLocalCopies(files, toViewableFile(file))
+  if (isConfirmed) await importDriveFile(file)
 }
 
 export async function addPickedFiles(
