@@ -11,6 +11,7 @@ import {
   restartApp,
   server,
   services,
+  setNetwork,
   typeText,
 } from './support/app'
 import {
@@ -36,6 +37,14 @@ async function enableBiometricsAndLock() {
   await screen.findByText('You can now unlock without typing your PIN')
   await pressButton('Lock vault')
 }
+
+async function startPinChange(newPin: string) {
+  await chooseVaultSetting('Change PIN')
+  await enterPin('Enter your current PIN', PIN)
+  await enterPin('Choose a new PIN', newPin)
+}
+
+afterEach(() => jest.restoreAllMocks())
 
 it('warns at set-up that a lost PIN means lost files', async () => {
   await launchSignedIn({ location: VAULT_LOCATION })
@@ -109,9 +118,7 @@ it('asks for the PIN after the enrolled biometrics changed', async () => {
 it('opens the files on a second device with a changed PIN', async () => {
   const user = await launchWithVault()
   await addToVault(note)
-  await chooseVaultSetting('Change PIN')
-  await enterPin('Enter your current PIN', PIN)
-  await enterPin('Choose a new PIN', '246802')
+  await startPinChange('246802')
   await enterPin('Enter the PIN again', '246802')
   await screen.findByText('PIN changed')
   await closeApp()
@@ -125,6 +132,31 @@ it('opens the files on a second device with a changed PIN', async () => {
   await pressButton(/^Codes\.txt/)
 
   expect(await screen.findByText('safe 4-8-15')).toBeTruthy()
+})
+
+it('reports a PIN change whose response was lost as done', async () => {
+  await launchWithVault()
+  await startPinChange('246802')
+  const sendRequest = services.network.fetch
+  jest.spyOn(services.network, 'fetch').mockImplementation(async (input, init) => {
+    const response = await sendRequest(input, init)
+    if ((input as Request).url.endsWith('/vault/pin')) throw new Error('connection reset')
+    return response
+  })
+
+  await enterPin('Enter the PIN again', '246802')
+
+  expect(await screen.findByText('PIN changed')).toBeTruthy()
+})
+
+it('says to remember both PINs when a change cannot be confirmed', async () => {
+  await launchWithVault()
+  await startPinChange('246802')
+  await setNetwork('offline')
+
+  await enterPin('Enter the PIN again', '246802')
+
+  expect(await screen.findByText(/Remember both PINs/)).toBeTruthy()
 })
 
 it('resets the vault after the confirmation word', async () => {

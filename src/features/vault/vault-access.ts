@@ -1,4 +1,4 @@
-import { getErrorCode } from '@/api/api-error'
+import { getErrorCode, isTransientError } from '@/api/api-error'
 import { changeVaultPin, createVault, getVaultStatus, unlockVault } from '@/api/generated'
 import { invalidateTopic } from '@/api/query-client'
 import type { DeviceServices } from '@/device/services'
@@ -90,6 +90,15 @@ export async function unlockWithBiometrics(
   return 'unlocked'
 }
 
+/** Resolves if the change took effect although its request ended in `error`. */
+async function confirmPinChange(error: unknown, newSalt: string): Promise<void> {
+  const isRefusal = getErrorCode(error) === 'vaultLocked' || !isTransientError(error)
+  if (isRefusal) return handleRefusal(error)
+  if ((await fetchSalt().catch(() => null)) === newSalt) return
+  // A user who took this for a failure would forget the new PIN, which may be the only valid one.
+  throw new VaultError('pinChangeUnconfirmed', `the server has not confirmed salt=${newSalt}`)
+}
+
 /** Rewraps the key of the unlocked vault. The files stay as they are. */
 export async function changePin(services: DeviceServices, newPin: string): Promise<void> {
   const pinKeys = await derivePinKeys(newPin, generateKey())
@@ -98,7 +107,7 @@ export async function changePin(services: DeviceServices, newPin: string): Promi
     authenticationKey: session.pinKeys.authenticationKey,
     credentials: createCredentials(pinKeys, session.vaultKey),
   }
-  await changeVaultPin({ body }).catch(handleRefusal)
+  await changeVaultPin({ body }).catch((error: unknown) => confirmPinChange(error, pinKeys.salt))
   startVaultSession(services.appLifecycle, { ...session, pinKeys })
   // A cancelled prompt leaves biometrics off, and the new PIN stands.
   if (useBiometricEnrollment.getState().salt) await Promise.allSettled([enableBiometrics(services)])

@@ -1,7 +1,13 @@
 import { getErrorMessage } from '@/api/error-message'
 import { i18n } from '@/i18n/i18n'
 
-type VaultErrorCode = 'fileDamaged' | 'newerFormat' | 'copyMismatch' | 'interrupted' | 'vaultGone'
+type VaultErrorCode =
+  | 'fileDamaged'
+  | 'newerFormat'
+  | 'copyMismatch'
+  | 'interrupted'
+  | 'vaultGone'
+  | 'pinChangeUnconfirmed'
 
 /** A failure that the device detects. `code` selects the user's words. */
 export class VaultError extends Error {

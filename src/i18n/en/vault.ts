@@ -96,6 +96,7 @@ export const vault = {
     copyMismatch: 'The encrypted copy didn’t match. Your original is unchanged.',
     interrupted: 'This was interrupted. Try again.',
     vaultGone: 'The vault was reset on another device.',
+    pinChangeUnconfirmed: 'Couldn’t confirm the change. Remember both PINs: either may apply.',
     vaultExists: 'You already set up a vault on another device.',
     vaultLocked: 'Enter your PIN to try again.',
   },

@@ -82,6 +82,7 @@ export const vault: Translation<'vault'> = {
     copyMismatch: '加密副本校验未通过，原文件未受影响。',
     interrupted: '操作已中断，请重试。',
     vaultGone: '保险箱已在另一台设备上重置。',
+    pinChangeUnconfirmed: '无法确认是否已修改。请记住新旧两个密码。',
     vaultExists: '你已在另一台设备上设置了保险箱。',
     vaultLocked: '请重新输入密码。',
   },
