@@ -90,13 +90,13 @@ func TestBackupRemembersManualUploadThatPhoneReliedOn(t *testing.T) {
 	assert.Equal(t, []string{backupPhotoHash}, user.listDeletedHashes("").Items)
 }
 
-func TestForgottenPhotoCanBeBackedUpAgain(t *testing.T) {
+func TestDeletedPhotoCanBeBackedUpAgain(t *testing.T) {
 	user := startDrive(t)
 	user.send(formatFileRoute("DELETE", user.backUpPhoto().ID, ""), nil)
 
-	user.send("POST /backup/hashes/forget", object{"hashes": []string{backupPhotoHash}})
+	user.backUpPhoto()
 
-	assert.Equal(t, photoUnknown, user.checkPhoto())
+	assert.Equal(t, photoStored, user.checkPhoto())
 }
 
 func TestDeletedHashesArePaged(t *testing.T) {

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { deleteFile, emptyTrash } from '@/api/generated'
+import { deleteFile, emptyTrash, listDeletedBackupHashes } from '@/api/generated'
 import { defineBackgroundBackup } from '@/features/backup/background-backup'
 import { runJobs } from '@/features/backup/backup-runner'
 import { createSampleContact } from '@/features/backup/sample-contacts'
@@ -198,6 +198,21 @@ describe('photos', () => {
     await pressButton('Back up')
 
     await waitFor(async () => expect(await listBackedUpNames(user)).toEqual(['IMG_1.jpg']))
+  })
+
+  it('lists a deleted photo as deleted for other phones until its new upload ends', async () => {
+    putPhoto('IMG_1.jpg')
+    const user = await startJob(PHOTOS)
+    await waitUntilUpToDate()
+    const [file] = await listBackedUpFiles(user)
+    await deleteFile({ client: user.client, path: { id: file!.id } })
+    await setNetwork('cellular')
+
+    await pressButton('Back up')
+
+    await screen.findByText('Paused · 1 waiting')
+    const { data } = await listDeletedBackupHashes({ client: user.client })
+    expect(data.items).toEqual([file!.sha256])
   })
 
   it('backs up both halves of a Live Photo in the background task, without the app', async () => {

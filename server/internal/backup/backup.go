@@ -1,5 +1,8 @@
 // Package backup tells a phone which of its photos the user's drive holds, and which the user deleted.
 //
+// A hash is never forgotten, so a phone may take one that it backed up as stored unless it is listed
+// as deleted.
+//
 // Hashes are SHA-256 in lower-case hexadecimal. Every answer concerns only the calling user's files.
 package backup
 
@@ -39,7 +42,8 @@ type Check struct {
 // CheckHashes also remembers the stored hashes, because the phone relies on those files from now on,
 // however they arrived.
 func (s *Service) CheckHashes(ctx context.Context, userID uuid.UUID, hashes []string) (Check, error) {
-	db, arguments := s.DB.WithContext(ctx), getArguments(userID, hashes)
+	db := s.DB.WithContext(ctx)
+	arguments := map[string]any{"user": userID, "hashes": strings.Join(hashes, ",")}
 	check := Check{StoredHashes: []string{}, DeletedHashes: []string{}}
 	err := db.Raw(`
 		WITH stored AS (SELECT DISTINCT space_id, sha256 FROM `+storedFiles+` AND sha256 IN `+requestedHashes+`),
@@ -67,14 +71,4 @@ func (s *Service) ListDeletedHashes(ctx context.Context, userID uuid.UUID, curso
 		return page, err
 	}
 	return database.NewPage(hashes, deletedPageSize, func(hash string) string { return hash })
-}
-
-// ForgetHashes makes deleted photos count as never backed up.
-func (s *Service) ForgetHashes(ctx context.Context, userID uuid.UUID, hashes []string) error {
-	return s.DB.WithContext(ctx).
-		Exec(`DELETE FROM backup_hashes WHERE user_id = @user AND sha256 IN `+requestedHashes, getArguments(userID, hashes)).Error
-}
-
-func getArguments(userID uuid.UUID, hashes []string) map[string]any {
-	return map[string]any{"user": userID, "hashes": strings.Join(hashes, ",")}
 }

@@ -15,7 +15,3 @@ func (s *Server) ListDeletedBackupHashes(ctx context.Context, request generated.
 	page, err := s.Backup.ListDeletedHashes(ctx, getUserID(ctx), getValue(request.Params.Cursor))
 	return generated.ListDeletedBackupHashes200JSONResponse{Items: page.Items, NextCursor: page.NextCursor}, err
 }
-
-func (s *Server) ForgetBackupHashes(ctx context.Context, request generated.ForgetBackupHashesRequestObject) (generated.ForgetBackupHashesResponseObject, error) {
-	return generated.ForgetBackupHashes204Response{}, s.Backup.ForgetHashes(ctx, getUserID(ctx), request.Body.Hashes)
-}

@@ -7,7 +7,6 @@ import { listSystemFoldersOptions } from '@/api/generated/@tanstack/react-query.
 import { showActionSheet } from '@/components/ui/dialogs'
 import type { AccessControl } from '@/device/access'
 import { useServices } from '@/device/services'
-import { showDriveError } from '@/features/drive/drive-commands'
 import { useUploadStore } from '@/features/uploads/upload-queue'
 import { usePickFiles } from '@/features/uploads/use-pick-files'
 import { i18n } from '@/i18n/i18n'
@@ -15,10 +14,9 @@ import { i18n } from '@/i18n/i18n'
 import { sumSizes } from './asset-content'
 import type { JobKind } from './backup-job'
 import { restartJob, runJobs } from './backup-runner'
-import { useBackupJobs, useBackupSettings } from './backup-store'
+import { getPhotoIndex, useBackupJobs, useBackupSettings } from './backup-store'
 import { listJobUploads } from './backup-uploads'
 import { BackupView } from './BackupView'
-import { allowBackupAgain } from './free-up-space'
 import { grantAccess } from './request-access'
 import { receiveFiles } from './use-incoming-shares'
 import { useSpacePlan } from './use-space-plan'
@@ -53,6 +51,11 @@ export function BackupContainer({
     useBackupSettings.setState({ [kind]: isEnabled })
   }
 
+  async function backUpDeletedPhotos(): Promise<void> {
+    await getPhotoIndex().requestUploads(unprotectedAssets.map(({ id }) => id))
+    restartJob('photos')
+  }
+
   async function importFiles(type: 'files' | 'audio'): Promise<void> {
     const pickedFiles = await pickFiles(
       'documents',
@@ -68,9 +71,7 @@ export function BackupContainer({
       heldMessengerFileCount={heldCount}
       jobs={jobs}
       messengerFileCount={folders?.items.find(({ role }) => role === 'messenger')?.childCount ?? 0}
-      onBackUpAgain={() =>
-        void allowBackupAgain(unprotectedAssets).then(() => restartJob('photos'), showDriveError)
-      }
+      onBackUpAgain={() => void backUpDeletedPhotos()}
       onGrantAccess={(kind) =>
         void grantAccess(getAccessControl(kind), links).then(() => restartJob(kind))
       }

@@ -1,9 +1,4 @@
-import {
-  type BackupHashCheck,
-  checkBackupHashes,
-  forgetBackupHashes,
-  listDeletedBackupHashes,
-} from '@/api/generated'
+import { type BackupHashCheck, checkBackupHashes, listDeletedBackupHashes } from '@/api/generated'
 import { splitIntoBatches } from '@/lib/batches'
 
 const MAX_HASHES_PER_REQUEST = 1000
@@ -28,10 +23,4 @@ export async function listDeletedHashes(): Promise<Set<string>> {
     cursor = data.nextCursor
   } while (cursor)
   return hashes
-}
-
-export async function forgetHashes(hashes: string[]): Promise<void> {
-  for (const batch of splitIntoBatches(hashes, MAX_HASHES_PER_REQUEST)) {
-    await forgetBackupHashes({ body: { hashes: batch } })
-  }
 }

@@ -38,8 +38,8 @@ async function runPhotoJob({ files, photoLibrary }: DeviceServices, run: JobRun)
     photoLibrary,
     index: getPhotoIndex(),
     albumIds: useBackupSettings.getState().albumIds,
-    storeResources: (asset, resources, signal) =>
-      storePhotoResources(files, asset, resources, signal),
+    storeResources: (asset, resources, options) =>
+      storePhotoResources(files, asset, resources, options),
   }
   await backUpPhotos(job, run)
   // What is left belongs to an interrupted run, and to assets that this one no longer needed.

@@ -16,7 +16,7 @@ import { throwIfAborted } from '@/lib/abort'
 import { EXPORT_DIRECTORY, type HashedResource } from './asset-content'
 import { checkHashes } from './backup-hashes'
 import { JobInterruption, type JobKind } from './backup-job'
-import { UploadFailure } from './photo-job'
+import { type StoreOptions, UploadFailure } from './photo-job'
 
 const sources: Record<JobKind, FileSource> = {
   photos: 'backup_photo',
@@ -78,18 +78,18 @@ export async function uploadResource(
   throw new UploadFailure(upload?.errorCode ?? 'unknown')
 }
 
-/** Uploads the resources that the drive has never held. */
+/** Uploads the resources that the drive lacks. */
 export async function storePhotoResources(
   files: FileStorage,
   asset: LibraryAsset,
   resources: HashedResource[],
-  signal: AbortSignal,
+  { includesDeleted, signal }: StoreOptions,
 ): Promise<void> {
   const hashes = resources.map(({ sha256 }) => sha256)
   const { storedHashes, deletedHashes } = await checkHashes(hashes, signal)
-  const knownHashes = [...storedHashes, ...deletedHashes]
+  const skippedHashes = includesDeleted ? storedHashes : [...storedHashes, ...deletedHashes]
   const target = { source: sources.photos, capturedAt: new Date(asset.capturedAtMs).toISOString() }
-  for (const resource of resources.filter(({ sha256 }) => !knownHashes.includes(sha256))) {
+  for (const resource of resources.filter(({ sha256 }) => !skippedHashes.includes(sha256))) {
     await uploadResource(files, resource, target, signal)
   }
 }

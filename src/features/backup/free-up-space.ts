@@ -4,7 +4,7 @@ import type { LibraryAsset } from '@/device/photo-library'
 import { splitIntoBatches } from '@/lib/batches'
 
 import { sumSizes, withHashedContent } from './asset-content'
-import { checkHashes, forgetHashes, listDeletedHashes } from './backup-hashes'
+import { checkHashes, listDeletedHashes } from './backup-hashes'
 import { getPhotoIndex, useBackupSettings } from './backup-store'
 import { isBackedUp } from './photo-index'
 
@@ -52,12 +52,6 @@ export async function planFreeUp({ photoLibrary }: PhotoServices): Promise<Space
   }
   plan.removableAssets.sort((first, second) => second.capturedAtMs - first.capturedAtMs)
   return plan
-}
-
-/** Makes the next run upload these assets, although the user deleted their copies. */
-export async function allowBackupAgain(assets: BackedUpAsset[]): Promise<void> {
-  await forgetHashes(assets.flatMap(({ hashes }) => hashes))
-  await getPhotoIndex().removeEntries(assets.map(({ id }) => id))
 }
 
 /** Resolves to null unless the hashes cover everything that deleting the asset would delete. */

@@ -8,6 +8,8 @@ export interface BackedUpEntry {
   sizeBytes: number
   /** Why the backup holds less than the phone does. */
   limitation?: 'partial' | 'locationStripped'
+  /** The user deleted the asset's files from the drive, and then asked to back it up again. */
+  isUploadRequested?: boolean
 }
 
 interface FailedEntry {
@@ -58,8 +60,22 @@ export class PhotoIndex {
     return this.saveShard(shardNumber)
   }
 
-  async removeEntries(assetIds: string[]): Promise<void> {
+  /** Makes the next run upload these assets, although the user deleted their copies. */
+  requestUploads(assetIds: string[]): Promise<void> {
+    for (const assetId of assetIds) {
+      const shard = this.loadShard(getShardNumber(assetId))
+      const entry = shard.get(assetId)
+      if (isBackedUp(entry)) shard.set(assetId, { ...entry, isUploadRequested: true })
+    }
+    return this.saveShardsOfAssets(assetIds)
+  }
+
+  removeEntries(assetIds: string[]): Promise<void> {
     assetIds.forEach((assetId) => this.loadShard(getShardNumber(assetId)).delete(assetId))
+    return this.saveShardsOfAssets(assetIds)
+  }
+
+  private async saveShardsOfAssets(assetIds: string[]): Promise<void> {
     const shardNumbers = [...new Set(assetIds.map(getShardNumber))]
     await Promise.all(shardNumbers.map((number) => this.saveShard(number)))
   }

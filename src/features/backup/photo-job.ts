@@ -14,6 +14,12 @@ import { type IndexEntry, isBackedUp, type PhotoIndex } from './photo-index'
 const CONCURRENT_ASSET_COUNT = 4
 const FAILURE_RETRY_INTERVAL_MS = 24 * 60 * 60_000
 
+export interface StoreOptions {
+  /** Also uploads the resources that the user deleted from the drive. */
+  includesDeleted: boolean
+  signal: AbortSignal
+}
+
 export interface PhotoJob extends ContentServices {
   photoLibrary: ContentServices['photoLibrary'] & Pick<PhotoLibrary, 'getAccess' | 'listAssets'>
   index: PhotoIndex
@@ -22,7 +28,7 @@ export interface PhotoJob extends ContentServices {
   storeResources: (
     asset: LibraryAsset,
     resources: HashedResource[],
-    signal: AbortSignal,
+    options: StoreOptions,
   ) => Promise<void>
 }
 
@@ -46,8 +52,9 @@ function isPending(
   hasLocation: boolean,
 ): boolean {
   if (entry?.modifiedAtMs !== asset.modifiedAtMs) return true
-  if (isBackedUp(entry)) return hasLocation && entry.limitation === 'locationStripped'
-  return Date.now() - entry.failedAtMs > FAILURE_RETRY_INTERVAL_MS
+  if (!isBackedUp(entry)) return Date.now() - entry.failedAtMs > FAILURE_RETRY_INTERVAL_MS
+  if (entry.isUploadRequested) return true
+  return hasLocation && entry.limitation === 'locationStripped'
 }
 
 /** Compares the library's metadata with the index. It reads no file content. */
@@ -82,6 +89,8 @@ async function backUpAsset(
   signal: AbortSignal,
 ): Promise<IndexEntry> {
   const { name, modifiedAtMs } = asset
+  const entry = job.index.getEntry(asset.id)
+  const includesDeleted = isBackedUp(entry) && entry.isUploadRequested === true
   try {
     return await withHashedContent(
       job,
@@ -89,7 +98,7 @@ async function backUpAsset(
       { allowsDownload: true, signal },
       async (content) => {
         const { resources, limitation } = content
-        await job.storeResources(asset, resources, signal)
+        await job.storeResources(asset, resources, { includesDeleted, signal })
         const hashes = resources.map(({ sha256 }) => sha256)
         return { modifiedAtMs, hashes, sizeBytes: sumSizes(resources), limitation }
       },
