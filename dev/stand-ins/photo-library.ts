@@ -49,14 +49,23 @@ function listVisiblePhotos(): SimulatedPhoto[] {
   return getState().photos.filter(({ isSelected }) => access === 'granted' || isSelected)
 }
 
+function listPhotosWithAlbums(): SimulatedPhoto[] {
+  const access = useDeviceState.getState().permissions.photos
+  if (access !== 'granted') throw new Error(`albums are unavailable with access=${access}`)
+  return getState().photos
+}
+
 export const standInPhotoLibrary: PhotoLibrary = {
   ...createStandInAccess('photos'),
   isApplePhotos: true,
   canReadLocation: async () => getState().canReadLocation,
   listAlbums: async () =>
-    [...new Set(listVisiblePhotos().map(({ album }) => album))].map((name) => ({ id: name, name })),
+    [...new Set(listPhotosWithAlbums().map(({ album }) => album))].map((name) => ({
+      id: name,
+      name,
+    })),
   listAssets: async (albumIds) =>
-    listVisiblePhotos()
+    (albumIds ? listPhotosWithAlbums() : listVisiblePhotos())
       .filter(({ album }) => albumIds?.includes(album) ?? true)
       .map(({ id, name, capturedAtMs, modifiedAtMs }) => ({
         id,

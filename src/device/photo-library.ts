@@ -40,6 +40,7 @@ export interface PhotoLibrary extends AccessControl {
   isApplePhotos: boolean
   /** When false, the system strips the location from every file that the app reads. */
   canReadLocation: () => Promise<boolean>
+  /** It needs full access, and so does `listAssets` with `albumIds`. */
   listAlbums: () => Promise<LibraryAlbum[]>
   /** Lists each asset of those albums once, or the whole library for null. */
   listAssets: (albumIds: string[] | null) => Promise<LibraryAsset[]>
@@ -49,6 +50,6 @@ export interface PhotoLibrary extends AccessControl {
   deleteAssets: (assetIds: string[]) => Promise<void>
   /** Adds a photo or video, whose type is taken from the extension of `path`. */
   saveFile: (path: LocalPath) => Promise<void>
-  /** Returns a function that removes `listener`. */
+  /** Returns a function that removes `listener`. On iOS, subscribing prompts for access. */
   subscribe: (listener: () => void) => () => void
 }

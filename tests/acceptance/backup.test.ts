@@ -129,6 +129,47 @@ describe('photos', () => {
     expect(await listBackedUpNames(user)).toEqual(['Lake.jpg'])
   })
 
+  it('backs up the permitted items when access becomes limited after a choice of albums', async () => {
+    putPhoto('Lake.jpg', { isSelected: true })
+    putPhoto('Receipt.png', { album: 'Screenshots' })
+    const user = await launchSignedIn({ location: '/backup/albums' })
+    await toggleSwitch('Screenshots')
+    setPermission('photos', 'limited')
+    await restartApp(BACKUP_LOCATION)
+
+    await toggleSwitch(PHOTOS)
+
+    await waitUntilUpToDate()
+    expect(await listBackedUpNames(user)).toEqual(['Lake.jpg'])
+  })
+
+  it('says that albums need full access', async () => {
+    setPermission('photos', 'limited')
+
+    await launchSignedIn({ location: '/backup/albums' })
+
+    expect(await screen.findByText('Albums need access to all photos')).toBeOnTheScreen()
+  })
+
+  it('does not observe the library while the job is off', async () => {
+    const subscribe = jest.fn(services.photoLibrary.subscribe)
+    services.photoLibrary = { ...services.photoLibrary, subscribe }
+
+    await launchSignedIn({ location: BACKUP_LOCATION })
+    await runJobs()
+
+    expect(subscribe).not.toHaveBeenCalled()
+  })
+
+  it('backs up a photo that is taken while the app is open', async () => {
+    const user = await startJob(PHOTOS)
+    await waitUntilUpToDate()
+
+    putPhoto('IMG_1.jpg')
+
+    await waitFor(async () => expect(await listBackedUpNames(user)).toEqual(['IMG_1.jpg']))
+  })
+
   it('stops with "Storage full"', async () => {
     const user = await server.createUser()
     await server.callControl('/quota', { phone: user.phone, quotaBytes: 5 })

@@ -13,8 +13,10 @@ export function AlbumsContainer(): ReactElement {
   const albumIds = useBackupSettings((settings) => settings.albumIds)
   const albums = useQuery({
     queryKey: [{ _id: 'libraryAlbums' }],
-    queryFn: async () =>
-      (await photoLibrary.getAccess()) === 'denied' ? 'denied' : photoLibrary.listAlbums(),
+    queryFn: async () => {
+      const access = await photoLibrary.getAccess()
+      return access === 'granted' ? photoLibrary.listAlbums() : access
+    },
     meta: { persist: false },
     networkMode: 'always',
     refetchOnWindowFocus: 'always',

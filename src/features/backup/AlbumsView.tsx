@@ -13,7 +13,7 @@ import { SwitchRow } from '@/components/ui/switch-row'
 import type { LibraryAlbum } from '@/device/photo-library'
 
 export interface AlbumsViewProps {
-  albums: LibraryAlbum[] | 'loading' | 'error' | 'denied'
+  albums: LibraryAlbum[] | 'loading' | 'error' | 'denied' | 'limited'
   /** Null means the whole library. */
   albumIds: string[] | null
   onChange: (albumIds: string[] | null) => void
@@ -79,6 +79,14 @@ export function AlbumsView(props: AlbumsViewProps): ReactElement {
               message={t('photoAccess.message')}
               onGrant={props.onGrantAccess}
               title={t('photoAccess.title')}
+            />
+          )}
+          {albums === 'limited' && (
+            <PermissionState
+              icon={Images}
+              message={t('limited.photos')}
+              onGrant={props.onGrantAccess}
+              title={t('albums.needsFullAccess')}
             />
           )}
         </Card>

@@ -24,4 +24,5 @@ export const fixtures = defineFixtures(AlbumsView, {
   loading: { ...props, albums: 'loading' },
   error: { ...props, albums: 'error' },
   denied: { ...props, albums: 'denied' },
+  limited: { ...props, albums: 'limited' },
 })

@@ -127,8 +127,9 @@ class BackupRunner {
   readonly schedulers: Record<JobKind, JobScheduler>
   private readonly unsubscribers: (() => void)[]
   private pauseReason?: PauseReason | 'starting' = 'starting'
+  private unsubscribeFromLibrary?: () => void
 
-  constructor(services: DeviceServices) {
+  constructor(private readonly services: DeviceServices) {
     const cleanUp = services.files.deletePath(EXPORT_DIRECTORY)
     this.schedulers = {
       photos: new JobScheduler('photos', services, cleanUp),
@@ -138,18 +139,27 @@ class BackupRunner {
     this.unsubscribers = [
       useNetworkStore.subscribe(() => this.applyNetworkRule()),
       useBackupSettings.subscribe((settings, previous) => this.applySettings(settings, previous)),
-      services.photoLibrary.subscribe(() => this.schedulers.photos.requestRun()),
       services.appLifecycle.subscribe((state) => {
         if (state === 'active') JOB_KINDS.forEach((kind) => this.schedulers[kind].requestRun())
       }),
     ]
+    this.setLibraryObserved(useBackupSettings.getState().photos)
     this.applyNetworkRule()
   }
 
   stop(): void {
     this.unsubscribers.forEach((unsubscribe) => unsubscribe())
+    this.setLibraryObserved(false)
     JOB_KINDS.forEach((kind) => this.schedulers[kind].stop())
     setOwnerPaused('backup', true)
+  }
+
+  /** Observing prompts for access on iOS, so it waits until the user turns the photo job on. */
+  private setLibraryObserved(isObserved: boolean): void {
+    this.unsubscribeFromLibrary?.()
+    this.unsubscribeFromLibrary = isObserved
+      ? this.services.photoLibrary.subscribe(() => this.schedulers.photos.requestRun())
+      : undefined
   }
 
   private applyNetworkRule(): void {
@@ -162,6 +172,7 @@ class BackupRunner {
 
   private applySettings(settings: BackupSettings, previous: BackupSettings): void {
     this.applyNetworkRule()
+    if (settings.photos !== previous.photos) this.setLibraryObserved(settings.photos)
     for (const kind of JOB_KINDS) {
       if (settings[kind] !== previous[kind]) this.schedulers[kind].restart()
     }

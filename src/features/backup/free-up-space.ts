@@ -7,6 +7,7 @@ import { sumSizes, withHashedContent } from './asset-content'
 import { checkHashes, listDeletedHashes } from './backup-hashes'
 import { getPhotoIndex, useBackupSettings } from './backup-store'
 import { isBackedUp } from './photo-index'
+import { getEffectiveAlbumIds } from './photo-job'
 
 /** The system asks the user once per batch. Android accepts at most 2,000 items in one request. */
 const DELETION_BATCH_SIZE = 1000
@@ -39,8 +40,10 @@ export interface FreeUpResult {
 
 export async function planFreeUp({ photoLibrary }: PhotoServices): Promise<SpacePlan> {
   const plan: SpacePlan = { removableAssets: [], unprotectedAssets: [], partialCount: 0 }
-  if ((await photoLibrary.getAccess()) === 'denied') return plan
-  const assets = await photoLibrary.listAssets(useBackupSettings.getState().albumIds)
+  const access = await photoLibrary.getAccess()
+  if (access === 'denied') return plan
+  const { albumIds } = useBackupSettings.getState()
+  const assets = await photoLibrary.listAssets(getEffectiveAlbumIds(albumIds, access))
   const deletedHashes = await listDeletedHashes()
   for (const asset of assets) {
     const entry = getPhotoIndex().getEntry(asset.id)

@@ -1,4 +1,5 @@
 import { getErrorCode, isTransientError } from '@/api/api-error'
+import type { Access } from '@/device/access'
 import type { LibraryAsset, PhotoLibrary } from '@/device/photo-library'
 import { throwIfAborted } from '@/lib/abort'
 
@@ -57,10 +58,15 @@ function isPending(
   return hasLocation && entry.limitation === 'locationStripped'
 }
 
+/** With limited access the user has chosen each item, and iOS refuses to list albums. */
+export function getEffectiveAlbumIds(albumIds: string[] | null, access: Access): string[] | null {
+  return access === 'limited' ? null : albumIds
+}
+
 /** Compares the library's metadata with the index. It reads no file content. */
-async function scanLibrary(job: PhotoJob, isLimited: boolean, signal: AbortSignal): Promise<Scan> {
+async function scanLibrary(job: PhotoJob, access: Access, signal: AbortSignal): Promise<Scan> {
   const { photoLibrary, index, albumIds } = job
-  const assets = await photoLibrary.listAssets(albumIds)
+  const assets = await photoLibrary.listAssets(getEffectiveAlbumIds(albumIds, access))
   const hasLocation = await photoLibrary.canReadLocation()
   throwIfAborted(signal)
   const scan: Scan = { pendingAssets: [], itemsDone: 0, itemsFailed: 0 }
@@ -73,7 +79,7 @@ async function scanLibrary(job: PhotoJob, isLimited: boolean, signal: AbortSigna
   scan.pendingAssets.sort((first, second) => second.capturedAtMs - first.capturedAtMs)
 
   // An asset outside the chosen albums or the permitted items may still exist, so its hashes stay.
-  const isWholeLibrary = albumIds === null && !isLimited
+  const isWholeLibrary = albumIds === null && access === 'granted'
   const listedIds = new Set(assets.map(({ id }) => id))
   const staleEntries = index
     .listEntries()
@@ -114,10 +120,9 @@ async function backUpAsset(
 export async function backUpPhotos(job: PhotoJob, run: JobRun): Promise<void> {
   const access = await job.photoLibrary.getAccess()
   if (access === 'denied') throw new JobInterruption('failed', 'accessDenied')
-  const isLimited = access === 'limited'
-  const { pendingAssets, ...counts } = await scanLibrary(job, isLimited, run.signal)
+  const { pendingAssets, ...counts } = await scanLibrary(job, access, run.signal)
   const itemsTotal = counts.itemsDone + counts.itemsFailed + pendingAssets.length
-  run.report({ ...counts, itemsTotal, isLimited })
+  run.report({ ...counts, itemsTotal, isLimited: access === 'limited' })
 
   const startedAtMs = Date.now()
   const queue = pendingAssets.values()

@@ -91,6 +91,7 @@ export const backup = {
     allHint: 'Includes new albums',
     heading: 'Albums',
     empty: 'This phone has no albums.',
+    needsFullAccess: 'Albums need access to all photos',
     noneChosen: 'No album is chosen, so no photos are backed up.',
   },
   timeline: {

@@ -74,6 +74,7 @@ export const backup: Translation<'backup'> = {
     allHint: '包括以后新建的相册',
     heading: '相册',
     empty: '这部手机上没有相册。',
+    needsFullAccess: '选择相册需要访问全部照片',
     noneChosen: '未选择相册，不会备份任何照片。',
   },
   timeline: {
