@@ -15,6 +15,8 @@ export interface SimulatedPhoto extends LibraryAsset {
   isPartial?: boolean
   isInCloud?: boolean
   isUnreadable?: boolean
+  /** A deletion skips it without an error. */
+  isUndeletable?: boolean
   /** The app sees it under limited access too. */
   isSelected?: boolean
 }
@@ -93,7 +95,9 @@ export const standInPhotoLibrary: PhotoLibrary = {
   },
   deleteAssets: async (assetIds) => {
     if (getState().declinesDeletion) throw new Error('the user declined the deletion')
-    setState(({ photos }) => ({ photos: photos.filter(({ id }) => !assetIds.includes(id)) }))
+    setState(({ photos }) => ({
+      photos: photos.filter(({ id, isUndeletable }) => isUndeletable || !assetIds.includes(id)),
+    }))
   },
   saveFile: async (path) => {
     const name = path.slice(path.lastIndexOf('/') + 1)

@@ -208,3 +208,14 @@ it('reports nothing as freed when the user declines the system’s prompt', asyn
     interruption: 'declined',
   })
 })
+
+it('does not count an item that the system failed to delete', async () => {
+  await backUpTwoPhotos({ isUndeletable: true })
+
+  expect(await removeAllPhotos()).toEqual({
+    removedCount: 1,
+    freedBytes: 19,
+    keptCount: 0,
+    interruption: 'declined',
+  })
+})

@@ -34,7 +34,7 @@ export interface FreeUpResult {
   freedBytes: number
   /** How many could not be confirmed. */
   keptCount: number
-  /** Why it ended early. `declined` covers every refusal by the system. */
+  /** Why it did not finish. `declined` covers every refusal by the system. */
   interruption?: 'cancelled' | 'declined' | 'checkFailed'
 }
 
@@ -95,6 +95,15 @@ async function selectConfirmed(
   )
 }
 
+/** Before Android 11, a deletion resolves even when some of its files could not be deleted. */
+async function selectRemoved(
+  { photoLibrary }: PhotoServices,
+  assets: BackedUpAsset[],
+): Promise<BackedUpAsset[]> {
+  const remainingIds = new Set((await photoLibrary.listAssets(null)).map(({ id }) => id))
+  return assets.filter(({ id }) => !remainingIds.has(id))
+}
+
 /**
  * Deletes those of `assets` that it can confirm. For each batch it hashes every resource again, then
  * asks the server, then looks for changes in the library, and deletes right after that.
@@ -123,9 +132,11 @@ export async function freeUpSpace(
     } catch {
       return { ...result, interruption: 'declined' }
     }
-    result.removedCount += confirmedAssets.length
-    result.freedBytes += sumSizes(confirmedAssets)
+    const removedAssets = await selectRemoved(services, confirmedAssets)
+    result.removedCount += removedAssets.length
+    result.freedBytes += sumSizes(removedAssets)
     result.keptCount += batch.length - confirmedAssets.length
+    if (removedAssets.length < confirmedAssets.length) result.interruption = 'declined'
 
     // The index was wrong about the readable assets that stay, so the next run examines them again.
     await getPhotoIndex().removeEntries(hashedAssets.map(({ id }) => id))
