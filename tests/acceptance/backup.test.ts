@@ -298,6 +298,18 @@ describe('contacts', () => {
     expect(await listBackedUpFiles(user, 'backup_contact')).toHaveLength(1)
   })
 
+  it('writes a new snapshot when the last one was deleted from the drive', async () => {
+    useAddressBookState.setState({ contacts: [linWei] })
+    const user = await startJob('Contacts')
+    await waitUntilUpToDate()
+    const [file] = await listBackedUpFiles(user, 'backup_contact')
+    await deleteFile({ client: user.client, path: { id: file!.id } })
+
+    await runJobs()
+
+    expect(await listBackedUpFiles(user, 'backup_contact')).toHaveLength(1)
+  })
+
   it('restores only the missing contacts', async () => {
     useAddressBookState.setState({ contacts: [linWei, chenJing] })
     await startJob('Contacts')

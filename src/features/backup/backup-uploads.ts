@@ -47,13 +47,13 @@ export function waitUntilFinished(id: string, signal: AbortSignal): Promise<Queu
   })
 }
 
-/** Resolves once the server has verified the file. The server derives its type from its name. */
+/** Resolves to the file's ID once the server has verified it. Its name determines its type. */
 export async function uploadResource(
   files: FileStorage,
   { path, name, sha256 }: Omit<HashedResource, 'sizeBytes'>,
   target: UploadTarget,
   signal: AbortSignal,
-): Promise<void> {
+): Promise<string> {
   throwIfAborted(signal)
   const earlierUpload = listUploads('backup').find(
     (upload) => upload.sha256 === sha256 && upload.target.source === target.source,
@@ -73,7 +73,7 @@ export async function uploadResource(
   })
   const upload = await waitUntilFinished(id, signal)
   await removeUpload(id)
-  if (upload?.state === 'done') return
+  if (upload?.state === 'done') return upload.fileId ?? id
   if (upload?.errorCode === 'storageFull') throw new JobInterruption('failed', 'storageFull')
   throw new UploadFailure(upload?.errorCode ?? 'unknown')
 }

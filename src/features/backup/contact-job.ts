@@ -1,7 +1,8 @@
 import { format } from 'date-fns/format'
 
+import { getErrorCode } from '@/api/api-error'
 import { createFetch } from '@/api/client'
-import { downloadFile, listTimeline } from '@/api/generated'
+import { downloadFile, getFileDetails, listTimeline } from '@/api/generated'
 import type { AddressBook, Contact } from '@/device/address-book'
 import type { DeviceServices } from '@/device/services'
 import { throwIfAborted } from '@/lib/abort'
@@ -16,8 +17,8 @@ import { formatVCards, parseVCards } from './vcard'
 const SNAPSHOT_PATH = `${EXPORT_DIRECTORY}/contacts.vcf`
 const DOWNLOAD_TIMEOUT_MS = 120_000
 
-/** The hash of the contacts, without a revision time, that this phone last saw backed up. */
-const useLastSnapshot = createUserStore('lastContactSnapshot', { sha256: '' })
+/** The hash of the contacts, without a revision time, that this phone last saw in `fileId`. */
+const useLastSnapshot = createUserStore('lastContactSnapshot', { sha256: '', fileId: '' })
 
 async function downloadSnapshot(id: string, signal?: AbortSignal): Promise<Contact[]> {
   const fetch = createFetch(DOWNLOAD_TIMEOUT_MS)
@@ -25,11 +26,23 @@ async function downloadSnapshot(id: string, signal?: AbortSignal): Promise<Conta
   return parseVCards(String(data))
 }
 
-/** After a reinstall, only the server knows what the last snapshot holds. */
-async function isLatestSnapshot(cards: string, signal: AbortSignal): Promise<boolean> {
+/** Without an answer from the server, the last snapshot counts as still in the drive. */
+async function isStillBackedUp(contentHash: string, signal: AbortSignal): Promise<boolean> {
+  const { sha256, fileId } = useLastSnapshot.getState()
+  if (sha256 !== contentHash) return false
+  return getFileDetails({ path: { id: fileId }, signal }).then(
+    () => true,
+    (error: unknown) => getErrorCode(error) !== 'notFound',
+  )
+}
+
+/** Finds the latest snapshot if it holds `cards`. After a reinstall, only the server knows it. */
+async function findSnapshotId(cards: string, signal: AbortSignal): Promise<string | null> {
   const { data } = await listTimeline({ query: { source: 'backup_contact', limit: 1 }, signal })
   const [latestFile] = data.items
-  return !!latestFile && formatVCards(await downloadSnapshot(latestFile.id, signal)) === cards
+  if (!latestFile) return null
+  const latestCards = formatVCards(await downloadSnapshot(latestFile.id, signal))
+  return latestCards === cards ? latestFile.id : null
 }
 
 /** Writes a dated snapshot when the contacts differ from the last one. */
@@ -47,7 +60,7 @@ export async function backUpContacts(
   const contacts = await addressBook.listContacts()
   const cards = formatVCards(contacts)
   const contentHash = await writeSnapshot(cards)
-  const hasChanged = contacts.length > 0 && contentHash !== useLastSnapshot.getState().sha256
+  const hasChanged = contacts.length > 0 && !(await isStillBackedUp(contentHash, run.signal))
   const itemsTotal = contacts.length
   run.report({
     itemsTotal,
@@ -58,16 +71,17 @@ export async function backUpContacts(
   if (!hasChanged) return
 
   run.requireConnection()
-  if (!(await isLatestSnapshot(cards, run.signal))) {
+  let fileId = await findSnapshotId(cards, run.signal)
+  if (!fileId) {
     // Without the time, the drive would refuse a return to earlier contacts as a duplicate file.
     const now = new Date()
     const sha256 = await writeSnapshot(formatVCards(contacts, now.toISOString()))
     const name = `Contacts ${format(now, 'yyyy-MM-dd HH.mm')}.vcf`
     const resource = { path: SNAPSHOT_PATH, name, sha256 }
-    await uploadResource(files, resource, { source: 'backup_contact' }, run.signal)
+    fileId = await uploadResource(files, resource, { source: 'backup_contact' }, run.signal)
   }
   throwIfAborted(run.signal)
-  useLastSnapshot.setState({ sha256: contentHash })
+  useLastSnapshot.setState({ sha256: contentHash, fileId })
   run.report({ itemsDone: itemsTotal })
 }
 
