@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { createUpload, deleteFile, emptyTrash, uploadPart } from '@/api/generated'
 import { useBackupSettings } from '@/features/backup/backup-store'
 import { freeUpSpace, planFreeUp } from '@/features/backup/free-up-space'
+import { trashFiles } from '@/features/drive/drive-mutations'
 
 import {
   putPhoto,
@@ -40,6 +41,8 @@ async function removeAllPhotos(
     onAssetChecked,
   })
 }
+
+afterEach(() => jest.restoreAllMocks())
 
 it('shows what it frees, warns about iCloud, and removes the items after a confirmation', async () => {
   await backUpTwoPhotos()
@@ -181,6 +184,19 @@ describe('Free up space keeps', () => {
   it('every item when the server cannot be asked', async () => {
     await backUpTwoPhotos()
     await setNetwork('offline')
+
+    expect((await removeAllPhotos()).interruption).toBe('checkFailed')
+    expect(listPhonePhotos()).toEqual(['Doubtful.jpg', 'Safe.jpg'])
+  })
+
+  it('every item while a drive deletion on this phone is unsent', async () => {
+    const user = await backUpTwoPhotos()
+    const sendRequest = services.network.fetch
+    jest.spyOn(services.network, 'fetch').mockImplementation(async (input, init) => {
+      if ((input as Request).url.endsWith('/drive/delete')) throw new Error('connection reset')
+      return sendRequest(input, init)
+    })
+    trashFiles(await listBackedUpFiles(user))
 
     expect((await removeAllPhotos()).interruption).toBe('checkFailed')
     expect(listPhonePhotos()).toEqual(['Doubtful.jpg', 'Safe.jpg'])
