@@ -332,20 +332,6 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/BackupHashPage'}
         default: {$ref: '#/components/responses/Problem'}
-  /backup/hashes/forget:
-    post:
-      operationId: forgetBackupHashes
-      summary: Let deleted photos be backed up again
-      tags: [backup]
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: {$ref: '#/components/schemas/BackupHashes'}
-      responses:
-        '204':
-          description: The hashes are no longer reported as deleted.
-        default: {$ref: '#/components/responses/Problem'}
   /bills:
     get:
       operationId: listBills
