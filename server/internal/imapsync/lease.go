@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"dialpost.example/server/internal/event"
+	"dialpost.example/server/internal/job"
 	"dialpost.example/server/internal/mail"
 	"dialpost.example/server/internal/provider"
 )
@@ -25,9 +26,6 @@ const (
 	claimBatchSize = 200
 	releaseTimeout = 3 * time.Second
 )
-
-// retryDelays follow the first, second and every later consecutive failure.
-var retryDelays = []time.Duration{30 * time.Second, 2 * time.Minute, 10 * time.Minute}
 
 var errLeaseLost = errors.New("account lease is no longer held")
 
@@ -166,7 +164,7 @@ func (s *Service) recordFailure(ctx context.Context, held lease, account mail.Ac
 		if provider.IsLoginRefused(syncErr) {
 			return suspendAccount(tx, account.ID)
 		}
-		retryDelay = retryDelays[min(failureCounts[0], len(retryDelays))-1]
+		retryDelay = job.GetRetryDelay(failureCounts[0])
 		err = held.selectAccount(tx).Updates(map[string]any{"lease_id": nil, "claimable_at": s.Clock.Now().Add(retryDelay)}).Error
 		if _, isConnectError := errors.AsType[*provider.ConnectError](syncErr); err != nil || !isConnectError {
 			return err

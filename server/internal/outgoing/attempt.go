@@ -8,6 +8,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"dialpost.example/server/internal/job"
 )
 
 const (
@@ -18,9 +20,6 @@ const (
 	leaseDuration = time.Minute
 	retryPeriod   = 24 * time.Hour
 )
-
-// retryDelays is the backoff after consecutive temporary failures. The last delay repeats.
-var retryDelays = []time.Duration{30 * time.Second, 2 * time.Minute, 10 * time.Minute}
 
 var errStaleVersion = errors.New("another worker or the user changed the send")
 
@@ -41,8 +40,8 @@ func (s *Service) attemptSend(ctx context.Context, sendID uuid.UUID) error {
 			delivery.State, delivery.Reason = deliveryFailed, ReasonUnreachable
 		}
 	}
-	send.settle(now.Add(retryDelays[min(send.RetryCount, len(retryDelays)-1)]))
 	send.RetryCount++
+	send.settle(now.Add(job.GetRetryDelay(send.RetryCount)))
 	// The outcome is recorded during a shutdown too, or a delivered mail would be left uncertain.
 	ctx = context.WithoutCancel(ctx)
 	if err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error { return saveSend(tx, send) }); err != nil {
