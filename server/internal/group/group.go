@@ -5,7 +5,6 @@ package group
 import (
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
 	"strings"
 	"time"
 
@@ -15,6 +14,7 @@ import (
 
 	"dialpost.example/server/internal/apperror"
 	"dialpost.example/server/internal/database"
+	"dialpost.example/server/internal/encryption"
 	"dialpost.example/server/internal/event"
 )
 
@@ -192,8 +192,7 @@ func (g *Group) generateInviteCode() {
 }
 
 func hashInviteCode(code string) []byte {
-	digest := sha256.Sum256([]byte(strings.ToUpper(code)))
-	return digest[:]
+	return encryption.HashToken(strings.ToUpper(code))
 }
 
 func normalizeName(name string) (string, error) {

@@ -3,7 +3,6 @@ package operator
 import (
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
 	"errors"
 	"net/netip"
 	"strings"
@@ -13,6 +12,7 @@ import (
 	"gorm.io/gorm"
 
 	"dialpost.example/server/internal/apperror"
+	"dialpost.example/server/internal/encryption"
 	"dialpost.example/server/internal/ratelimit"
 )
 
@@ -56,7 +56,7 @@ func (s *Service) SignIn(ctx context.Context, name, password string, clientIP ne
 	}
 
 	token := rand.Text()
-	row := session{TokenHash: hashToken(token), OperatorName: name, ExpiresAt: s.Clock.Now().Add(SessionLifetime)}
+	row := session{TokenHash: encryption.HashToken(token), OperatorName: name, ExpiresAt: s.Clock.Now().Add(SessionLifetime)}
 	if err := s.DB.WithContext(ctx).Create(&row).Error; err != nil {
 		return "", err
 	}
@@ -65,7 +65,7 @@ func (s *Service) SignIn(ctx context.Context, name, password string, clientIP ne
 
 // Authenticate returns the name of the operator whose session token is given.
 func (s *Service) Authenticate(ctx context.Context, token string) (string, error) {
-	row, err := gorm.G[session](s.DB).Where("token_hash = ? AND expires_at > ?", hashToken(token), s.Clock.Now()).Take(ctx)
+	row, err := gorm.G[session](s.DB).Where("token_hash = ? AND expires_at > ?", encryption.HashToken(token), s.Clock.Now()).Take(ctx)
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return "", errNoSession
 	}
@@ -74,15 +74,10 @@ func (s *Service) Authenticate(ctx context.Context, token string) (string, error
 
 // SignOut ends the session of token.
 func (s *Service) SignOut(ctx context.Context, token string) error {
-	return s.DB.WithContext(ctx).Delete(&session{}, "token_hash = ?", hashToken(token)).Error
+	return s.DB.WithContext(ctx).Delete(&session{}, "token_hash = ?", encryption.HashToken(token)).Error
 }
 
 // DeleteExpired removes the sessions that have expired.
 func (s *Service) DeleteExpired(ctx context.Context) error {
 	return s.DB.WithContext(ctx).Delete(&session{}, "expires_at <= ?", s.Clock.Now()).Error
-}
-
-func hashToken(token string) []byte {
-	hash := sha256.Sum256([]byte(token))
-	return hash[:]
 }

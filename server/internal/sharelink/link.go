@@ -4,7 +4,6 @@ package sharelink
 import (
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
 	"time"
 
 	"github.com/google/uuid"
@@ -13,6 +12,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"dialpost.example/server/internal/database"
+	"dialpost.example/server/internal/encryption"
 	"dialpost.example/server/internal/event"
 	"dialpost.example/server/internal/mail"
 )
@@ -79,7 +79,7 @@ func (s *Service) ShareFile(ctx context.Context, userID, fileID uuid.UUID, lifet
 func (s *Service) saveLink(ctx context.Context, link Link, targetColumn string, lifetime time.Duration) (Link, error) {
 	now := s.Clock.Now()
 	link.ID, link.Token, link.ExpiresAt = uuid.New(), rand.Text(), now.Add(lifetime)
-	link.TokenHash = hashToken(link.Token)
+	link.TokenHash = encryption.HashToken(link.Token)
 	err := s.DB.WithContext(ctx).Clauses(clause.Returning{}, clause.OnConflict{
 		Columns: []clause.Column{{Name: targetColumn}, {Name: "user_id"}},
 		DoUpdates: clause.Assignments(map[string]any{
@@ -147,9 +147,4 @@ func (s *Service) DeleteExpired(ctx context.Context) error {
 
 func (s *Service) formatURL(link Link) string {
 	return s.PublicURL + "/s/" + link.Token
-}
-
-func hashToken(token string) []byte {
-	hash := sha256.Sum256([]byte(token))
-	return hash[:]
 }

@@ -5,6 +5,7 @@ import (
 
 	"dialpost.example/server/internal/apperror"
 	"dialpost.example/server/internal/database"
+	"dialpost.example/server/internal/encryption"
 	"dialpost.example/server/internal/mail"
 )
 
@@ -41,7 +42,7 @@ func (s *Service) resolveToken(ctx context.Context, token string) (content, erro
 
 func (s *Service) loadContent(ctx context.Context, token string) (content, error) {
 	var link Link
-	err := s.DB.WithContext(ctx).Where("token_hash = ? AND expires_at > ?", hashToken(token), s.Clock.Now()).Take(&link).Error
+	err := s.DB.WithContext(ctx).Where("token_hash = ? AND expires_at > ?", encryption.HashToken(token), s.Clock.Now()).Take(&link).Error
 	if err != nil {
 		return content{}, database.MapNotFound(err, "link")
 	}
