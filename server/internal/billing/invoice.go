@@ -71,10 +71,7 @@ func (s *Service) createPDFFile(ctx context.Context, userID uuid.UUID, name stri
 		return drive.File{}, err
 	}
 	request := drive.NewFile{Name: name, Mime: "application/pdf"}
-	file, err := s.Drive.CreateFromBlob(ctx, userID, request, stored)
-	if refusal, ok := errors.AsType[*apperror.Error](err); ok && refusal.Is(drive.ErrDuplicateFile) {
-		return s.Drive.GetContentFile(ctx, userID, refusal.ExistingID)
-	}
+	file, err := s.Drive.EnsureFromBlob(ctx, userID, request, stored)
 	if errors.Is(err, quota.ErrStorageFull) {
 		// A full drive must not keep a customer from an invoice.
 		request.Area = drive.AreaInternal

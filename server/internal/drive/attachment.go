@@ -2,7 +2,6 @@ package drive
 
 import (
 	"context"
-	"errors"
 	"slices"
 
 	"github.com/google/uuid"
@@ -72,9 +71,5 @@ func (s *Service) saveAttachment(ctx context.Context, userID uuid.UUID, attachme
 		return File{}, err
 	}
 	request := NewFile{Name: attachment.Name, Mime: attachment.MIME, Source: SourceAttachment, ParentID: parentID}
-	file, err := s.CreateFromBlob(ctx, userID, request, content)
-	if refusal, ok := errors.AsType[*apperror.Error](err); ok && refusal.Is(ErrDuplicateFile) {
-		return getFile(s.DB.WithContext(ctx), userID, refusal.ExistingID)
-	}
-	return file, err
+	return s.EnsureFromBlob(ctx, userID, request, content)
 }

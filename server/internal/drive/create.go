@@ -4,11 +4,13 @@ import (
 	"bytes"
 	"cmp"
 	"context"
+	"errors"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"dialpost.example/server/internal/apperror"
 	"dialpost.example/server/internal/blob"
 	"dialpost.example/server/internal/quota"
 )
@@ -57,6 +59,15 @@ func (s *Service) CreateFromBlob(ctx context.Context, userID uuid.UUID, request 
 		return File{}, err
 	}
 	return getFile(db, userID, file.ID)
+}
+
+// EnsureFromBlob is CreateFromBlob that returns the existing file when the folder already holds content.
+func (s *Service) EnsureFromBlob(ctx context.Context, userID uuid.UUID, request NewFile, content blob.Blob) (File, error) {
+	file, err := s.CreateFromBlob(ctx, userID, request, content)
+	if refusal, ok := errors.AsType[*apperror.Error](err); ok && refusal.Is(ErrDuplicateFile) {
+		return getFile(s.DB.WithContext(ctx), userID, refusal.ExistingID)
+	}
+	return file, err
 }
 
 // Copy adds a file that shares the content of a file that the user can read. A zero copyID means a new one.
