@@ -16,6 +16,8 @@ import (
 	"golang.org/x/text/unicode/norm"
 	"golang.org/x/text/width"
 	"gorm.io/gorm"
+
+	"dialpost.example/server/internal/textformat"
 )
 
 const (
@@ -55,7 +57,7 @@ func normalizeName(name string) string {
 		return "_"
 	}
 	stem, extension := splitExtension(name)
-	return truncateText(stem, maxNameLength-len([]rune(extension))) + extension
+	return textformat.Truncate(stem, maxNameLength-len([]rune(extension))) + extension
 }
 
 // normalizeMime returns a media type without parameters, from the name if mimeType says nothing.
@@ -76,11 +78,6 @@ func splitExtension(name string) (stem, extension string) {
 		return name, ""
 	}
 	return strings.TrimSuffix(name, extension), extension
-}
-
-func truncateText(text string, maxLength int) string {
-	characters := []rune(text)
-	return string(characters[:min(len(characters), maxLength)])
 }
 
 // foldName returns the form in which names are compared and searched: it ignores case and width.
@@ -113,7 +110,7 @@ func assignFreeName(tx *gorm.DB, file *File) error {
 	if file.IsFolder {
 		stem, extension = file.Name, ""
 	}
-	stem = truncateText(stem, maxNameLength-maxNumberLength-len([]rune(extension)))
+	stem = textformat.Truncate(stem, maxNameLength-maxNumberLength-len([]rune(extension)))
 
 	// In byte order, the names that start with "stem (" lie between that text and "stem )".
 	const siblings = "SELECT folded_name FROM files WHERE container_id = @container AND area = 'drive' AND state = 'active' AND id <> @id"

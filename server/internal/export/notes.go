@@ -12,6 +12,7 @@ import (
 	"github.com/google/uuid"
 
 	"dialpost.example/server/internal/note"
+	"dialpost.example/server/internal/textformat"
 )
 
 const maxTitleLength = 50
@@ -41,7 +42,7 @@ func (s *Service) addNotes(ctx context.Context, userID uuid.UUID, archive *zip.W
 
 // formatNoteFileName ends with the note's ID, which keeps notes of one title apart.
 func formatNoteFileName(row note.Note) string {
-	title := []rune(nonWordPattern.ReplaceAllString(row.Title, " "))
-	words := strings.Fields(row.CreatedAt.Format(time.DateOnly) + " " + string(title[:min(len(title), maxTitleLength)]))
+	title := textformat.Truncate(nonWordPattern.ReplaceAllString(row.Title, " "), maxTitleLength)
+	words := strings.Fields(row.CreatedAt.Format(time.DateOnly) + " " + title)
 	return strings.Join(append(words, row.ID.String()), " ") + ".txt"
 }

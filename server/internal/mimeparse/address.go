@@ -3,6 +3,8 @@ package mimeparse
 import (
 	"regexp"
 	"strings"
+
+	"dialpost.example/server/internal/textformat"
 )
 
 const (
@@ -85,7 +87,7 @@ func (m *mailboxTokens) build() Address {
 	} else if comment != "" {
 		name += " " + comment
 	}
-	return Address{Name: truncate(name, maxNameLength), Address: truncate(address, maxAddressLength)}
+	return Address{Name: textformat.Truncate(name, maxNameLength), Address: textformat.Truncate(address, maxAddressLength)}
 }
 
 // cutBareAddress takes the last word with an "@" out of phrase.

@@ -6,6 +6,8 @@ import (
 	"strings"
 
 	"github.com/gabriel-vasile/mimetype"
+
+	"dialpost.example/server/internal/textformat"
 )
 
 const (
@@ -64,11 +66,11 @@ func cleanFileName(fileName string) string {
 	if strings.Trim(fileName, ".") == "" {
 		return ""
 	}
-	if truncate(fileName, maxFileNameLength) == fileName {
+	if textformat.Truncate(fileName, maxFileNameLength) == fileName {
 		return fileName
 	}
-	extension := truncate(path.Ext(fileName), maxExtensionLength)
-	return truncate(fileName, maxFileNameLength-len(extension)) + extension
+	extension := textformat.Truncate(path.Ext(fileName), maxExtensionLength)
+	return textformat.Truncate(fileName, maxFileNameLength-len(extension)) + extension
 }
 
 // buildDefaultName names an attached mail after its subject, and any other part after its type.

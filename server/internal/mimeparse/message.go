@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"dialpost.example/server/internal/mailhtml"
+	"dialpost.example/server/internal/textformat"
 )
 
 const (
@@ -63,7 +64,7 @@ func decodeHeader(header textproto.MIMEHeader, charset string) *Message {
 	}
 	return &Message{
 		Header:     header,
-		Subject:    truncate(cleanLine(decodeWords(getField("Subject"))), maxSubjectLength),
+		Subject:    textformat.Truncate(cleanLine(decodeWords(getField("Subject"))), maxSubjectLength),
 		From:       getFirst(append(getAddresses("From"), getAddresses("Sender")...)),
 		To:         getAddresses("To"),
 		Cc:         getAddresses("Cc"),

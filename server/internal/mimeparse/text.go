@@ -5,6 +5,8 @@ import (
 	"unicode"
 
 	"golang.org/x/text/unicode/norm"
+
+	"dialpost.example/server/internal/textformat"
 )
 
 const maxSnippetLength = 160
@@ -21,17 +23,6 @@ func cleanLine(text string) string {
 	return norm.NFC.String(strings.Join(strings.Fields(visible), " "))
 }
 
-// truncate returns the first maxLength characters of text.
-func truncate(text string, maxLength int) string {
-	for offset := range text {
-		if maxLength == 0 {
-			return text[:offset]
-		}
-		maxLength--
-	}
-	return text
-}
-
 // fillerRemover removes the invisible characters with which newsletters pad their preview text.
 var fillerRemover = strings.NewReplacer("\u200B", "", "\u200C", "", "\u034F", "", "\u00AD", "", "\uFEFF", "", " \u200D", "")
 
@@ -40,7 +31,7 @@ func BuildSnippet(text string) string {
 	const maxLineLength = 4000
 	var snippet strings.Builder
 	for line := range strings.Lines(text) {
-		line = cleanLine(fillerRemover.Replace(truncate(line, maxLineLength)))
+		line = cleanLine(fillerRemover.Replace(textformat.Truncate(line, maxLineLength)))
 		if !strings.HasPrefix(line, ">") && strings.Trim(line, "-=_*~ ") != "" {
 			snippet.WriteString(line + " ")
 		}
@@ -49,9 +40,9 @@ func BuildSnippet(text string) string {
 		}
 	}
 	if snippet.Len() == 0 {
-		snippet.WriteString(cleanLine(truncate(text, maxLineLength)))
+		snippet.WriteString(cleanLine(textformat.Truncate(text, maxLineLength)))
 	}
-	return strings.TrimSpace(truncate(snippet.String(), maxSnippetLength))
+	return strings.TrimSpace(textformat.Truncate(snippet.String(), maxSnippetLength))
 }
 
 // unwrapFlowed joins the soft line breaks of format=flowed text (RFC 3676). deletesSpace is the

@@ -11,13 +11,14 @@ import (
 
 	"dialpost.example/server/internal/apperror"
 	"dialpost.example/server/internal/sharelink"
+	"dialpost.example/server/internal/textformat"
 )
 
 const (
 	fileLinkLifetime = 30 * 24 * time.Hour
 	// The recipient's language is unknown, so the text is in both of the product's languages.
 	fileLinkFormat = `<div style="margin-top:12px;padding:12px;border:1px solid #ccc;border-radius:8px">` +
-		`<a href="%s">%s</a> (%.1f MB)<br>Available until / 有效期至 %s</div>`
+		`<a href="%s">%s</a> (%s)<br>Available until / 有效期至 %s</div>`
 )
 
 // shareLinkedFiles creates a drive link for each of attachments, and returns the HTML that lists them.
@@ -32,7 +33,7 @@ func (s *Service) shareLinkedFiles(ctx context.Context, userID uuid.UUID, attach
 			return "", err
 		}
 		fmt.Fprintf(&linksHTML, fileLinkFormat, html.EscapeString(link.URL), html.EscapeString(attachment.Name),
-			float64(attachment.SizeBytes)/(1<<20), link.ExpiresAt.Format(time.DateOnly))
+			textformat.FormatSize(attachment.SizeBytes), link.ExpiresAt.Format(time.DateOnly))
 	}
 	return linksHTML.String(), nil
 }

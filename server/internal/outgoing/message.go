@@ -18,6 +18,7 @@ import (
 
 	"dialpost.example/server/internal/mail"
 	"dialpost.example/server/internal/mailhtml"
+	"dialpost.example/server/internal/textformat"
 )
 
 const (
@@ -125,7 +126,7 @@ func copyBlob(writer io.Writer, blobID uuid.UUID, openBlob blobOpener) error {
 
 // buildFileHeader names the file twice: by RFC 2231, and by the RFC 2047 name parameter that QQ Mail requires.
 func buildFileHeader(file messageFile) textproto.MIMEHeader {
-	name := fmt.Sprintf("%.*s", maxFileNameRuneCount, toSingleLine(file.Name))
+	name := textformat.Truncate(toSingleLine(file.Name), maxFileNameRuneCount)
 	mediaType, _, err := mime.ParseMediaType(file.MIME)
 	// RFC 2045, section 6.4, forbids base64 for composite types.
 	if err != nil || !strings.Contains(mediaType, "/") ||

@@ -13,6 +13,7 @@ import (
 	"time"
 
 	"dialpost.example/server/internal/mail"
+	"dialpost.example/server/internal/textformat"
 	"dialpost.example/server/internal/webtheme"
 )
 
@@ -70,7 +71,7 @@ func (s *Service) RenderPage(ctx context.Context, token string, options PageOpti
 	view := pageView{Text: text, Expiry: fmt.Sprintf(text.ExpiryFormat, formatTime(shared.link.ExpiresAt, text))}
 	for index, file := range shared.files {
 		view.Files = append(view.Files, fileView{
-			Name: file.Name, Extension: formatExtension(file.Name), Size: formatSize(file.SizeBytes),
+			Name: file.Name, Extension: formatExtension(file.Name), Size: textformat.FormatSize(file.SizeBytes),
 			URL: fmt.Sprintf("%s/files/%d", s.formatURL(shared.link), index),
 		})
 	}
@@ -144,17 +145,4 @@ func formatExtension(name string) string {
 		return strings.ToUpper(extension)
 	}
 	return ""
-}
-
-func formatSize(sizeBytes int64) string {
-	switch size := float64(sizeBytes); {
-	case sizeBytes < 1<<10:
-		return fmt.Sprintf("%d B", sizeBytes)
-	case sizeBytes < 1<<20:
-		return fmt.Sprintf("%.0f KB", size/(1<<10))
-	case sizeBytes < 1<<30:
-		return fmt.Sprintf("%.1f MB", size/(1<<20))
-	default:
-		return fmt.Sprintf("%.1f GB", size/(1<<30))
-	}
 }
