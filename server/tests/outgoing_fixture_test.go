@@ -1,8 +1,6 @@
 package tests
 
 import (
-	"crypto/sha256"
-	"encoding/hex"
 	"fmt"
 	"slices"
 	"testing"
@@ -117,14 +115,10 @@ func (a author) receiveMail(raw string) generated.Mail {
 // uploadFile stores content in area, which is "temporary" or "drive".
 func (a author) uploadFile(area, name string, content []byte) generated.OutgoingAttachment {
 	a.t.Helper()
-	id, hash := uuid.New(), sha256.Sum256(content)
-	requireSuccess(a.t, a.Client, "POST /files", object{
-		"id": id, "area": area, "name": name, "mime": "application/pdf", "sizeBytes": len(content), "sha256": hex.EncodeToString(hash[:]),
-	})
-	for index, part := range slices.Collect(slices.Chunk(content, 8<<20)) {
-		requireSuccess(a.t, a.Client, fmt.Sprintf("PUT /files/%s/parts/%d", id, index+1), part)
-	}
-	requireSuccess(a.t, a.Client, fmt.Sprintf("POST /files/%s/complete", id), nil)
+	request := apiclient.DescribeUpload(name, content)
+	request.Area, request.Mime = new(generated.FileArea(area)), "application/pdf"
+	file, err := a.UploadFile(a.t.Context(), request, content)
+	require.NoError(a.t, err)
 	origin := map[string]generated.AttachmentOrigin{"temporary": "upload", "drive": "drive"}[area]
-	return generated.OutgoingAttachment{ID: id, Origin: origin, Name: name, Mime: "application/pdf", SizeBytes: int64(len(content))}
+	return generated.OutgoingAttachment{ID: file.ID, Origin: origin, Name: name, Mime: "application/pdf", SizeBytes: int64(len(content))}
 }
