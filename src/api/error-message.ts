@@ -1,3 +1,4 @@
+import { showToast } from '@/components/ui/toast-store'
 import * as english from '@/i18n/en'
 import { i18n } from '@/i18n/i18n'
 import type { Resources } from '@/i18n/translation'
@@ -20,4 +21,8 @@ export function getErrorMessage(
     (namespace) => `${namespace}:errors.${error.code}`,
   )
   return i18n.t(keys, { defaultValue, replace: error.problem })
+}
+
+export function showErrorToast(error: unknown, preferredNamespace?: keyof Resources): void {
+  showToast({ message: getErrorMessage(error, preferredNamespace) })
 }

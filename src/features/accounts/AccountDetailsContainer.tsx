@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { createFetch } from '@/api/client'
-import { getErrorMessage } from '@/api/error-message'
+import { getErrorMessage, showErrorToast } from '@/api/error-message'
 import {
   listAccountsOptions,
   removeAccountMutation,
@@ -45,7 +45,7 @@ export function AccountDetailsContainer({ accountId }: { accountId: string }): R
       guard.leave(router.back)
       void invalidateTopic('accounts')
     },
-    onError: (error) => showToast({ message: getErrorMessage(error, 'accounts') }),
+    onError: (error) => showErrorToast(error, 'accounts'),
   })
 
   async function removeAfterConfirmation(address: string): Promise<void> {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 
-import { getErrorMessage } from '@/api/error-message'
+import { showErrorToast } from '@/api/error-message'
 import { type Account, syncAccount } from '@/api/generated'
 import { listAccountsOptions } from '@/api/generated/@tanstack/react-query.gen'
 import { queryClient } from '@/api/query-client'
@@ -21,7 +21,7 @@ export async function retryAccount({ id }: Account): Promise<void> {
     await syncAccount({ path: { id } })
     showToast({ message: i18n.t('accounts:checking') })
   } catch (error) {
-    showToast({ message: getErrorMessage(error, 'accounts') })
+    showErrorToast(error, 'accounts')
   }
 }
 

@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query'
 
-import { getErrorMessage } from '@/api/error-message'
+import { showErrorToast } from '@/api/error-message'
 import { claimPerk, saveInvoicePdf } from '@/api/generated'
 import { listPerksOptions } from '@/api/generated/@tanstack/react-query.gen'
 import { invalidateTopic, queryClient } from '@/api/query-client'
-import { showToast } from '@/components/ui/toast-store'
 import { useServices } from '@/device/services'
 import { toViewableFile } from '@/features/drive/drive-model'
 import { shareFile } from '@/features/viewer/file-export'
@@ -27,7 +26,7 @@ function useExclusiveMutation<Variables extends { id: string }>(
   const { isPending, variables, mutate } = useMutation({
     mutationKey,
     mutationFn,
-    onError: (error) => showToast({ message: getErrorMessage(error, 'bills') }),
+    onError: (error) => showErrorToast(error, 'bills'),
   })
   return {
     pendingId: isPending ? variables.id : undefined,

@@ -3,7 +3,7 @@ import { router } from 'expo-router'
 import { type ReactElement, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { getErrorMessage } from '@/api/error-message'
+import { showErrorToast } from '@/api/error-message'
 import { revokeSession, type Session } from '@/api/generated'
 import { invalidateTopic } from '@/api/query-client'
 import { confirmAction } from '@/components/ui/dialogs'
@@ -22,7 +22,7 @@ export function DevicesContainer(): ReactElement {
     mutationFn: ({ id }: Session) => revokeSession({ path: { id } }),
     onSuccess: (_, session) =>
       showToast({ message: t('signOut.done', { name: getDeviceName(session) }) }),
-    onError: (error) => showToast({ message: getErrorMessage(error) }),
+    onError: (error) => showErrorToast(error),
     onSettled: () => void invalidateTopic('sessions'),
   })
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto'
 import Users from 'lucide-react-native/icons/users'
 
-import { getErrorMessage } from '@/api/error-message'
+import { showErrorToast } from '@/api/error-message'
 import { copyFile, type DriveFile, listGroups } from '@/api/generated'
 import { promptText, showActionSheet } from '@/components/ui/dialogs'
 import { showToast, showUndoToast } from '@/components/ui/toast-store'
@@ -31,7 +31,7 @@ const sortings = [
 ] as const
 
 export function showDriveError(error: unknown): void {
-  showToast({ message: getErrorMessage(error, 'drive') })
+  showErrorToast(error, 'drive')
 }
 
 export function showSortMenu(): void {

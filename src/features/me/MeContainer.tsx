@@ -3,7 +3,7 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { getErrorMessage } from '@/api/error-message'
+import { showErrorToast } from '@/api/error-message'
 import {
   getMeQueryKey,
   getSupportUnreadCountOptions,
@@ -44,7 +44,7 @@ export function MeContainer(): ReactElement {
   const joinBeta = useMutation({
     ...joinAiBetaMutation(),
     onSuccess: (updatedUser) => queryClient.setQueryData(getMeQueryKey(), updatedUser),
-    onError: (error) => showToast({ message: getErrorMessage(error) }),
+    onError: (error) => showErrorToast(error),
   })
 
   async function copyAddress(address: string): Promise<void> {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 
-import { getErrorMessage } from '@/api/error-message'
+import { showErrorToast } from '@/api/error-message'
 import { discardSend, recallSend, retrySend } from '@/api/generated'
 import { invalidateTopic } from '@/api/query-client'
 import { confirmAction } from '@/components/ui/dialogs'
@@ -11,7 +11,7 @@ import type { OutboxItem } from './outbox-model'
 import { discardQueuedSend, getQueuedSend, recallQueuedSend, retryQueuedSend } from './queued-sends'
 
 async function callServer(request: Promise<unknown>): Promise<void> {
-  await request.catch((error: unknown) => showToast({ message: getErrorMessage(error, 'outbox') }))
+  await request.catch((error: unknown) => showErrorToast(error, 'outbox'))
   await invalidateTopic('outbox')
 }
 

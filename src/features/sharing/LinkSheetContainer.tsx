@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query'
 import { type ReactElement, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { getErrorMessage } from '@/api/error-message'
+import { getErrorMessage, showErrorToast } from '@/api/error-message'
 import { revokeShareLink, type ShareLink } from '@/api/generated'
 import { invalidateTopic } from '@/api/query-client'
 import { confirmAction } from '@/components/ui/dialogs'
@@ -32,7 +32,7 @@ export function LinkSheetContainer({
 
   function closeAndRun(action: () => Promise<void>): void {
     onClose()
-    action().catch((cause: unknown) => showToast({ message: getErrorMessage(cause) }))
+    action().catch((cause: unknown) => showErrorToast(cause))
   }
 
   async function copyLink({ url }: ShareLink): Promise<void> {
