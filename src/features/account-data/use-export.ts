@@ -1,11 +1,12 @@
 import { lightFormat } from 'date-fns/lightFormat'
-import { useEffect, useRef, useState } from 'react'
+import { useState } from 'react'
 
 import { getAuthorizedSource } from '@/api/client'
 import type { ExportKind } from '@/api/generated'
 import { USER_CACHE_DIRECTORY } from '@/device/file-storage'
 import { useServices } from '@/device/services'
 import { shareFile } from '@/features/viewer/file-export'
+import { useAbortableTask } from '@/lib/use-abortable-task'
 
 import type { ExportDownload, ExportViewProps } from './ExportView'
 
@@ -19,14 +20,10 @@ export function useExport(): Pick<
   const services = useServices()
   const [download, setDownload] = useState<ExportDownload>()
   const [failedKind, setFailedKind] = useState<ExportKind>()
-  const controller = useRef<AbortController>(undefined)
-
-  useEffect(() => () => controller.current?.abort(), [])
+  const { startTask, abortTask } = useAbortableTask()
 
   async function exportArchive(kind: ExportKind): Promise<void> {
-    controller.current?.abort()
-    controller.current = new AbortController()
-    const { signal } = controller.current
+    const signal = startTask()
     const name = `dialpost-${kind}-${lightFormat(new Date(), 'yyyy-MM-dd')}.zip`
     const localPath = `${EXPORT_DIRECTORY}/${kind}/${name}`
     setFailedKind(undefined)
@@ -53,6 +50,6 @@ export function useExport(): Pick<
     download,
     failedKind,
     onExport: (kind) => void exportArchive(kind),
-    onCancel: () => controller.current?.abort(),
+    onCancel: abortTask,
   }
 }

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query'
-import { useEffect, useRef } from 'react'
 
 import { getErrorMessage } from '@/api/error-message'
 import type { Account, ConnectionResult } from '@/api/generated'
+import { useAbortableTask } from '@/lib/use-abortable-task'
 
 import { storeAccount } from './account-actions'
 import type { ConnectionValues } from './connection-model'
@@ -18,13 +18,9 @@ export function useConnectionTest(
   send: (values: ConnectionValues, signal: AbortSignal) => Promise<{ data: ConnectionResult }>,
   onSaved: (account: Account) => void,
 ): TestProps {
-  const controller = useRef<AbortController>(undefined)
-  useEffect(() => () => controller.current?.abort(), [])
+  const { startTask, abortTask } = useAbortableTask()
   const mutation = useMutation({
-    mutationFn: async (values: ConnectionValues) => {
-      controller.current = new AbortController()
-      return (await send(values, controller.current.signal)).data
-    },
+    mutationFn: async (values: ConnectionValues) => (await send(values, startTask())).data,
     // The variables hold the password, so they do not outlive the screen.
     gcTime: 0,
   })
@@ -44,7 +40,7 @@ export function useConnectionTest(
     },
     onCancelTest: () => {
       mutation.reset()
-      controller.current?.abort()
+      abortTask()
     },
   }
 }

@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react'
+import { useState } from 'react'
 
 import { getErrorCode } from '@/api/api-error'
+import { useAbortableTask } from '@/lib/use-abortable-task'
 
 import type { AiAnswer } from './ai-model'
 import { type OpenStream, readAnswer } from './answer-stream'
@@ -16,13 +17,10 @@ interface AiAnswerControls {
 /** Sends nothing until `onGenerate` is called. A new request or an unmount ends the current one. */
 export function useAiAnswer(openStream: OpenStream): AiAnswerControls {
   const [answer, setAnswer] = useState<AiAnswer>({ status: 'idle' })
-  const controllerRef = useRef<AbortController>(null)
-  useEffect(() => () => controllerRef.current?.abort(), [])
+  const { startTask, abortTask } = useAbortableTask()
 
   async function generateAnswer(): Promise<void> {
-    controllerRef.current?.abort()
-    controllerRef.current = new AbortController()
-    const { signal } = controllerRef.current
+    const signal = startTask()
     let text = ''
     setAnswer({ status: 'streaming', text })
     try {
@@ -37,14 +35,14 @@ export function useAiAnswer(openStream: OpenStream): AiAnswerControls {
   }
 
   function stopAnswer(): void {
-    controllerRef.current?.abort()
+    abortTask()
     setAnswer((current) =>
       current.status === 'streaming' ? { ...current, status: 'stopped' } : current,
     )
   }
 
   function clearAnswer(): void {
-    controllerRef.current?.abort()
+    abortTask()
     setAnswer({ status: 'idle' })
   }
 
