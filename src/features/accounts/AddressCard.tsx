@@ -9,16 +9,10 @@ import { FormTextField } from '@/components/ui/form-text-field'
 import { ListRow } from '@/components/ui/list-row'
 import { Separator } from '@/components/ui/separator'
 import { Sheet } from '@/components/ui/sheet'
+import { getDomain } from '@/lib/mail-address'
 import { spacing } from '@/theme/tokens'
 
-import {
-  type ConnectionValues,
-  followAddress,
-  getDomain,
-  listAddressCompletions,
-  parseAddress,
-  suggestValues,
-} from './connection-model'
+import { type ConnectionValues, followAddress, listAddressCompletions, parseAddress, suggestValues } from './connection-model'
 import { type ProviderPreset, providerPresets } from './provider-presets'
 
 interface AddressCardProps {

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next'
 
 import type { Account } from '@/api/generated'
+import { getDomain } from '@/lib/mail-address'
 
-import { getDomain } from './connection-model'
 import { findPresetByDomain } from './provider-presets'
 
 /** Names an account after its provider, or else its domain: "Harbour" for harbour.example. */

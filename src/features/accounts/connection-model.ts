@@ -5,7 +5,7 @@ import type {
   MailServers,
   TransportSecurity,
 } from '@/api/generated'
-import { isValidAddress } from '@/features/composer/recipients'
+import { getDomain, isValidAddress } from '@/lib/mail-address'
 
 import {
   findPresetByDomain,
@@ -46,10 +46,6 @@ export function parseAddress(text: string): string | undefined {
   const name = normalizeName(text)
   const address = /<(.*)>$/.exec(name)?.[1] ?? name.replace(/^mailto:/, '')
   return isValidAddress(address) ? address : undefined
-}
-
-export function getDomain(address: string): string {
-  return address.slice(address.lastIndexOf('@') + 1)
 }
 
 const commonDomains = ['qq.com', '163.com', '126.com', '139.com', 'gmail.com', 'icloud.com']

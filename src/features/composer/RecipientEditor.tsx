@@ -8,10 +8,12 @@ import { Avatar } from '@/components/ui/avatar'
 import { Chip } from '@/components/ui/chip'
 import { ListRow } from '@/components/ui/list-row'
 import { TextInput } from '@/components/ui/text-input'
+import { getDisplayName } from '@/features/mail/mail-labels'
+import { isValidAddress } from '@/lib/mail-address'
 
 import type { RecipientField, RecipientInput } from './composer-model'
 import { HeaderField } from './HeaderField'
-import { formatRecipient, getRecipientLabel, isValidAddress } from './recipients'
+import { formatRecipient, getRecipientLabel } from './recipients'
 
 export interface RecipientControls {
   homeDomain: string
@@ -92,10 +94,10 @@ export function RecipientEditor({
         controls.suggestions.map((suggestion) => (
           <ListRow
             key={suggestion.address}
-            leading={<Avatar name={suggestion.name || suggestion.address} size={32} />}
+            leading={<Avatar name={getDisplayName(suggestion)} size={32} />}
             onPress={() => controls.onSelectSuggestion(field, suggestion)}
             subtitle={suggestion.name && suggestion.address}
-            title={suggestion.name || suggestion.address}
+            title={getDisplayName(suggestion)}
             titleLineCount={1}
           />
         ))}

@@ -6,14 +6,10 @@ import type {
   MailAddress,
   OutgoingAttachment,
 } from '@/api/generated'
+import { getDomain, isValidAddress } from '@/lib/mail-address'
 
 import { appendSignature, convertTextToHtml, hasText } from './body-html'
-import {
-  clampRecipient,
-  deduplicateRecipients,
-  isValidAddress,
-  parseRecipients,
-} from './recipients'
+import { clampRecipient, deduplicateRecipients, parseRecipients } from './recipients'
 
 const maxRecipientCount = 100
 const maxMailBytes = 50 * 1024 * 1024
@@ -36,7 +32,7 @@ export interface RecipientInput {
 export type SendProblem = 'noRecipients' | 'invalidRecipient' | 'tooManyRecipients' | 'mailTooLarge'
 
 export function getHomeDomain(accounts: Account[]): string {
-  return accounts.find(({ kind }) => kind === 'home')?.address.split('@')[1] ?? ''
+  return getDomain(accounts.find(({ kind }) => kind === 'home')?.address ?? '')
 }
 
 export function createComposition(

@@ -1,12 +1,8 @@
 import fc from 'fast-check'
 
-import {
-  formatRecipient,
-  getRecipientLabel,
-  hasCompleteEntry,
-  isValidAddress,
-  parseRecipients,
-} from './recipients'
+import { isValidAddress } from '@/lib/mail-address'
+
+import { formatRecipient, getRecipientLabel, hasCompleteEntry, parseRecipients } from './recipients'
 
 const homeDomain = 'dialpost.example'
 const parseAddresses = (text: string) =>

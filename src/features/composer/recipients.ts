@@ -1,26 +1,13 @@
 import type { MailAddress } from '@/api/generated'
+import { isValidAddress, maxAddressLength } from '@/lib/mail-address'
 import { formatHomeAddress, formatPhoneNumber, parsePhoneNumber } from '@/lib/phone-number'
 
 const maxNameLength = 256
-const maxAddressLength = 254
 
 /** Matches one list entry. A quoted name may contain separators, and a closing bracket ends the entry. */
 const entryPattern = /(?:"[^"]*"|[^,;、>\r\n])+>?/g
 const separatorPattern = /[,;、\r\n]/
 const bracketedPattern = /^(.*)<([^<>]*)>$/s
-const localPartPattern = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*$/
-const domainPattern = /^((?!-)[\p{L}\p{N}-]+\.)+\p{L}[\p{L}\p{N}-]+$/u
-
-export function isValidAddress(address: string): boolean {
-  const [localPart = '', domain = '', ...rest] = address.split('@')
-  return (
-    rest.length === 0 &&
-    address.length <= maxAddressLength &&
-    localPartPattern.test(localPart) &&
-    domainPattern.test(domain) &&
-    !domain.includes('-.')
-  )
-}
 
 /** Converts full-width forms and curly quotes, and removes the invisible marks of pasted contacts. */
 function normalizeText(text: string): string {

@@ -6,6 +6,7 @@ import type { MailAddress } from '@/api/generated'
 import { suggestCorrespondentsOptions } from '@/api/generated/@tanstack/react-query.gen'
 import { showActionSheet } from '@/components/ui/dialogs'
 import { i18n } from '@/i18n/i18n'
+import { isValidAddress } from '@/lib/mail-address'
 
 import {
   addRecipients,
@@ -14,13 +15,7 @@ import {
   type RecipientInput,
 } from './composer-model'
 import type { RecipientControls } from './RecipientEditor'
-import {
-  clampRecipient,
-  deduplicateRecipients,
-  formatRecipient,
-  hasCompleteEntry,
-  isValidAddress,
-} from './recipients'
+import { clampRecipient, deduplicateRecipients, formatRecipient, hasCompleteEntry } from './recipients'
 import type { Draft } from './use-draft'
 
 const maxSuggestionCount = 5

@@ -12,6 +12,7 @@ import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { IconTile } from '@/components/ui/icon-tile'
 import { Text } from '@/components/ui/text'
+import { getDisplayName } from '@/features/mail/mail-labels'
 import { useFormatters } from '@/lib/use-formatters'
 import { type ColorName, radius, spacing } from '@/theme/tokens'
 import { createThemedStyles } from '@/theme/use-theme'
@@ -44,7 +45,7 @@ export function OutboxRow({ item, actions }: OutboxRowProps): ReactElement {
   const { formatListTime } = useFormatters()
   const styles = useStyles()
   const { icon, color } = appearances[item.status]
-  const names = item.recipients.map(({ name, address }) => name || address).join(', ')
+  const names = item.recipients.map(getDisplayName).join(', ')
   return (
     <View style={styles.row}>
       <IconTile color={color} icon={icon} />
