@@ -14,6 +14,8 @@ export interface Formatters {
   formatDate: (time: string) => string
   /** `Today, 02:10` */
   formatDateTime: (time: string) => string
+  /** `8 Jan 2027, 02:10`, for text that is read on another day. */
+  formatAbsoluteTime: (time: string) => string
   /** `December 2026` */
   formatMonth: (month: string) => string
   /** `December` */
@@ -74,6 +76,8 @@ export function createFormatters(language: 'en' | 'zh'): Formatters {
     isThisYear(parseISO(time)) ? formatDayOfYear(time) : formatFullDate(time)
   const formatDay = (time: string): string =>
     [t('today'), t('yesterday')][getAgeInDays(time)] ?? formatDate(time)
+  const appendClock = (date: string, time: string): string =>
+    [date, formatClock(time)].join(language === 'zh' ? ' ' : ', ')
 
   return {
     formatListTime: (time) => {
@@ -83,8 +87,8 @@ export function createFormatters(language: 'en' | 'zh'): Formatters {
     },
     formatDay,
     formatDate,
-    formatDateTime: (time) =>
-      [formatDay(time), formatClock(time)].join(language === 'zh' ? ' ' : ', '),
+    formatDateTime: (time) => appendClock(formatDay(time), time),
+    formatAbsoluteTime: (time) => appendClock(formatFullDate(time), time),
     formatMonth: createDateFormatter({ month: 'long', year: 'numeric' }),
     formatMonthName: createDateFormatter({ month: language === 'zh' ? 'short' : 'long' }),
     formatShortMonth: createDateFormatter({ month: 'short' }),

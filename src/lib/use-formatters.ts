@@ -5,7 +5,10 @@ import { createFormatters, type Formatters } from './formatters'
 const englishFormatters = createFormatters('en')
 const chineseFormatters = createFormatters('zh')
 
+export function getFormatters(language: string): Formatters {
+  return language === 'zh' ? chineseFormatters : englishFormatters
+}
+
 export function useFormatters(): Formatters {
-  const { i18n } = useTranslation()
-  return i18n.language === 'zh' ? chineseFormatters : englishFormatters
+  return getFormatters(useTranslation().i18n.language)
 }

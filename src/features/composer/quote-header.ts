@@ -1,5 +1,6 @@
 import type { ComposeMode, Mail } from '@/api/generated'
 import { i18n } from '@/i18n/i18n'
+import { getFormatters } from '@/lib/use-formatters'
 
 import { formatRecipient } from './recipients'
 
@@ -7,14 +8,7 @@ const maxQuoteHeaderLength = 20_000
 
 /** Returns the text above a quote. Its date is absolute, because the recipient reads it later. */
 export function formatQuoteHeader(original: Mail, mode: ComposeMode): string {
-  const locale = i18n.language === 'zh' ? 'zh-CN' : 'en-GB'
-  const date = new Date(original.receivedAt).toLocaleString(locale, {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-    hour: '2-digit',
-    minute: '2-digit',
-  })
+  const date = getFormatters(i18n.language).formatAbsoluteTime(original.receivedAt)
   const sender = formatRecipient({ name: original.fromName, address: original.from })
   const recipients = [...original.to, ...original.cc].map(formatRecipient).join(', ')
   const header =

@@ -2,6 +2,7 @@ import type { Mail, MailAddress } from '@/api/generated'
 import { getDisplayName, getSenderName, getSubject } from '@/features/mail/mail-labels'
 import { i18n } from '@/i18n/i18n'
 import { escapeHtml } from '@/lib/escape-html'
+import { getFormatters } from '@/lib/use-formatters'
 import { palettes } from '@/theme/tokens'
 
 const { textPrimary, textTertiary, separator } = palettes.light
@@ -15,11 +16,6 @@ function formatRecipients(label: string, addresses: MailAddress[]): string {
   return names && formatNote(`${label} ${names}`)
 }
 
-/** An image is read later, when "Today" would be wrong. */
-function formatAbsoluteTime(time: string): string {
-  return new Date(time).toLocaleString(i18n.language, { dateStyle: 'medium', timeStyle: 'short' })
-}
-
 /** Returns the body of `mail` under its header and above the names of its attachments. Bcc is left out. */
 export function createScreenshotBody(mail: Mail): string {
   const t = i18n.getFixedT(null, 'mail')
@@ -31,7 +27,7 @@ export function createScreenshotBody(mail: Mail): string {
     mail.fromName && formatNote(mail.from),
     formatRecipients(i18n.t('reader:fields.to'), mail.to),
     formatRecipients(i18n.t('reader:fields.cc'), mail.cc),
-    formatNote(formatAbsoluteTime(mail.receivedAt)),
+    formatNote(getFormatters(i18n.language).formatAbsoluteTime(mail.receivedAt)),
     rule,
     `<div style="display: flow-root">${mail.bodyHtml}</div>`,
     attachments && rule,
