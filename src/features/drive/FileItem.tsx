@@ -15,7 +15,7 @@ import { useFormatters } from '@/lib/use-formatters'
 import { getTint, radius, spacing } from '@/theme/tokens'
 import { createThemedStyles } from '@/theme/use-theme'
 
-import { getDisplayName } from './drive-model'
+import { getFileLabel } from './drive-model'
 import { FileThumbnail } from './FileThumbnail'
 
 interface FileItemProps {
@@ -41,7 +41,7 @@ function useFileTexts(file: DriveFile): { name: string; size: string; details: s
   const uploader =
     file.uploaderPhone && formatPhoneNumber(file.uploaderPhone).replaceAll(' ', '\u00a0')
   const details = file.isFolder ? [size] : [size, formatDay(file.createdAt), uploader]
-  return { name: getDisplayName(file, t), size, details: details.filter(Boolean).join(' · ') }
+  return { name: getFileLabel(file, t), size, details: details.filter(Boolean).join(' · ') }
 }
 
 function getPressableProps({ isSelected, onPress, onLongPress }: FileItemProps): PressableProps {

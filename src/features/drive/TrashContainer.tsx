@@ -16,7 +16,7 @@ import { i18n } from '@/i18n/i18n'
 import { getListState } from '@/lib/list-state'
 
 import { showDriveError } from './drive-commands'
-import { getDisplayName } from './drive-model'
+import { getFileLabel } from './drive-model'
 import { purgeFiles, restoreFiles } from './drive-mutations'
 import { joinPages } from './drive-queries'
 import { TrashView } from './TrashView'
@@ -25,12 +25,12 @@ const t = i18n.getFixedT(null, 'drive')
 
 function restoreFile(file: DriveFile): void {
   restoreFiles([file])
-  showToast({ message: t('trash.restored', { name: getDisplayName(file, t) }) })
+  showToast({ message: t('trash.restored', { name: getFileLabel(file, t) }) })
 }
 
 async function confirmPurge(file: DriveFile): Promise<void> {
   const isConfirmed = await confirmAction({
-    title: t('trash.purgeTitle', { name: getDisplayName(file, t) }),
+    title: t('trash.purgeTitle', { name: getFileLabel(file, t) }),
     message: t('trash.purgeMessage'),
     confirmLabel: t('trash.purge'),
     isDestructive: true,
@@ -40,7 +40,7 @@ async function confirmPurge(file: DriveFile): Promise<void> {
 
 function showTrashedFileMenu(file: DriveFile): void {
   showActionSheet({
-    title: getDisplayName(file, t),
+    title: getFileLabel(file, t),
     actions: [
       { icon: RotateCcw, label: t('trash.restore'), onPress: () => restoreFile(file) },
       {

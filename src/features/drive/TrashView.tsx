@@ -16,7 +16,7 @@ import type { ListState } from '@/lib/list-state'
 import { useFormatters } from '@/lib/use-formatters'
 import { spacing } from '@/theme/tokens'
 
-import { countDaysUntilPurge, getDisplayName } from './drive-model'
+import { countDaysUntilPurge, getFileLabel } from './drive-model'
 import { FileThumbnail } from './FileThumbnail'
 
 export interface TrashViewProps {
@@ -36,7 +36,7 @@ function TrashRow({
 }: TrashViewProps & { file: DriveFile }): ReactElement {
   const { t } = useTranslation('drive')
   const { formatSize } = useFormatters()
-  const name = getDisplayName(file, t)
+  const name = getFileLabel(file, t)
   const daysLeft = t('trash.daysLeft', {
     count: countDaysUntilPurge(file.deletedAt ?? file.createdAt),
   })

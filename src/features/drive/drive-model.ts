@@ -26,7 +26,7 @@ export interface Breadcrumb {
 
 export type FileLayout = 'list' | 'grid'
 
-export function getDisplayName({ name, role }: DriveFile, t: TFunction<'drive'>): string {
+export function getFileLabel({ name, role }: DriveFile, t: TFunction<'drive'>): string {
   return role ? t(`folderRoles.${role}`) : name
 }
 

@@ -17,7 +17,7 @@ import {
 import type { ContentSource } from '@/device/file-storage'
 import { getListState, type ListState } from '@/lib/list-state'
 
-import { type Breadcrumb, getDisplayName } from './drive-model'
+import { type Breadcrumb, getFileLabel } from './drive-model'
 import { useDrivePreferences } from './drive-preferences'
 
 export type ListingQuery = NonNullable<ListFilesData['query']>
@@ -76,7 +76,7 @@ export function useFolderNavigation(rootName: string, initialFolderId?: string):
     folderId,
     breadcrumbs: [
       { name: rootName },
-      ...path.map((folder) => ({ folderId: folder.id, name: getDisplayName(folder, t) })),
+      ...path.map((folder) => ({ folderId: folder.id, name: getFileLabel(folder, t) })),
     ],
     openFolder: (folder) => openPath(folder.parentId === folderId ? [...path, folder] : [folder]),
     openBreadcrumb: (index) => openPath(path.slice(0, index)),

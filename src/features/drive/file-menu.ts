@@ -16,7 +16,7 @@ import { shareFile } from '@/features/viewer/file-export'
 import { i18n } from '@/i18n/i18n'
 
 import { copyToRoot, promptRename, showCopyToGroupMenu, trashWithUndo } from './drive-commands'
-import { getDisplayName, toViewableFile } from './drive-model'
+import { getFileLabel, toViewableFile } from './drive-model'
 
 interface FileMenuContext {
   services: DeviceServices
@@ -74,7 +74,7 @@ function listEditingActions(file: DriveFile, context: FileMenuContext): SheetAct
 /** Offers only what the server allows this user to do with `file`. */
 export function showFileMenu(file: DriveFile, context: FileMenuContext): void {
   showActionSheet({
-    title: getDisplayName(file, i18n.getFixedT(null, 'drive')),
+    title: getFileLabel(file, i18n.getFixedT(null, 'drive')),
     actions: [...listSharingActions(file, context), ...listEditingActions(file, context)],
   })
 }

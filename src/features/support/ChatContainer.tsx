@@ -22,7 +22,7 @@ import {
   discardMessage,
   removeStoredMessages,
   retryMessage,
-  sendDraft,
+  sendChatDraft,
   useChatDraft,
   useUnsentMessages,
 } from './unsent-messages'
@@ -70,7 +70,7 @@ export function ChatContainer(): ReactElement {
       onDiscard={(id) => void discardMessage(id)}
       onOpenHelp={() => router.navigate('/help')}
       onRetry={retryMessage}
-      onSend={sendDraft}
+      onSend={sendChatDraft}
       state={getListState(query)}
     />
   )

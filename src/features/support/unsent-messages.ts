@@ -53,7 +53,7 @@ export function retryMessage(id: string): void {
   lastDelivery = lastDelivery.then(() => deliverMessage(id))
 }
 
-export function sendDraft(): void {
+export function sendChatDraft(): void {
   const text = useChatDraft.getState().text.trim()
   if (text === '') return
   const id = randomUUID()
