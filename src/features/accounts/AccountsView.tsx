@@ -1,15 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
 import type { Account } from '@/api/generated'
 import { Button } from '@/components/ui/button'
+import { Footnote } from '@/components/ui/footnote'
 import { RowGroup } from '@/components/ui/row-group'
 import { Screen } from '@/components/ui/screen'
-import { Text } from '@/components/ui/text'
 import type { ListState } from '@/lib/list-state'
-import { spacing } from '@/theme/tokens'
 
 import { AccountRow } from './AccountRow'
 import { LoadStateCard } from './LoadStateCard'
@@ -45,9 +43,7 @@ export function AccountsView(props: AccountsViewProps): ReactElement {
               />
             ))}
           </RowGroup>
-          <Text color="textTertiary" style={styles.note} variant="caption">
-            {t('introduction')}
-          </Text>
+          <Footnote text={t('introduction')} />
         </>
       ) : (
         <LoadStateCard state={props.state} />
@@ -55,7 +51,3 @@ export function AccountsView(props: AccountsViewProps): ReactElement {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  note: { paddingHorizontal: spacing.lg },
-})

@@ -3,19 +3,17 @@ import BellOff from 'lucide-react-native/icons/bell-off'
 import MessageSquare from 'lucide-react-native/icons/message-square'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
 import type { User } from '@/api/generated'
 import { Banner } from '@/components/ui/banner'
 import { Card } from '@/components/ui/card'
+import { Footnote } from '@/components/ui/footnote'
 import { IconTile } from '@/components/ui/icon-tile'
 import { RowGroup } from '@/components/ui/row-group'
 import { Screen } from '@/components/ui/screen'
 import { SkeletonRows } from '@/components/ui/skeleton-rows'
 import { SwitchRow } from '@/components/ui/switch-row'
-import { Text } from '@/components/ui/text'
 import { formatPhoneNumber } from '@/lib/phone-number'
-import { spacing } from '@/theme/tokens'
 
 export type AlertSettings = Pick<User, 'pushAlert' | 'smsAlert'>
 
@@ -71,13 +69,7 @@ export function NotificationSettingsView({
           <SkeletonRows leading="tile" rowCount={2} />
         </Card>
       )}
-      <Text color="textTertiary" style={styles.note} variant="caption">
-        {t('limits')}
-      </Text>
+      <Footnote text={t('limits')} />
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  note: { paddingHorizontal: spacing.lg },
-})

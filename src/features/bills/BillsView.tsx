@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next'
 import type { BillList } from '@/api/generated'
 import { Banner } from '@/components/ui/banner'
 import { Card } from '@/components/ui/card'
+import { PendingState } from '@/components/ui/pending-state'
 import { Screen } from '@/components/ui/screen'
 import { SegmentedControl } from '@/components/ui/segmented-control'
-import { SkeletonRows } from '@/components/ui/skeleton-rows'
-import { ErrorState } from '@/components/ui/states'
 import type { ListState } from '@/lib/list-state'
 import { useFormatters } from '@/lib/use-formatters'
 
@@ -48,15 +47,7 @@ function BillContent(props: BillsViewProps): ReactElement {
   if (!billList) {
     return (
       <Card isFilling>
-        {billState.status === 'loading' ? (
-          <SkeletonRows leading={segment === 'bills' ? 'none' : 'tile'} />
-        ) : (
-          <ErrorState
-            isOffline={billState.status === 'offline'}
-            message={errorMessage}
-            onRetry={() => void billState.onRefresh?.()}
-          />
-        )}
+        <PendingState errorMessage={errorMessage} onRetry={billState.onRefresh} skeleton={{ leading: segment === 'bills' ? 'none' : 'tile' }} status={billState.status} />
       </Card>
     )
   }

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Card } from '@/components/ui/card'
+import { PendingState } from '@/components/ui/pending-state'
 import { Screen } from '@/components/ui/screen'
-import { SkeletonRows } from '@/components/ui/skeleton-rows'
 import { ErrorState } from '@/components/ui/states'
 
 export interface ComposerLoadingViewProps {
@@ -22,10 +22,7 @@ export function ComposerLoadingView({
   return (
     <Screen backIcon="close" onBack={onClose}>
       <Card isFilling>
-        {status === 'loading' && <SkeletonRows leading="none" lineCount={1} />}
-        {status === 'offline' && <ErrorState isOffline />}
-        {status === 'error' && <ErrorState onRetry={onRetry} />}
-        {status === 'missing' && <ErrorState message={t('missing')} />}
+        {status === 'missing' ? <ErrorState message={t('missing')} /> : <PendingState onRetry={onRetry} skeleton={{ leading: 'none', lineCount: 1 }} status={status} />}
       </Card>
     </Screen>
   )

@@ -8,10 +8,9 @@ import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { IconTile } from '@/components/ui/icon-tile'
 import { ListRow } from '@/components/ui/list-row'
+import { PendingState } from '@/components/ui/pending-state'
 import { RowGroup } from '@/components/ui/row-group'
 import { Screen } from '@/components/ui/screen'
-import { SkeletonRows } from '@/components/ui/skeleton-rows'
-import { ErrorState } from '@/components/ui/states'
 import { Footnote } from '@/components/ui/footnote'
 import type { ListState } from '@/lib/list-state'
 import { useFormatters } from '@/lib/use-formatters'
@@ -98,11 +97,7 @@ export function DevicesView(props: DevicesViewProps): ReactElement {
         <DeviceGroups {...props} />
       ) : (
         <Card isFilling>
-          {state.status === 'loading' ? (
-            <SkeletonRows rowCount={3} />
-          ) : (
-            <ErrorState isOffline={state.status === 'offline'} onRetry={retryAction.onPress} />
-          )}
+          <PendingState onRetry={state.onRefresh} skeleton={{ rowCount: 3 }} status={state.status} />
         </Card>
       )}
     </Screen>

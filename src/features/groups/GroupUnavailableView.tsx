@@ -3,9 +3,9 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Card } from '@/components/ui/card'
+import { PendingState } from '@/components/ui/pending-state'
 import { Screen } from '@/components/ui/screen'
-import { SkeletonRows } from '@/components/ui/skeleton-rows'
-import { EmptyState, ErrorState } from '@/components/ui/states'
+import { EmptyState } from '@/components/ui/states'
 import type { ListState } from '@/lib/list-state'
 
 export interface GroupUnavailableViewProps {
@@ -25,13 +25,7 @@ export function GroupUnavailableView({
   return (
     <Screen onBack={onBack}>
       <Card isFilling>
-        {state.status === 'loading' && <SkeletonRows />}
-        {(state.status === 'offline' || state.status === 'error') && (
-          <ErrorState
-            isOffline={state.status === 'offline'}
-            onRetry={() => void state.onRefresh?.()}
-          />
-        )}
+        <PendingState onRetry={state.onRefresh} status={state.status} />
         {state.status === 'ready' && (
           <EmptyState
             action={{ label: t('missing.action'), onPress: onShowGroups }}

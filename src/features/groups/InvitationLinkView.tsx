@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native'
 import type { GroupPreview } from '@/api/generated'
 import { Button } from '@/components/ui/button'
 import { IconTile } from '@/components/ui/icon-tile'
+import { PendingState } from '@/components/ui/pending-state'
 import { Sheet } from '@/components/ui/sheet'
-import { SkeletonRows } from '@/components/ui/skeleton-rows'
-import { EmptyState, ErrorState } from '@/components/ui/states'
+import { EmptyState } from '@/components/ui/states'
 import { Text } from '@/components/ui/text'
 import type { ListState } from '@/lib/list-state'
 import { formatPhoneNumber } from '@/lib/phone-number'
@@ -64,10 +64,7 @@ export function InvitationLinkView(props: InvitationLinkViewProps): ReactElement
   const { t } = useTranslation(['groups', 'common'])
   return (
     <Sheet isOpen onClose={onClose} title={t('invitation.title')}>
-      {status === 'loading' && <SkeletonRows rowCount={3} />}
-      {(status === 'offline' || status === 'error') && (
-        <ErrorState isOffline={status === 'offline'} onRetry={props.onRetry} />
-      )}
+      <PendingState onRetry={props.onRetry} skeleton={{ rowCount: 3 }} status={status} />
       {status === 'ready' && group && <GroupSummary {...props} group={group} />}
       {status === 'ready' && !group && (
         <EmptyState
