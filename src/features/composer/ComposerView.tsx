@@ -105,7 +105,7 @@ export function ComposerView(props: ComposerViewProps): ReactElement {
             onFocus={() => props.recipients.onFocusField('body')}
             richText={richText}
           />
-          <Enclosures {...props} />
+          <AttachmentsAndQuote {...props} />
         </ScrollView>
         {!!panel && <View style={styles.panel}>{panel}</View>}
       </Card>
@@ -143,14 +143,14 @@ function SendActions({ isSharing, onSend, onSendViaMessenger }: ComposerViewProp
   )
 }
 
-function Enclosures({
+function AttachmentsAndQuote({
   composition: { original },
   originalSnippet,
   attachments,
   onChange,
 }: ComposerViewProps): ReactElement {
   return (
-    <View style={styles.enclosures}>
+    <View style={styles.attachmentsAndQuote}>
       {attachments.items.map((attachment) => (
         <AttachmentRow
           attachment={attachment}
@@ -172,7 +172,7 @@ function Enclosures({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  enclosures: { gap: 6, paddingBottom: spacing.md, paddingHorizontal: spacing.lg },
+  attachmentsAndQuote: { gap: 6, paddingBottom: spacing.md, paddingHorizontal: spacing.lg },
   panel: { padding: spacing.sm },
   spinner: { width: minTouchSize },
   send: { marginLeft: spacing.xs, marginRight: spacing.sm },
