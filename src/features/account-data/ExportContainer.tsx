@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useIsOnline } from '@/api/connectivity'
 import { getStorageUsageOptions } from '@/api/generated/@tanstack/react-query.gen'
-import { useDiscardGuard } from '@/features/accounts/use-discard-guard'
+import { useDiscardGuard } from '@/components/common/use-discard-guard'
 
 import { ExportView } from './ExportView'
 import { useExport } from './use-export'

@@ -11,6 +11,7 @@ import {
   updateAccountIdentityMutation,
 } from '@/api/generated/@tanstack/react-query.gen'
 import { invalidateTopic } from '@/api/query-client'
+import { useDiscardGuard } from '@/components/common/use-discard-guard'
 import { confirmAction } from '@/components/ui/dialogs'
 import { Screen } from '@/components/ui/screen'
 import { showToast } from '@/components/ui/toast-store'
@@ -19,7 +20,6 @@ import { getListState } from '@/lib/list-state'
 import { openConnection, retryAccount, storeAccount } from './account-actions'
 import { AccountDetailsView } from './AccountDetailsView'
 import { LoadStateCard } from './LoadStateCard'
-import { useDiscardGuard } from './use-discard-guard'
 
 /** Deleting the cache of a large mailbox outlasts the usual request timeout. */
 const removalTimeoutMs = 120_000

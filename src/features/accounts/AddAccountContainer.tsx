@@ -3,12 +3,12 @@ import { router } from 'expo-router'
 import { type ReactElement, useRef } from 'react'
 
 import { addAccount } from '@/api/generated'
+import { useDiscardGuard } from '@/components/common/use-discard-guard'
 import { selectAccount } from '@/features/inbox/account-selection'
 
 import { parseAddress, suggestValues, toAccountConnection } from './connection-model'
 import { ConnectionFormView } from './ConnectionFormView'
 import { useConnectionTest } from './use-connection-test'
-import { useDiscardGuard } from './use-discard-guard'
 
 const emptyValues = suggestValues('', undefined)
 

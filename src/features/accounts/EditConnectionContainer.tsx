@@ -8,6 +8,7 @@ import {
   getAccountServersOptions,
   listAccountsOptions,
 } from '@/api/generated/@tanstack/react-query.gen'
+import { useDiscardGuard } from '@/components/common/use-discard-guard'
 import { Screen } from '@/components/ui/screen'
 import { showToast } from '@/components/ui/toast-store'
 import { getListState } from '@/lib/list-state'
@@ -16,7 +17,6 @@ import { toAccountConnection, toConnectionValues } from './connection-model'
 import { ConnectionFormView } from './ConnectionFormView'
 import { LoadStateCard } from './LoadStateCard'
 import { useConnectionTest } from './use-connection-test'
-import { useDiscardGuard } from './use-discard-guard'
 
 export function EditConnectionContainer({ accountId }: { accountId: string }): ReactElement {
   const { t } = useTranslation('accounts')

@@ -4,10 +4,10 @@ import { router } from 'expo-router'
 import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useDiscardGuard } from '@/components/common/use-discard-guard'
 import { showToast } from '@/components/ui/toast-store'
 import type { PickedFile } from '@/device/file-pickers'
 import { useServices } from '@/device/services'
-import { useDiscardGuard } from '@/features/accounts/use-discard-guard'
 import { usePickFiles } from '@/features/uploads/use-pick-files'
 
 import {

@@ -40,11 +40,6 @@ export const accounts = {
       'Dialpost deletes its copy of this mail, the saved password, and the account’s drafts, unsent mail and share links. Your mail stays with your provider.',
     done: 'Account removed',
   },
-  discard: {
-    title: 'Discard changes?',
-    message: 'What you entered here hasn’t been saved.',
-    action: 'Discard',
-  },
   form: {
     address: 'Mail address',
     introductionTitle: 'All your mail in one app',

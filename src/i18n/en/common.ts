@@ -26,6 +26,11 @@ export const common = {
   today: 'Today',
   undo: 'Undo',
   yesterday: 'Yesterday',
+  discard: {
+    title: 'Discard changes?',
+    message: 'What you entered here hasn’t been saved.',
+    action: 'Discard',
+  },
   states: {
     errorTitle: 'Couldn’t load this',
     errorMessage: 'Check your connection and try again.',

@@ -40,7 +40,6 @@ export const accounts: Translation<'accounts'> = {
       'Dialpost 会删除这里保存的邮件副本和密码，以及此账户的草稿、未发出的邮件和分享链接。邮箱服务商处的邮件不受影响。',
     done: '已移除账户',
   },
-  discard: { title: '放弃更改？', message: '你填写的内容还没有保存。', action: '放弃' },
   form: {
     address: '邮箱地址',
     introductionTitle: '所有邮件，一处收发',

@@ -28,6 +28,7 @@ export const common: Translation<'common'> = {
   today: '今天',
   undo: '撤销',
   yesterday: '昨天',
+  discard: { title: '放弃更改？', message: '你填写的内容还没有保存。', action: '放弃' },
   states: {
     errorTitle: '加载失败',
     errorMessage: '请检查网络后重试。',

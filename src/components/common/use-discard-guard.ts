@@ -14,7 +14,7 @@ interface DiscardGuard {
 
 /** Asks before a button, a swipe or Android's back key closes a screen with unsaved input. */
 export function useDiscardGuard(customQuestion?: DialogOptions): DiscardGuard {
-  const { t } = useTranslation('accounts')
+  const { t } = useTranslation()
   const navigation = useNavigation()
   const [isDirty, setIsDirty] = useState(false)
   const isLeaving = useRef(false)
