@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto'
 import type { DriveFile, DriveFilePage } from '@/api/generated'
 import { listFilesInfiniteQueryKey } from '@/api/generated/@tanstack/react-query.gen'
 import { enqueueMutation } from '@/api/offline-mutations'
+import { splitIntoBatches } from '@/lib/batches'
 import { useSessionStore } from '@/session/session-store'
 
 import { compareFiles, type FileLocation, type Sorting } from './drive-model'
@@ -61,9 +62,8 @@ function enqueueForFiles(
   updateCache: (queryClient: QueryClient) => void,
   body: { parentId?: string } = {},
 ): void {
-  for (let offset = 0; offset < files.length; offset += MAX_IDS_PER_REQUEST) {
-    const ids = files.slice(offset, offset + MAX_IDS_PER_REQUEST).map(({ id }) => id)
-    const options = { body: { ...body, ids } }
+  for (const batch of splitIntoBatches(files, MAX_IDS_PER_REQUEST)) {
+    const options = { body: { ...body, ids: batch.map(({ id }) => id) } }
     void enqueueMutation({ operation, options, topics: ['files'], updateCache })
   }
 }

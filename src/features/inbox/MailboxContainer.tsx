@@ -1,13 +1,11 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import type { MailSummary, TriageAction } from '@/api/generated'
-import { showToast } from '@/components/ui/toast-store'
-import { useServices } from '@/device/services'
 import { useAccountSlots } from '@/features/accounts/use-account-slots'
 import { runEmptyFolder, runTriage } from '@/features/mail/triage'
 import { isFlagAction } from '@/features/mail/triage-model'
+import { useCopyAddress } from '@/features/mail/use-copy-address'
 import { useFolders } from '@/features/mail/use-folders'
 import { queueDraftSaves } from '@/features/outbox/draft-rows'
 import { OutboxBannerContainer } from '@/features/outbox/OutboxBannerContainer'
@@ -29,8 +27,7 @@ export function MailboxContainer({
   onOpenMail,
   onCloseMail,
 }: MailboxContainerProps): ReactElement {
-  const { t } = useTranslation('inbox')
-  const { clipboard } = useServices()
+  const copyAddress = useCopyAddress()
   const { account } = useAccountSelection()
   const { accountLabel, accountSwitcher, accountBanner, checkProviders } = useAccountSlots()
   const folders = useFolders()
@@ -49,11 +46,6 @@ export function MailboxContainer({
       if (!isFlagAction(action) && mails.some(({ id }) => id === openMailId)) onCloseMail()
     }
     void runTriage({ mails, action, folders, onConfirmed })
-  }
-
-  async function copyAddress(address: string): Promise<void> {
-    await clipboard.setText(address)
-    showToast({ message: t('addressCopied') })
   }
 
   return (

@@ -1,4 +1,5 @@
 import type { Folder, FolderRole, MailSummary, TriageAction, TriageRequest } from '@/api/generated'
+import { splitIntoBatches } from '@/lib/batches'
 
 /** The API's limit on `mailIds` in one request. */
 const MAX_REQUEST_MAIL_COUNT = 1000
@@ -62,10 +63,9 @@ function hasEffect({ before, after }: MailChange): boolean {
 }
 
 function createRequests(changes: MailChange[], command: TriageCommand): TriageRequest[] {
-  const mailIds = changes.map(({ before }) => before.id)
-  return Array.from({ length: Math.ceil(mailIds.length / MAX_REQUEST_MAIL_COUNT) }, (_, index) => ({
+  return splitIntoBatches(changes, MAX_REQUEST_MAIL_COUNT).map((batch) => ({
     ...command,
-    mailIds: mailIds.slice(index * MAX_REQUEST_MAIL_COUNT, (index + 1) * MAX_REQUEST_MAIL_COUNT),
+    mailIds: batch.map(({ before }) => before.id),
   }))
 }
 

@@ -1,7 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { showErrorToast } from '@/api/error-message'
 import {
@@ -11,11 +10,11 @@ import {
   listAccountsOptions,
 } from '@/api/generated/@tanstack/react-query.gen'
 import { queryClient } from '@/api/query-client'
-import { showToast } from '@/components/ui/toast-store'
 import { useServices } from '@/device/services'
 import { describeSignIns, findNewSessions } from '@/features/devices/device-model'
 import { useSessionsQuery, useSignInNoticeStore } from '@/features/devices/sign-in-notices'
 import { StorageUsageContainer } from '@/features/drive/StorageUsageContainer'
+import { useCopyAddress } from '@/features/mail/use-copy-address'
 import { signOutAfterConfirmation } from '@/features/sign-in/sign-out'
 import { useLanguageStore } from '@/i18n/language-store'
 import { useCurrentUser } from '@/session/use-current-user'
@@ -32,7 +31,7 @@ function openMenuItem(item: MenuItem): void {
 }
 
 export function MeContainer(): ReactElement {
-  const { t } = useTranslation('me')
+  const copyAddress = useCopyAddress()
   const services = useServices()
   const user = useCurrentUser()
   const accounts = useQuery(listAccountsOptions()).data?.items
@@ -46,11 +45,6 @@ export function MeContainer(): ReactElement {
     onSuccess: (updatedUser) => queryClient.setQueryData(getMeQueryKey(), updatedUser),
     onError: (error) => showErrorToast(error),
   })
-
-  async function copyAddress(address: string): Promise<void> {
-    await services.clipboard.setText(address)
-    showToast({ message: t('addressCopied') })
-  }
 
   return (
     <MeView

@@ -41,7 +41,7 @@ interface OutboxRowProps {
 }
 
 export function OutboxRow({ item, actions }: OutboxRowProps): ReactElement {
-  const { t } = useTranslation('outbox')
+  const { t } = useTranslation(['outbox', 'mail'])
   const { formatListTime } = useFormatters()
   const styles = useStyles()
   const { icon, color } = appearances[item.status]
@@ -52,7 +52,7 @@ export function OutboxRow({ item, actions }: OutboxRowProps): ReactElement {
       <View style={styles.content}>
         <View style={styles.heading}>
           <Text numberOfLines={1} style={styles.subject} variant="label">
-            {item.subject || t('noSubject')}
+            {item.subject || t('mail:noSubject')}
           </Text>
           <Text color="textTertiary" variant="mono">
             {formatListTime(item.createdAt)}

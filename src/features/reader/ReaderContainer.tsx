@@ -7,6 +7,7 @@ import { useServices } from '@/device/services'
 import { useReaderAiSlots } from '@/features/ai/use-ai-slots'
 import { openComposer } from '@/features/composer/open-composer'
 import { SaveAttachmentsButton } from '@/features/drive/SaveAttachmentsButton'
+import { toAttachmentFile } from '@/features/mail/attachment-file'
 import { runTriage } from '@/features/mail/triage'
 import { useFolders } from '@/features/mail/use-folders'
 import { ShareMailContainer } from '@/features/sharing/ShareMailContainer'
@@ -54,8 +55,7 @@ export function ReaderContainer({
 
   function openAttachment(attachment: Attachment): void {
     const attachments = openMail.mail?.attachments ?? []
-    const files = attachments.map(({ id, ...file }) => ({ ...file, apiPath: `/attachments/${id}` }))
-    openFiles(files, attachments.indexOf(attachment))
+    openFiles(attachments.map(toAttachmentFile), attachments.indexOf(attachment))
   }
 
   return (

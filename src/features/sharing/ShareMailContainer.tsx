@@ -7,6 +7,7 @@ import { showActionSheet } from '@/components/ui/dialogs'
 import { getFileIcon } from '@/components/ui/file-icon'
 import { IconButton } from '@/components/ui/icon-button'
 import { useServices } from '@/device/services'
+import { toAttachmentFile } from '@/features/mail/attachment-file'
 import { getSubject } from '@/features/mail/mail-labels'
 import { shareFile } from '@/features/viewer/file-export'
 import { useFormatters } from '@/lib/use-formatters'
@@ -24,8 +25,8 @@ export function ShareMailContainer({ mail }: { mail: Mail }): ReactElement {
   const [sheet, setSheet] = useState<'menu' | 'link' | 'screenshot'>()
   const closeSheet = (): void => setSheet(undefined)
 
-  function shareAttachment({ id, ...file }: Attachment): void {
-    void shareFile(services, { ...file, apiPath: `/attachments/${id}` })
+  function shareAttachment(attachment: Attachment): void {
+    void shareFile(services, toAttachmentFile(attachment))
   }
 
   // The system share sheet takes one file at a time.

@@ -6,7 +6,6 @@ export const inbox = {
   unreadFolder: '{{folder}}, {{count}} unread',
   filters: { unread: 'Unread', hasAttachments: 'Attachments', starred: 'Starred' },
   copyAddress: 'Copy my address',
-  addressCopied: 'Address copied',
   noMailOpen: 'Choose a mail to read',
   empty: {
     title: 'No mail yet',

@@ -1,4 +1,5 @@
 export const mail = {
+  addressCopied: 'Address copied',
   noSubject: '(No subject)',
   noRecipients: 'No recipients',
   unknownSender: 'Unknown sender',

@@ -1,7 +1,6 @@
 export const me = {
   title: 'Me',
   copyAddress: 'Copy address',
-  addressCopied: 'Address copied',
   chat: 'Customer service',
   chatUnread: 'Customer service, {{count}} unread',
   sections: { mail: 'Mail', settings: 'Settings', account: 'Your account', support: 'Support' },

@@ -3,7 +3,6 @@ export const outbox = {
   view: 'View',
   emptyTitle: 'Everything is sent',
   emptyMessage: 'Mail waits here when you’re offline or it can’t be delivered.',
-  noSubject: '(No subject)',
   recipients: 'To {{names}}',
   discard: 'Discard',
   sendAgain: 'Send again',

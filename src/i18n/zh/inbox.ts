@@ -8,7 +8,6 @@ export const inbox: Translation<'inbox'> = {
   unreadFolder: '{{folder}}，{{count}} 封未读',
   filters: { unread: '未读', hasAttachments: '有附件', starred: '星标' },
   copyAddress: '复制我的邮箱地址',
-  addressCopied: '邮箱地址已复制',
   noMailOpen: '选择一封邮件阅读',
   empty: {
     title: '还没有邮件',

@@ -1,6 +1,7 @@
 import type { Translation } from '../translation'
 
 export const mail: Translation<'mail'> = {
+  addressCopied: '邮箱地址已复制',
   noSubject: '（无主题）',
   noRecipients: '未填写收件人',
   unknownSender: '未知发件人',

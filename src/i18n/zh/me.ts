@@ -3,7 +3,6 @@ import type { Translation } from '../translation'
 export const me: Translation<'me'> = {
   title: '我的',
   copyAddress: '复制邮箱地址',
-  addressCopied: '邮箱地址已复制',
   chat: '在线客服',
   chatUnread: '在线客服，{{count}} 条未读',
   sections: { mail: '邮件', settings: '设置', account: '账号与安全', support: '帮助与支持' },

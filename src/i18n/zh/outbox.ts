@@ -5,7 +5,6 @@ export const outbox: Translation<'outbox'> = {
   view: '查看',
   emptyTitle: '邮件都已发出',
   emptyMessage: '离线时或无法送达的邮件会留在这里。',
-  noSubject: '（无主题）',
   recipients: '发给 {{names}}',
   discard: '舍弃',
   sendAgain: '再次发送',
