@@ -1,7 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
-import X from 'lucide-react-native/icons/x'
 import type { ReactElement, ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
 import { type ColorName, getTint, radius, spacing } from '@/theme/tokens'
@@ -23,7 +21,6 @@ interface ChipProps {
   isInvalid?: boolean
   accessibilityLabel?: string
   onPress?: () => void
-  onRemove?: () => void
 }
 
 function getContentColor({ isSelected, isInvalid }: ChipProps): ColorName {
@@ -41,9 +38,7 @@ export function Chip(props: ChipProps): ReactElement {
     isInvalid,
     accessibilityLabel,
     onPress,
-    onRemove,
   } = props
-  const { t } = useTranslation()
   const styles = useStyles()
   const color = getContentColor(props)
   return (
@@ -80,16 +75,6 @@ export function Chip(props: ChipProps): ReactElement {
           </Text>
         )}
       </PressableScale>
-      {onRemove && (
-        <PressableScale
-          aria-label={t('removeItem', { name: label })}
-          hitSlop={14}
-          onPress={onRemove}
-          style={styles.remove}
-        >
-          <Icon color={color} icon={X} size={16} />
-        </PressableScale>
-      )}
     </View>
   )
 }
@@ -124,7 +109,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.md,
   },
   label: { flexShrink: 1 },
-  remove: { marginLeft: -6, marginRight: spacing.sm },
   row: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -hitSlop },
   rowContent: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: hitSlop },
 }))

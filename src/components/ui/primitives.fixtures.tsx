@@ -54,8 +54,8 @@ const controls = (
     <SegmentedControl onChange={noop} options={segments} value="Files" />
     <ChipRow>
       <Chip count={3} isSelected label="Inbox" onPress={noop} />
-      <Chip label="Lin Wei" onRemove={noop} />
-      <Chip isInvalid label="lin@" onRemove={noop} />
+      <Chip label="Lin Wei" onPress={noop} />
+      <Chip isInvalid label="lin@" onPress={noop} />
     </ChipRow>
     <TextField label="Address" placeholder="name@harbour.example" />
     <TextField
