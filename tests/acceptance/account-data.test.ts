@@ -6,6 +6,7 @@ import { getMe } from '@/api/generated'
 import { useDeviceState } from '../../dev/stand-ins/device-state'
 import { storedFiles } from '../../dev/stand-ins/file-storage'
 import { launchApp, launchSignedIn, pressButton, server, services, typeText } from './support/app'
+import { waitForSharedItem } from './support/share-sheet'
 
 const DORMANCY_SECONDS = 181 * 24 * 60 * 60
 
@@ -25,8 +26,7 @@ function stallDownloads() {
 }
 
 async function waitForSharedFile() {
-  await waitFor(() => expect(useDeviceState.getState().sharedItems).toHaveLength(1))
-  const [item] = useDeviceState.getState().sharedItems
+  const item = await waitForSharedItem()
   if (item?.kind !== 'file') throw new Error(`shared item has kind=${item?.kind}, not file`)
   return item
 }

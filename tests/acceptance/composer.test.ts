@@ -13,6 +13,7 @@ import {
   typeText,
 } from './support/app'
 import { listServerMails, typeBody, waitForSubjects, writeMail } from './support/composer'
+import { waitForSharedItem } from './support/share-sheet'
 
 it('check 5: Send via messenger shares a link that shows the mail, without a recipient', async () => {
   await launchSignedIn()
@@ -21,7 +22,7 @@ it('check 5: Send via messenger shares a link that shows the mail, without a rec
   await pressButton('Send via messenger')
 
   await screen.findByText('Kept in Sent. The link works for 7 days.')
-  const [shared] = useDeviceState.getState().sharedItems
+  const shared = await waitForSharedItem()
   const page = await fetch(shared?.kind === 'link' ? shared.url : '')
   expect(await page.text()).toContain('Meet at the harbour')
 })

@@ -1,14 +1,14 @@
 import { readFileSync } from 'node:fs'
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { useEffect, useEffectEvent } from 'react'
 
 import type { HtmlViewProps } from '@/device/html-view'
 
-import { useDeviceState } from '../../dev/stand-ins/device-state'
 import { pressButton, services, setNetwork } from './support/app'
 import { findMailRow, launchWithMails } from './support/mail'
+import { waitForSharedItem } from './support/share-sheet'
 
 const SCREEN_HEIGHT = 844
 const JOINED_PNG = readFileSync('assets/splash-icon.png')
@@ -17,11 +17,6 @@ async function openShareSheet(mail: Parameters<typeof launchWithMails>[0] = {}) 
   await launchWithMails({ subject: 'Budget', ...mail })
   fireEvent.press(await findMailRow('Budget'))
   await pressButton('Share')
-}
-
-async function waitForSharedItem() {
-  await waitFor(() => expect(useDeviceState.getState().sharedItems).toHaveLength(1))
-  return useDeviceState.getState().sharedItems[0]
 }
 
 async function shareMailLink() {
