@@ -22,6 +22,11 @@ it('names the previous calendar day', () => {
   expect(chinese.formatDateTime('2027-03-09T02:10:00')).toBe('昨天 02:10')
 })
 
+it('writes the year and no relative day in an absolute time', () => {
+  expect(english.formatAbsoluteTime('2027-03-10T02:10:00')).toBe('10 Mar 2027, 02:10')
+  expect(chinese.formatAbsoluteTime('2027-03-10T02:10:00')).toBe('2027年3月10日 02:10')
+})
+
 it('formats a month', () => {
   expect(english.formatMonth('2026-12')).toBe('December 2026')
   expect(chinese.formatMonth('2026-12')).toBe('2026年12月')
