@@ -12,14 +12,14 @@ export interface CaptureOptions {
   hasLargeText: boolean
 }
 
-const bundleTimeoutMs = 600_000
+const BUNDLE_TIMEOUT_MS = 600_000
 
 /** Window heights of a small phone and a tablet; every other width gets a current phone's. */
 const heights: Record<number, number> = { 320: 640, 834: 1112, 1112: 834 }
 
 async function listFixtureIds(page: Page): Promise<string[]> {
   const links = page.getByTestId(/^link:/)
-  await links.first().waitFor({ timeout: bundleTimeoutMs })
+  await links.first().waitFor({ timeout: BUNDLE_TIMEOUT_MS })
   const testIds = await links.evaluateAll((nodes) => nodes.map((node) => node.dataset.testid ?? ''))
   return testIds.map((testId) => testId.replace('link:', ''))
 }
@@ -64,7 +64,7 @@ export async function captureFixtures(
     viewport: { width, height: heights[width] ?? 844 },
   })
   page.on('pageerror', (error) => console.error(`${page.url()}: ${error.message}`))
-  await page.goto(galleryUrl, { timeout: bundleTimeoutMs })
+  await page.goto(galleryUrl, { timeout: BUNDLE_TIMEOUT_MS })
 
   const ids = (await listFixtureIds(page)).filter(
     (id) => prefixes.length === 0 || prefixes.some((prefix) => id.startsWith(prefix)),

@@ -5,8 +5,8 @@ export interface Screenshot {
   png: Buffer
 }
 
-const sheetWidth = 2100
-const gap = 20
+const SHEET_WIDTH = 2100
+const GAP = 20
 
 /** Lays `screenshots` of `width` points side by side, and returns one PNG for each row. */
 export async function createContactSheets(
@@ -14,8 +14,8 @@ export async function createContactSheets(
   screenshots: Screenshot[],
   width: number,
 ): Promise<Buffer[]> {
-  const columnCount = Math.max(1, Math.floor(sheetWidth / (width + gap)))
-  const page = await browser.newPage({ viewport: { width: sheetWidth + gap, height: 100 } })
+  const columnCount = Math.max(1, Math.floor(SHEET_WIDTH / (width + GAP)))
+  const page = await browser.newPage({ viewport: { width: SHEET_WIDTH + GAP, height: 100 } })
   const sheets: Buffer[] = []
   for (let start = 0; start < screenshots.length; start += columnCount) {
     const figures = screenshots
@@ -27,7 +27,7 @@ export async function createContactSheets(
     await page.setContent(`
       <!doctype html>
       <style>
-        body { display: flex; gap: ${gap}px; width: max-content; margin: 0; padding: 8px ${gap}px ${gap}px }
+        body { display: flex; gap: ${GAP}px; width: max-content; margin: 0; padding: 8px ${GAP}px ${GAP}px }
         body { background: #d4d4d4; font: 14px/28px sans-serif }
         img { display: block; border-radius: 28px }
       </style>

@@ -4,7 +4,7 @@ import Svg, { Circle, Rect } from 'react-native-svg'
 import { palettes } from '@/theme/tokens'
 
 const keyOffsets = [16, 28, 40]
-const centerOffset = 28
+const CENTER_OFFSET = 28
 
 /** The dial pad of the app icon. It keeps the same colours in both appearances. */
 export function BrandMark({ size = 56 }: { size?: number }): ReactElement {
@@ -13,7 +13,7 @@ export function BrandMark({ size = 56 }: { size?: number }): ReactElement {
       <Rect fill={palettes.light.textPrimary} height={56} rx={14} width={56} />
       {keyOffsets.flatMap((y) =>
         keyOffsets.map((x) => {
-          const isCenter = x === centerOffset && y === centerOffset
+          const isCenter = x === CENTER_OFFSET && y === CENTER_OFFSET
           const fill = isCenter ? palettes.dark.accentMail : palettes.light.surface
           return <Circle cx={x} cy={y} fill={fill} key={`${x},${y}`} r={4} />
         }),

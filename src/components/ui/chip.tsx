@@ -9,8 +9,8 @@ import { Icon } from './icon'
 import { PressableScale } from './pressable-scale'
 import { Text } from './text'
 
-const hitSlop = 6
-const maxCount = 999
+const HIT_SLOP = 6
+const MAX_COUNT = 999
 
 interface ChipProps {
   label: string
@@ -54,7 +54,7 @@ export function Chip(props: ChipProps): ReactElement {
         aria-label={accessibilityLabel}
         aria-selected={isSelected}
         disabled={!onPress}
-        hitSlop={hitSlop}
+        hitSlop={HIT_SLOP}
         onPress={() => onPress?.()}
         role={onPress ? 'button' : undefined}
         style={styles.content}
@@ -71,7 +71,7 @@ export function Chip(props: ChipProps): ReactElement {
         </Text>
         {count > 0 && (
           <Text color={color} variant="mono">
-            {count > maxCount ? `${maxCount}+` : count}
+            {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
           </Text>
         )}
       </PressableScale>
@@ -110,5 +110,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   label: { flexShrink: 1 },
   row: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -hitSlop },
-  rowContent: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: hitSlop },
+  rowContent: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: HIT_SLOP },
 }))

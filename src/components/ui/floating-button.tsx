@@ -9,9 +9,9 @@ import { Button } from './button'
 import { useToastStore } from './toast-store'
 
 /** The bottom padding that lets the end of a list scroll clear of the button. */
-export const floatingButtonClearance = 80
+export const FLOATING_BUTTON_CLEARANCE = 80
 
-const toastClearance = 56
+const TOAST_CLEARANCE = 56
 
 export function FloatingButton(action: IconAction): ReactElement {
   const hasToast = useToastStore((state) => state.toast !== null)

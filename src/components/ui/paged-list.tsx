@@ -8,7 +8,7 @@ import { useTheme } from '@/theme/use-theme'
 
 import { Banner } from './banner'
 import { Card } from './card'
-import { floatingButtonClearance } from './floating-button'
+import { FLOATING_BUTTON_CLEARANCE } from './floating-button'
 import { Separator } from './separator'
 import { SkeletonRows, type SkeletonRowsProps } from './skeleton-rows'
 import { ErrorState } from './states'
@@ -115,5 +115,5 @@ function Rows<Item>({
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1 },
-  footer: { height: floatingButtonClearance, justifyContent: 'center' },
+  footer: { height: FLOATING_BUTTON_CLEARANCE, justifyContent: 'center' },
 })

@@ -6,7 +6,7 @@ import { spring } from '@/theme/tokens'
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable)
 
-const pressedScale = 0.96
+const PRESSED_SCALE = 0.96
 
 interface PressableScaleProps extends Omit<
   PressableProps,
@@ -23,7 +23,7 @@ export function PressableScale({ style, ...props }: PressableScaleProps): ReactE
     <AnimatedPressable
       role="button"
       {...props}
-      onPressIn={() => scale.set(withSpring(pressedScale, spring))}
+      onPressIn={() => scale.set(withSpring(PRESSED_SCALE, spring))}
       onPressOut={() => scale.set(withSpring(1, spring))}
       style={[style, scaleStyle]}
     />

@@ -9,7 +9,7 @@ import { spacing } from '@/theme/tokens'
 import { IconButton } from './icon-button'
 import { Text } from './text'
 
-const maxHeaderFontScale = 1.4
+const MAX_HEADER_FONT_SCALE = 1.4
 
 export interface ScreenHeaderProps {
   /** Rendered as a large title unless `onBack` is set. */
@@ -49,7 +49,7 @@ export function ScreenHeader({
       <View style={styles.titles}>
         {!!title && (
           <Text
-            maxFontSizeMultiplier={maxHeaderFontScale}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             numberOfLines={1}
             role="heading"
             variant={onBack ? 'headline' : 'largeTitle'}
@@ -60,7 +60,7 @@ export function ScreenHeader({
         {typeof subtitle === 'string' ? (
           <Text
             color="textTertiary"
-            maxFontSizeMultiplier={maxHeaderFontScale}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             numberOfLines={1}
             variant="caption"
           >

@@ -10,11 +10,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { spacing } from '@/theme/tokens'
 import { createThemedStyles } from '@/theme/use-theme'
 
-import { floatingButtonClearance } from './floating-button'
+import { FLOATING_BUTTON_CLEARANCE } from './floating-button'
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header'
 
 /** The space kept between a focused field and the keyboard: its error text and a footer. */
-const focusedFieldOffset = 104
+const FOCUSED_FIELD_OFFSET = 104
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Controls fixed under the header, such as a search field or a segmented control. */
@@ -62,7 +62,7 @@ export function Screen({
         <View style={styles.body}>
           {isScrollable ? (
             <KeyboardAwareScrollView
-              bottomOffset={focusedFieldOffset}
+              bottomOffset={FOCUSED_FIELD_OFFSET}
               contentContainerStyle={[
                 styles.content,
                 styles.column,
@@ -95,7 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
   content: { gap: spacing.sm, paddingHorizontal: spacing.sm },
   column: { alignSelf: 'center', maxWidth: 680, width: '100%' },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
-  floatingClearance: { paddingBottom: floatingButtonClearance },
+  floatingClearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   floating: {
     bottom: spacing.md,
     flexDirection: 'row',

@@ -12,7 +12,7 @@ import { Backdrop } from './backdrop'
 import { removeOverlay, setOverlay } from './overlay-store'
 import { Text } from './text'
 
-const dismissDistance = 80
+const DISMISS_DISTANCE = 80
 const sheetSpring = { ...spring, overshootClamping: true }
 
 interface SheetPanelProps {
@@ -38,7 +38,7 @@ export function SheetPanel({
   const dragGesture = Gesture.Pan()
     .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
     .onEnd((event) => {
-      if (event.translationY > dismissDistance) scheduleOnRN(onClose)
+      if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(onClose)
       offset.set(withSpring(0, sheetSpring))
     })
   const insetStyle = {

@@ -7,12 +7,12 @@ import { createThemedStyles } from '@/theme/use-theme'
 
 import { Card } from './card'
 
-const minWideWidth = 768
+const MIN_WIDE_WIDTH = 768
 
-export const listPaneWidth = 360
+export const LIST_PANE_WIDTH = 360
 
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= minWideWidth
+  return useWindowDimensions().width >= MIN_WIDE_WIDTH
 }
 
 interface SplitViewProps {
@@ -51,7 +51,7 @@ export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactE
 
 const useStyles = createThemedStyles((colors) => ({
   split: { backgroundColor: colors.chrome, flex: 1, flexDirection: 'row' },
-  listPane: { width: listPaneWidth },
+  listPane: { width: LIST_PANE_WIDTH },
   pane: { flex: 1 },
   placeholder: { marginHorizontal: spacing.sm },
 }))

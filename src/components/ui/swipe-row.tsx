@@ -18,7 +18,7 @@ import { Icon } from './icon'
 import { Text } from './text'
 
 /** The drag distance past which releasing the row runs its action. */
-const threshold = 88
+const ACTION_THRESHOLD = 88
 
 export interface SwipeAction extends IconAction {
   color: ColorName
@@ -56,12 +56,12 @@ function createSwipeGesture(
     .onUpdate((event) => {
       const distance = Math.min(maxOffset, Math.max(minOffset, event.translationX))
       const hasCrossedThreshold =
-        Math.abs(distance) >= threshold && Math.abs(offset.get()) < threshold
+        Math.abs(distance) >= ACTION_THRESHOLD && Math.abs(offset.get()) < ACTION_THRESHOLD
       if (hasCrossedThreshold) scheduleOnRN(onThreshold)
       offset.set(distance)
     })
     .onEnd((_event, isCompleted) => {
-      if (isCompleted && Math.abs(offset.get()) >= threshold) scheduleOnRN(runAction, offset.get())
+      if (isCompleted && Math.abs(offset.get()) >= ACTION_THRESHOLD) scheduleOnRN(runAction, offset.get())
       offset.set(withSpring(0, { ...spring, overshootClamping: true }))
     })
 }
@@ -160,6 +160,6 @@ const styles = StyleSheet.create({
     flex: 1,
     gap: spacing.xs,
     justifyContent: 'center',
-    width: threshold,
+    width: ACTION_THRESHOLD,
   },
 })

@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/theme/use-theme'
 
 import { RowContent, type RowContentProps } from './list-row'
 
-const thumbTravel = 18
+const THUMB_TRAVEL = 18
 
 interface SwitchRowProps extends Pick<
   RowContentProps,
@@ -29,7 +29,7 @@ export function SwitchRow({
   const { haptics } = useServices()
   const styles = useStyles()
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(value ? thumbTravel : 0, spring) }],
+    transform: [{ translateX: withSpring(value ? THUMB_TRAVEL : 0, spring) }],
   }))
 
   function toggleValue(): void {

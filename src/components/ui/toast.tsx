@@ -12,7 +12,7 @@ import { Text } from './text'
 import { hideToast, type ToastOptions } from './toast-store'
 
 /** Clears the tab bar or a screen's footer. */
-const bottomOffset = 66
+const BOTTOM_OFFSET = 66
 
 interface ToastProps {
   toast: ToastOptions
@@ -26,7 +26,7 @@ export function Toast({ toast, placement = 'bottom' }: ToastProps): ReactElement
   const isAtTop = placement === 'top'
   const edgeStyle = isAtTop
     ? { top: insets.top + spacing.sm }
-    : { bottom: insets.bottom + bottomOffset }
+    : { bottom: insets.bottom + BOTTOM_OFFSET }
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message)

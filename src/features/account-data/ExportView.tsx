@@ -25,7 +25,7 @@ const archives = [
 ] as const
 
 /** The archive is streamed, so its size is an estimate and the bar must not reach its end early. */
-const maxEstimatedFraction = 0.95
+const MAX_ESTIMATED_FRACTION = 0.95
 
 export interface ExportDownload {
   kind: ExportKind
@@ -79,7 +79,7 @@ function ArchiveRow({
         <View style={styles.progress}>
           <ProgressBar
             label={title}
-            value={Math.min(maxEstimatedFraction, download.receivedBytes / totalBytes)}
+            value={Math.min(MAX_ESTIMATED_FRACTION, download.receivedBytes / totalBytes)}
           />
         </View>
       )}

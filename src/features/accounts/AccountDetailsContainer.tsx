@@ -22,7 +22,7 @@ import { AccountDetailsView } from './AccountDetailsView'
 import { LoadStateCard } from './LoadStateCard'
 
 /** Deleting the cache of a large mailbox outlasts the usual request timeout. */
-const removalTimeoutMs = 120_000
+const REMOVAL_TIMEOUT_MS = 120_000
 
 export function AccountDetailsContainer({ accountId }: { accountId: string }): ReactElement {
   const { t } = useTranslation(['accounts', 'common'])
@@ -39,7 +39,7 @@ export function AccountDetailsContainer({ accountId }: { accountId: string }): R
     },
   })
   const removal = useMutation({
-    ...removeAccountMutation({ fetch: createFetch(removalTimeoutMs) }),
+    ...removeAccountMutation({ fetch: createFetch(REMOVAL_TIMEOUT_MS) }),
     onSuccess: () => {
       showToast({ message: t('remove.done') })
       guard.leave(router.back)

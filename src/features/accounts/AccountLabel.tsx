@@ -35,7 +35,7 @@ export function AccountLabel({ address, onPress }: AccountLabelProps): ReactElem
 }
 
 /** The touch area extends over the title, since a hit slop cannot leave the header. */
-const touchOverlap = 28
+const TOUCH_OVERLAP = 28
 
 const styles = StyleSheet.create({
   button: {
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginTop: -touchOverlap,
     maxWidth: '100%',
-    paddingTop: touchOverlap,
+    paddingTop: TOUCH_OVERLAP,
   },
   text: { flexShrink: 1 },
 })

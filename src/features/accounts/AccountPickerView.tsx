@@ -26,7 +26,7 @@ export interface AccountPickerViewProps {
   onClose: () => void
 }
 
-const separatorInset = 68
+const SEPARATOR_INSET = 68
 
 export function AccountPickerView(props: AccountPickerViewProps): ReactElement {
   const { accounts, selectedId } = props
@@ -46,7 +46,7 @@ export function AccountPickerView(props: AccountPickerViewProps): ReactElement {
             title={t('inbox:allInboxes')}
             value={unreadCount > 0 && !isAllSelected ? formatCount(unreadCount) : undefined}
           />
-          <Separator inset={separatorInset} />
+          <Separator inset={SEPARATOR_INSET} />
         </>
       )}
       {accounts.map((account) => (
@@ -57,11 +57,11 @@ export function AccountPickerView(props: AccountPickerViewProps): ReactElement {
             onPress={props.onSelect}
             onReenter={props.onReenter}
           />
-          <Separator inset={separatorInset} />
+          <Separator inset={SEPARATOR_INSET} />
         </Fragment>
       ))}
       <ListRow leading={<Avatar icon={Plus} />} onPress={props.onAdd} title={t('add')} />
-      <Separator inset={separatorInset} />
+      <Separator inset={SEPARATOR_INSET} />
       <ListRow leading={<Avatar icon={Settings2} />} onPress={props.onManage} title={t('manage')} />
     </Sheet>
   )

@@ -20,8 +20,8 @@ interface AccountSwitcherProps {
   onAdd: () => void
 }
 
-const avatarSize = 32
-const maxBadgeCount = 99
+const AVATAR_SIZE = 32
+const MAX_BADGE_COUNT = 99
 
 /** The avatars in the Inbox header. One tap switches the account. */
 export function AccountSwitcher({
@@ -46,14 +46,14 @@ export function AccountSwitcher({
           <AccountAvatar
             account={account}
             isSelected={account.id === selectedId}
-            size={avatarSize}
+            size={AVATAR_SIZE}
           />
           {account.id !== selectedId && <AccountBadge account={account} />}
         </PressableScale>
       ))}
       {accounts.length === 1 && (
         <PressableScale aria-label={t('add')} onPress={onAdd} style={styles.button}>
-          <Avatar icon={Plus} size={avatarSize} />
+          <Avatar icon={Plus} size={AVATAR_SIZE} />
         </PressableScale>
       )}
     </>
@@ -64,7 +64,7 @@ function AccountBadge({ account }: { account: Account }): ReactElement | null {
   const styles = useStyles()
   const { status, unreadCount } = account
   if (status !== 'authFailed' && unreadCount === 0) return null
-  const countText = unreadCount > maxBadgeCount ? `${maxBadgeCount}+` : unreadCount
+  const countText = unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount
   return (
     <View aria-hidden style={[styles.badge, status === 'authFailed' && styles.failedBadge]}>
       <Text allowFontScaling={false} color="onPrimary" style={styles.badgeText} weight="semibold">

@@ -15,7 +15,7 @@ import { AnswerScrollArea } from './AnswerScrollArea'
 import { AnswerText } from './AnswerText'
 
 /** Below this width, at normal text size, the Reader's footer has no room for the button's label. */
-const minLabelledWidth = 360
+const MIN_LABELLED_WIDTH = 360
 
 interface AiReplyViewProps extends AnswerProps {
   onAccept: (text: string) => void
@@ -27,7 +27,7 @@ export function AiReplyView({ onClear, ...props }: AiReplyViewProps): ReactEleme
   const { answer, onGenerate } = props
   const { t } = useTranslation('ai')
   const { width, fontScale } = useWindowDimensions()
-  const hasLabel = width / fontScale >= minLabelledWidth
+  const hasLabel = width / fontScale >= MIN_LABELLED_WIDTH
   const action = { icon: Sparkles, label: t('reply.title'), onPress: onGenerate }
   return (
     <>

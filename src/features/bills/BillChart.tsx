@@ -10,8 +10,8 @@ import { createThemedStyles } from '@/theme/use-theme'
 
 import type { ChartBar } from './bills-model'
 
-const maxBarHeight = 76
-const minBarHeight = 3
+const MAX_BAR_HEIGHT = 76
+const MIN_BAR_HEIGHT = 3
 
 interface BillChartProps {
   bars: ChartBar[]
@@ -28,7 +28,7 @@ export function BillChart({ bars, selectedMonth, onSelectMonth }: BillChartProps
       {bars.map(({ month, totalCents, heightRatio }) => {
         const isSelected = month === selectedMonth
         const total = totalCents === undefined ? t('noBill') : formatMoney(totalCents)
-        const height = Math.max(minBarHeight, heightRatio * maxBarHeight)
+        const height = Math.max(MIN_BAR_HEIGHT, heightRatio * MAX_BAR_HEIGHT)
         return (
           <PressableScale
             aria-checked={isSelected}
@@ -60,7 +60,7 @@ export function BillChart({ bars, selectedMonth, onSelectMonth }: BillChartProps
 const useStyles = createThemedStyles((colors) => ({
   chart: { flexDirection: 'row', marginHorizontal: -6 },
   column: { flex: 1, gap: spacing.sm },
-  track: { height: maxBarHeight, justifyContent: 'flex-end', paddingHorizontal: 6 },
+  track: { height: MAX_BAR_HEIGHT, justifyContent: 'flex-end', paddingHorizontal: 6 },
   bar: { backgroundColor: colors.fill, borderRadius: 6 },
   selectedBar: { backgroundColor: colors.barBills },
 }))

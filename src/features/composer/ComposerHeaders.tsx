@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text'
 import { TextInput } from '@/components/ui/text-input'
 import { minTouchSize, spacing } from '@/theme/tokens'
 
-import { maxSubjectLength } from './composer-model'
+import { MAX_SUBJECT_LENGTH } from './composer-model'
 import { HeaderField } from './HeaderField'
 import { type RecipientControls, RecipientEditor } from './RecipientEditor'
 
@@ -83,7 +83,7 @@ export function ComposerHeaders({
         <TextInput
           aria-label={t('subject')}
           enterKeyHint="next"
-          maxLength={maxSubjectLength}
+          maxLength={MAX_SUBJECT_LENGTH}
           onChangeText={onChangeSubject}
           onFocus={() => recipients.onFocusField('subject')}
           onSubmitEditing={onSubmitSubject}

@@ -11,13 +11,13 @@ import { getDomain, isValidAddress } from '@/lib/mail-address'
 import { appendSignature, convertTextToHtml, hasText } from './body-html'
 import { clampRecipient, deduplicateRecipients, parseRecipients } from './recipients'
 
-const maxRecipientCount = 100
-const maxMailBytes = 50 * 1024 * 1024
+const MAX_RECIPIENT_COUNT = 100
+const MAX_MAIL_BYTES = 50 * 1024 * 1024
 /** Left free for the text and the quoted original when choosing which files go as links. */
-const bodyAllowanceBytes = 1024 * 1024
-const maxBodyLength = 1_000_000
-export const maxSubjectLength = 998
-export const maxAttachmentCount = 200
+const BODY_ALLOWANCE_BYTES = 1024 * 1024
+const MAX_BODY_LENGTH = 1_000_000
+export const MAX_SUBJECT_LENGTH = 998
+export const MAX_ATTACHMENT_COUNT = 200
 
 export const recipientFields = ['to', 'cc', 'bcc'] as const
 export type RecipientField = (typeof recipientFields)[number]
@@ -44,7 +44,7 @@ export function createComposition(
     to,
     cc: [],
     bcc: [],
-    subject: subject.slice(0, maxSubjectLength),
+    subject: subject.slice(0, MAX_SUBJECT_LENGTH),
     bodyHtml: appendSignature(convertTextToHtml(text), account.signature),
     attachments: [],
   }
@@ -122,7 +122,7 @@ export function addAttachments(
   files: Omit<OutgoingAttachment, 'isLink'>[],
 ): Composition {
   const attachments = [...composition.attachments]
-  const limitBytes = maxMailBytes - bodyAllowanceBytes
+  const limitBytes = MAX_MAIL_BYTES - BODY_ALLOWANCE_BYTES
   for (const { id, origin, name, mime, sizeBytes } of files) {
     if (attachments.some((attachment) => attachment.id === id)) continue
     const isLink = sumAttachedBytes(attachments) + sizeBytes > limitBytes
@@ -139,9 +139,9 @@ export function findSendProblem(composition: Composition): SendProblem | null {
   const recipients = listRecipients(composition)
   if (recipients.length === 0) return 'noRecipients'
   if (!recipients.every(({ address }) => isValidAddress(address))) return 'invalidRecipient'
-  if (recipients.length > maxRecipientCount) return 'tooManyRecipients'
+  if (recipients.length > MAX_RECIPIENT_COUNT) return 'tooManyRecipients'
   const isTooLarge =
-    composition.bodyHtml.length > maxBodyLength ||
-    sumAttachedBytes(composition.attachments) > maxMailBytes
+    composition.bodyHtml.length > MAX_BODY_LENGTH ||
+    sumAttachedBytes(composition.attachments) > MAX_MAIL_BYTES
   return isTooLarge ? 'mailTooLarge' : null
 }

@@ -4,7 +4,7 @@ import { getFormatters } from '@/lib/use-formatters'
 
 import { formatRecipient } from './recipients'
 
-const maxQuoteHeaderLength = 20_000
+const MAX_QUOTE_HEADER_LENGTH = 20_000
 
 /** Returns the text above a quote. Its date is absolute, because the recipient reads it later. */
 export function formatQuoteHeader(original: Mail, mode: ComposeMode): string {
@@ -20,5 +20,5 @@ export function formatQuoteHeader(original: Mail, mode: ComposeMode): string {
           recipients,
         })
       : i18n.t('composer:quote.replyHeader', { sender, date })
-  return header.slice(0, maxQuoteHeaderLength)
+  return header.slice(0, MAX_QUOTE_HEADER_LENGTH)
 }

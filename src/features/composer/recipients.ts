@@ -1,13 +1,13 @@
 import type { MailAddress } from '@/api/generated'
-import { isValidAddress, maxAddressLength } from '@/lib/mail-address'
+import { isValidAddress, MAX_ADDRESS_LENGTH } from '@/lib/mail-address'
 import { formatHomeAddress, formatPhoneNumber, parsePhoneNumber } from '@/lib/phone-number'
 
-const maxNameLength = 256
+const MAX_NAME_LENGTH = 256
 
 /** Matches one list entry. A quoted name may contain separators, and a closing bracket ends the entry. */
-const entryPattern = /(?:"[^"]*"|[^,;、>\r\n])+>?/g
-const separatorPattern = /[,;、\r\n]/
-const bracketedPattern = /^(.*)<([^<>]*)>$/s
+const ENTRY_PATTERN = /(?:"[^"]*"|[^,;、>\r\n])+>?/g
+const SEPARATOR_PATTERN = /[,;、\r\n]/
+const BRACKETED_PATTERN = /^(.*)<([^<>]*)>$/s
 
 /** Converts full-width forms and curly quotes, and removes the invisible marks of pasted contacts. */
 function normalizeText(text: string): string {
@@ -28,7 +28,7 @@ function toAddress(text: string, homeDomain: string): string {
 }
 
 function parseEntry(entry: string, homeDomain: string): MailAddress[] {
-  const [, quotedName, bracketedAddress] = bracketedPattern.exec(entry) ?? []
+  const [, quotedName, bracketedAddress] = BRACKETED_PATTERN.exec(entry) ?? []
   if (quotedName !== undefined && bracketedAddress !== undefined) {
     const name = quotedName.trim().replace(/^(["'])(.*)\1$/, '$2')
     return [{ name, address: toAddress(bracketedAddress, homeDomain) }]
@@ -43,12 +43,12 @@ function parseEntry(entry: string, homeDomain: string): MailAddress[] {
 
 /** Cuts a recipient to the API's limits. An overlong address stays invalid. */
 export function clampRecipient({ name, address }: MailAddress): MailAddress {
-  return { name: name.slice(0, maxNameLength), address: address.slice(0, maxAddressLength + 1) }
+  return { name: name.slice(0, MAX_NAME_LENGTH), address: address.slice(0, MAX_ADDRESS_LENGTH + 1) }
 }
 
 /** Parses typed or pasted text. An entry that is not an address is kept, so that the user can fix it. */
 export function parseRecipients(text: string, homeDomain: string): MailAddress[] {
-  return (normalizeText(text).match(entryPattern) ?? [])
+  return (normalizeText(text).match(ENTRY_PATTERN) ?? [])
     .map((entry) => entry.trim())
     .filter((entry) => entry !== '')
     .flatMap((entry) => parseEntry(entry, homeDomain))
@@ -58,7 +58,7 @@ export function parseRecipients(text: string, homeDomain: string): MailAddress[]
 /** Reports whether text that is being typed has reached the end of an entry. */
 export function hasCompleteEntry(text: string): boolean {
   const unquotedText = normalizeText(text).replace(/"[^"\n]*("|$)/g, '')
-  return separatorPattern.test(unquotedText) || /(@\S+\.\S+\s|>)$/.test(unquotedText)
+  return SEPARATOR_PATTERN.test(unquotedText) || /(@\S+\.\S+\s|>)$/.test(unquotedText)
 }
 
 /** Returns the first occurrence of each address that `excluded` does not list. */

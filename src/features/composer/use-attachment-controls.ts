@@ -18,7 +18,7 @@ import { getPickActions, type PickSource, usePickFiles } from '@/features/upload
 import { i18n } from '@/i18n/i18n'
 
 import type { AttachmentItem } from './AttachmentRow'
-import { addAttachments, maxAttachmentCount } from './composer-model'
+import { addAttachments, MAX_ATTACHMENT_COUNT } from './composer-model'
 import type { AttachmentControls } from './ComposerView'
 import type { Draft } from './use-draft'
 
@@ -30,8 +30,8 @@ function toItem(attachment: OutgoingAttachment, upload: QueuedUpload | undefined
 
 /** Adds `files` to the draft, unless that would exceed the number of attachments. */
 export function attachFiles(draft: Draft, files: Omit<OutgoingAttachment, 'isLink'>[]): void {
-  if (draft.getSnapshot().attachments.length + files.length > maxAttachmentCount) {
-    showToast({ message: i18n.t('composer:attach.tooMany', { limit: String(maxAttachmentCount) }) })
+  if (draft.getSnapshot().attachments.length + files.length > MAX_ATTACHMENT_COUNT) {
+    showToast({ message: i18n.t('composer:attach.tooMany', { limit: String(MAX_ATTACHMENT_COUNT) }) })
     return
   }
   draft.updateComposition((composition) => addAttachments(composition, files))

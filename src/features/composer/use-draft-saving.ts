@@ -14,7 +14,7 @@ import { useSessionStore } from '@/session/session-store'
 
 import type { SaveState } from './ComposerView'
 
-const autosaveIntervalMs = 10_000
+const AUTOSAVE_INTERVAL_MS = 10_000
 
 export interface DraftSaving {
   saveState: SaveState
@@ -38,7 +38,7 @@ function useAutosave(saveChanges: () => void): void {
   const saveLatest = useEffectEvent(saveChanges)
   useEffect(() => {
     useOpenComposerCount.setState((count) => count + 1, true)
-    const timer = setInterval(() => saveLatest(), autosaveIntervalMs)
+    const timer = setInterval(() => saveLatest(), AUTOSAVE_INTERVAL_MS)
     const unsubscribe = appLifecycle.subscribe((state) => {
       if (state !== 'active') saveLatest()
     })

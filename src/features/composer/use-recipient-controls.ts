@@ -18,11 +18,11 @@ import type { RecipientControls } from './RecipientEditor'
 import { clampRecipient, deduplicateRecipients, formatRecipient, hasCompleteEntry } from './recipients'
 import type { Draft } from './use-draft'
 
-const maxSuggestionCount = 5
-const maxQueryLength = 100
+const MAX_SUGGESTION_COUNT = 5
+const MAX_QUERY_LENGTH = 100
 
 function useSuggestions({ recipientInput, composition }: Draft): MailAddress[] {
-  const q = recipientInput?.text.trim().slice(0, maxQueryLength) ?? ''
+  const q = recipientInput?.text.trim().slice(0, MAX_QUERY_LENGTH) ?? ''
   const { data } = useQuery({
     ...suggestCorrespondentsOptions({ query: { q } }),
     enabled: q !== '',
@@ -34,7 +34,7 @@ function useSuggestions({ recipientInput, composition }: Draft): MailAddress[] {
   const matches = (data?.items ?? []).filter((item) =>
     words.every((word) => formatRecipient(item).toLowerCase().includes(word)),
   )
-  return deduplicateRecipients(matches, listRecipients(composition)).slice(0, maxSuggestionCount)
+  return deduplicateRecipients(matches, listRecipients(composition)).slice(0, MAX_SUGGESTION_COUNT)
 }
 
 export function useRecipientControls(draft: Draft): RecipientControls {

@@ -14,8 +14,8 @@ import { getUploadState, resolveUploadIds } from '@/features/outbox/attachment-u
 import { discardDraft } from '@/features/outbox/local-drafts'
 import { editQueuedSend } from '@/features/outbox/outbox-actions'
 import { toRefusalCode } from '@/features/outbox/outbox-model'
-import { sendTimeoutMs } from '@/features/outbox/outbox-sync'
-import { queueSend, undoPeriodMs } from '@/features/outbox/queued-sends'
+import { SEND_TIMEOUT_MS } from '@/features/outbox/outbox-sync'
+import { queueSend, UNDO_PERIOD_MS } from '@/features/outbox/queued-sends'
 import { i18n } from '@/i18n/i18n'
 
 import { findSendProblem, isBlank, listRecipients } from './composer-model'
@@ -62,7 +62,7 @@ async function sendDraft(
   showToast({
     message: i18n.t(isOnline ? 'composer:sending' : 'composer:queuedOffline'),
     action: { label: i18n.t('undo'), onPress: () => void editQueuedSend(sendId) },
-    durationMs: undoPeriodMs,
+    durationMs: UNDO_PERIOD_MS,
   })
   return true
 }
@@ -93,7 +93,7 @@ function useMessengerSend(
           composition: resolveUploadIds(composition),
           draftId: keepsDraft ? undefined : draft.id,
         },
-        fetch: createFetch(sendTimeoutMs),
+        fetch: createFetch(SEND_TIMEOUT_MS),
       })
       if (!keepsDraft) {
         draft.setSavingEnabled(false)

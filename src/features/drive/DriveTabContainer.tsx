@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { SegmentedControl } from '@/components/ui/segmented-control'
-import { listPaneWidth, useIsWide } from '@/components/ui/split-view'
+import { LIST_PANE_WIDTH, useIsWide } from '@/components/ui/split-view'
 import { BackupContainer } from '@/features/backup/BackupContainer'
 import { GroupListContainer } from '@/features/groups/GroupListContainer'
 import { VaultContainer } from '@/features/vault/VaultContainer'
@@ -40,5 +40,5 @@ export function DriveTabContainer(): ReactElement {
 
 const styles = StyleSheet.create({
   // Only some segments have a list pane; one width for all keeps the control under the finger.
-  wideControl: { width: listPaneWidth - 2 * spacing.lg },
+  wideControl: { width: LIST_PANE_WIDTH - 2 * spacing.lg },
 })

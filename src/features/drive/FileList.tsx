@@ -21,7 +21,7 @@ import { Breadcrumbs } from './Breadcrumbs'
 import type { Breadcrumb, FileLayout, Sorting } from './drive-model'
 import { FileRow, FileTile } from './FileItem'
 
-const gridColumnCount = 3
+const GRID_COLUMN_COUNT = 3
 
 export interface FileListProps {
   files: DriveFile[]
@@ -95,7 +95,7 @@ export function FileList({ empty, ...props }: FileListProps & { empty: ReactNode
       items={files}
       // Each folder and order starts at its first row.
       key={[breadcrumbs.at(-1)?.folderId, props.sorting.sort, props.sorting.order, query].join()}
-      numColumns={layout === 'grid' ? gridColumnCount : 1}
+      numColumns={layout === 'grid' ? GRID_COLUMN_COUNT : 1}
       renderItem={(file) => (
         <Item
           file={file}

@@ -9,7 +9,7 @@ import { useFormatters } from '@/lib/use-formatters'
 import { radius, spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
-const almostFullFraction = 0.9
+const ALMOST_FULL_FRACTION = 0.9
 
 const kinds = [
   { kind: 'drive', color: 'barDrive' },
@@ -61,7 +61,7 @@ export function StorageUsageView({ usage }: { usage?: StorageUsage }): ReactElem
           </View>
         ))}
       </View>
-      {usedFraction >= almostFullFraction && (
+      {usedFraction >= ALMOST_FULL_FRACTION && (
         <Text color={usedFraction >= 1 ? 'danger' : 'accentNotes'} variant="caption">
           {t(usedFraction >= 1 ? 'usage.full' : 'usage.almostFull')}
         </Text>

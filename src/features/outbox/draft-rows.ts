@@ -6,7 +6,7 @@ import { resolveUploadIds } from './attachment-uploads'
 import { getLocalDraft, type LocalDraft, localDrafts } from './local-drafts'
 import { queuedSends } from './queued-sends'
 
-const maxSnippetLength = 160
+const MAX_SNIPPET_LENGTH = 160
 
 function toSnippet(bodyHtml: string): string {
   const text = bodyHtml.replace(/<(br|\/div|\/li)>/g, ' ').replace(/<[^>]*>/g, '')
@@ -15,7 +15,7 @@ function toSnippet(bodyHtml: string): string {
     .replaceAll('&gt;', '>')
     .replaceAll('&nbsp;', ' ')
     .replaceAll('&amp;', '&')
-  return decoded.replace(/\s+/g, ' ').trim().slice(0, maxSnippetLength)
+  return decoded.replace(/\s+/g, ' ').trim().slice(0, MAX_SNIPPET_LENGTH)
 }
 
 function toSummary({ id, composition, updatedAt }: LocalDraft, folder: Folder): MailSummary {

@@ -11,7 +11,7 @@ import { getLocalDraft, type LocalDraft, localDrafts, useOpenComposerCount } fro
 import { getQueuedSend, listQueuedSends, queuedSends, updateQueuedSend } from './queued-sends'
 
 /** The server encodes and stores up to 50 MB before it answers. */
-export const sendTimeoutMs = 120_000
+export const SEND_TIMEOUT_MS = 120_000
 
 /**
  * Submits the due sends, then uploads the changed drafts, one request at a time: a draft's save can
@@ -47,7 +47,7 @@ async function submitSend(id: string, signal: AbortSignal): Promise<boolean> {
   await updateQueuedSend(id, { isSubmitted: true })
   const body = { composition: resolveUploadIds(send.composition), draftId: send.draftId }
   try {
-    await sendMail({ path: { id }, body, signal, fetch: createFetch(sendTimeoutMs) })
+    await sendMail({ path: { id }, body, signal, fetch: createFetch(SEND_TIMEOUT_MS) })
   } catch (error) {
     const code = getErrorCode(error)
     const isRefusal = code === 'dailySendLimit' || (code !== undefined && !isTransientError(error))

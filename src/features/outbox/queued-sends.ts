@@ -6,7 +6,7 @@ import { createRecordStore } from '@/storage/record-store'
 
 import { discardDraft, localDrafts, saveLocalDraft } from './local-drafts'
 
-export const undoPeriodMs = 5000
+export const UNDO_PERIOD_MS = 5000
 
 /** A send that the server has not yet confirmed. */
 export interface QueuedSend {
@@ -46,7 +46,7 @@ export async function updateQueuedSend(id: string, changes: Partial<QueuedSend>)
 export async function queueSend(draftId: string, composition: Composition): Promise<string> {
   const id = randomUUID()
   const createdAt = new Date().toISOString()
-  const releaseTimeMs = Date.now() + undoPeriodMs
+  const releaseTimeMs = Date.now() + UNDO_PERIOD_MS
   try {
     await queuedSends.putRecord(id, {
       id,

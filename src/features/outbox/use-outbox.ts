@@ -11,7 +11,7 @@ import { mergeItems, type OutboxItem, toDeviceItem, toServerItem } from './outbo
 import { listQueuedSends, queuedSends } from './queued-sends'
 
 /** Older sends appear as the user clears newer ones. */
-const maxServerItemCount = 100
+const MAX_SERVER_ITEM_COUNT = 100
 
 export function useOutbox(): { items: OutboxItem[]; listState: ListState } {
   const isOnline = useIsOnline()
@@ -19,7 +19,7 @@ export function useOutbox(): { items: OutboxItem[]; listState: ListState } {
   const uploadStates = useUploadStore(
     useShallow((uploads) => sends.map(({ composition }) => getUploadState(composition, uploads))),
   )
-  const query = useQuery(listOutboxOptions({ query: { limit: maxServerItemCount } }))
+  const query = useQuery(listOutboxOptions({ query: { limit: MAX_SERVER_ITEM_COUNT } }))
   const items = mergeItems(
     sends.map((send, index) => toDeviceItem(send, uploadStates[index] ?? 'done', isOnline)),
     query.data?.items.map(toServerItem) ?? [],

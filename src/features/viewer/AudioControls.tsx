@@ -17,7 +17,7 @@ import { createThemedStyles, useTheme } from '@/theme/use-theme'
 
 import type { AudioPlayback } from './use-audio-playback'
 
-const skipMs = 15_000
+const SKIP_MS = 15_000
 
 function Scrubber({ positionMs, durationMs, onSeek }: AudioPlayback): ReactElement {
   const { t } = useTranslation('viewer')
@@ -47,7 +47,7 @@ function Scrubber({ positionMs, durationMs, onSeek }: AudioPlayback): ReactEleme
           aria-label={t('playbackPosition')}
           aria-valuetext={formatDuration(shownMs)}
           onAccessibilityAction={({ nativeEvent }) =>
-            onSeek(positionMs + (nativeEvent.actionName === 'increment' ? skipMs : -skipMs))
+            onSeek(positionMs + (nativeEvent.actionName === 'increment' ? SKIP_MS : -skipMs))
           }
           onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
           role="slider"
@@ -84,7 +84,7 @@ export function AudioControls(playback: AudioPlayback): ReactElement {
         <IconButton
           icon={RotateCcw}
           label={t('skipBack')}
-          onPress={() => onSeek(positionMs - skipMs)}
+          onPress={() => onSeek(positionMs - SKIP_MS)}
         />
         <PressableScale
           aria-label={t(isPlaying ? 'pause' : 'play')}
@@ -100,7 +100,7 @@ export function AudioControls(playback: AudioPlayback): ReactElement {
         <IconButton
           icon={RotateCw}
           label={t('skipForward')}
-          onPress={() => onSeek(positionMs + skipMs)}
+          onPress={() => onSeek(positionMs + SKIP_MS)}
         />
       </View>
     </View>

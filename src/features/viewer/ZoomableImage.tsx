@@ -13,9 +13,9 @@ import { scheduleOnRN } from 'react-native-worklets'
 import type { ContentSource } from '@/device/file-storage'
 import { spring } from '@/theme/tokens'
 
-const maxScale = 6
-const doubleTapScale = 2.5
-const swipeDistance = 60
+const MAX_SCALE = 6
+const DOUBLE_TAP_SCALE = 2.5
+const SWIPE_DISTANCE = 60
 
 interface ZoomableImageProps {
   source: ContentSource
@@ -44,24 +44,24 @@ export function ZoomableImage({
   }
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange }) =>
-    scale.set(clamp(scale.get() * scaleChange, 1, maxScale)),
+    scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)),
   )
   const pan = Gesture.Pan()
     .onChange(({ changeX, changeY }) =>
       offset.set(limitOffset(offset.get().x + changeX, offset.get().y + changeY)),
     )
     .onEnd(({ translationX }) => {
-      if (!onSwipe || scale.get() > 1 || Math.abs(translationX) < swipeDistance) return
+      if (!onSwipe || scale.get() > 1 || Math.abs(translationX) < SWIPE_DISTANCE) return
       scheduleOnRN(onSwipe, translationX < 0 ? 1 : -1)
     })
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onEnd(({ x, y }) => {
       const { width, height } = frame.get()
-      const growth = doubleTapScale - 1
+      const growth = DOUBLE_TAP_SCALE - 1
       if (scale.get() === 1)
         offset.set({ x: (width / 2 - x) * growth, y: (height / 2 - y) * growth })
-      scale.set(withSpring(scale.get() > 1 ? 1 : doubleTapScale, spring))
+      scale.set(withSpring(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE, spring))
     })
   const zoomStyle = useAnimatedStyle(() => {
     const { x, y } = limitOffset(offset.get().x, offset.get().y)
