@@ -7,7 +7,8 @@ import { suggestValues, toAccountConnection } from '@/features/accounts/connecti
 
 import type { TestUser } from '../support/test-server'
 import { launchSignedIn, pressButton, server, setNetwork, typeText } from './support/app'
-import { runRowAction, waitUntilRowIsGone } from './support/mail'
+import { waitUntilGone } from './support/drive'
+import { runRowAction } from './support/mail'
 
 const providerPassword = 'dialpost-dev'
 const providerSubject = 'Photos from the reunion'
@@ -89,7 +90,7 @@ it('moves a mail deleted under All inboxes to the Trash of its own account', asy
   await selectAllInboxes()
 
   await runRowAction(providerSubject, 'Delete')
-  await waitUntilRowIsGone(providerSubject)
+  await waitUntilGone(providerSubject)
   await pressButton(/^Switch to .*@post\.example/)
   await pressButton('Trash')
 

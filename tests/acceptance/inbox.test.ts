@@ -11,13 +11,8 @@ import {
   setNetwork,
   typeText,
 } from './support/app'
-import {
-  findMailRow,
-  launchWithMails,
-  runRowAction,
-  waitForServerMails,
-  waitUntilRowIsGone,
-} from './support/mail'
+import { waitUntilGone } from './support/drive'
+import { findMailRow, launchWithMails, runRowAction, waitForServerMails } from './support/mail'
 
 async function launchWithTrashedMail() {
   const user = await launchWithMails({ subject: 'Budget' })
@@ -101,7 +96,7 @@ describe('triage', () => {
     await pressButton('Empty Trash')
     await pressButton('Delete forever')
 
-    await waitUntilRowIsGone('Budget')
+    await waitUntilGone('Budget')
     await waitForServerMails(user, [])
   })
 })
@@ -112,7 +107,7 @@ describe('search', () => {
 
     await typeText('Search mail', '团建')
 
-    await waitUntilRowIsGone('Budget')
+    await waitUntilGone('Budget')
     expect(await findMailRow('Outing')).toBeOnTheScreen()
   })
 
@@ -125,7 +120,7 @@ describe('search', () => {
 
     await pressButton('Attachments')
 
-    await waitUntilRowIsGone('Budget')
+    await waitUntilGone('Budget')
     expect(await findMailRow('Plan')).toBeOnTheScreen()
   })
 
@@ -156,7 +151,7 @@ describe('offline', () => {
     await launchWithMails({ subject: 'Budget' })
     await setNetwork('offline')
     await runRowAction('Budget', 'Delete')
-    await waitUntilRowIsGone('Budget')
+    await waitUntilGone('Budget')
 
     await pressButton('Undo')
 
@@ -169,7 +164,7 @@ describe('offline', () => {
 
     await typeText('Search mail', 'CAFE')
 
-    await waitUntilRowIsGone('Budget')
+    await waitUntilGone('Budget')
     expect(await findMailRow('Café')).toBeOnTheScreen()
   })
 })

@@ -3,7 +3,8 @@ import { router } from 'expo-router'
 import { DeviceEventEmitter } from 'react-native'
 
 import { typeText } from '../acceptance/support/app'
-import { findMailRow, launchWithMails, waitUntilRowIsGone } from '../acceptance/support/mail'
+import { waitUntilGone } from '../acceptance/support/drive'
+import { findMailRow, launchWithMails } from '../acceptance/support/mail'
 
 async function pressBackButton() {
   await act(async () => DeviceEventEmitter.emit('hardwareBackPress'))
@@ -12,7 +13,7 @@ async function pressBackButton() {
 async function launchWithSearch() {
   await launchWithMails({ subject: 'Budget' }, { subject: 'Lunch' })
   await typeText('Search mail', 'Budget')
-  await waitUntilRowIsGone('Lunch')
+  await waitUntilGone('Lunch')
 }
 
 it('ends a search', async () => {

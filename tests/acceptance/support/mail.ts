@@ -20,10 +20,6 @@ export function findMailRow(subject: string) {
   return screen.findByRole('button', { name: new RegExp(`, ${subject},`) })
 }
 
-export async function waitUntilRowIsGone(subject: string) {
-  await waitFor(() => expect(screen.queryByText(subject)).toBeNull())
-}
-
 /** Runs a swipe action in the way that a screen reader does; Jest has no gestures. */
 export async function runRowAction(subject: string, actionName: string) {
   fireEvent(await findMailRow(subject), 'accessibilityAction', { nativeEvent: { actionName } })
