@@ -10,6 +10,7 @@ import (
 
 	"dialpost.example/server/internal/apperror"
 	"dialpost.example/server/internal/carrier"
+	"dialpost.example/server/internal/database"
 	"dialpost.example/server/internal/event"
 	"dialpost.example/server/internal/user"
 )
@@ -139,5 +140,5 @@ func (e subscriberEvidence) applyTo(account *user.User, now time.Time) {
 
 // lockNumber serialises, until the end of tx, the changes to which account holds number.
 func lockNumber(tx *gorm.DB, number string) error {
-	return tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", "number:"+number).Error
+	return database.LockKey(tx, "number:"+number)
 }
