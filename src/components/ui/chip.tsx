@@ -30,15 +30,7 @@ function getContentColor({ isSelected, isInvalid }: ChipProps): ColorName {
 }
 
 export function Chip(props: ChipProps): ReactElement {
-  const {
-    label,
-    count = 0,
-    icon,
-    isSelected,
-    isInvalid,
-    accessibilityLabel,
-    onPress,
-  } = props
+  const { label, count = 0, icon, isSelected, isInvalid, accessibilityLabel, onPress } = props
   const styles = useStyles()
   const color = getContentColor(props)
   return (

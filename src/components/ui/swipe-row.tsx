@@ -61,7 +61,8 @@ function createSwipeGesture(
       offset.set(distance)
     })
     .onEnd((_event, isCompleted) => {
-      if (isCompleted && Math.abs(offset.get()) >= ACTION_THRESHOLD) scheduleOnRN(runAction, offset.get())
+      if (isCompleted && Math.abs(offset.get()) >= ACTION_THRESHOLD)
+        scheduleOnRN(runAction, offset.get())
       offset.set(withSpring(0, { ...spring, overshootClamping: true }))
     })
 }

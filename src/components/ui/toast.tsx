@@ -41,7 +41,11 @@ export function Toast({ toast, placement = 'bottom' }: ToastProps): ReactElement
 
   return (
     <View style={[styles.anchor, edgeStyle]}>
-      <KeyboardStickyView enabled={!isAtTop} offset={{ opened: insets.bottom }} style={styles.column}>
+      <KeyboardStickyView
+        enabled={!isAtTop}
+        offset={{ opened: insets.bottom }}
+        style={styles.column}
+      >
         <Animated.View
           entering={(isAtTop ? FadeInUp : FadeInDown).duration(180)}
           exiting={FadeOut.duration(120)}

@@ -12,7 +12,13 @@ import { Sheet } from '@/components/ui/sheet'
 import { getDomain } from '@/lib/mail-address'
 import { spacing } from '@/theme/tokens'
 
-import { type ConnectionValues, followAddress, listAddressCompletions, parseAddress, suggestValues } from './connection-model'
+import {
+  type ConnectionValues,
+  followAddress,
+  listAddressCompletions,
+  parseAddress,
+  suggestValues,
+} from './connection-model'
 import { type ProviderPreset, providerPresets } from './provider-presets'
 
 interface AddressCardProps {

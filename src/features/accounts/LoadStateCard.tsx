@@ -11,7 +11,15 @@ export function LoadStateCard({ state }: { state: ListState }): ReactElement {
   const { t } = useTranslation('accounts')
   return (
     <Card isFilling>
-      {state.status === 'ready' ? <ErrorState message={t('removedElsewhere')} /> : <PendingState onRetry={state.onRefresh} skeleton={{ leading: 'avatar' }} status={state.status} />}
+      {state.status === 'ready' ? (
+        <ErrorState message={t('removedElsewhere')} />
+      ) : (
+        <PendingState
+          onRetry={state.onRefresh}
+          skeleton={{ leading: 'avatar' }}
+          status={state.status}
+        />
+      )}
     </Card>
   )
 }

@@ -47,7 +47,12 @@ function BillContent(props: BillsViewProps): ReactElement {
   if (!billList) {
     return (
       <Card isFilling>
-        <PendingState errorMessage={errorMessage} onRetry={billState.onRefresh} skeleton={{ leading: segment === 'bills' ? 'none' : 'tile' }} status={billState.status} />
+        <PendingState
+          errorMessage={errorMessage}
+          onRetry={billState.onRefresh}
+          skeleton={{ leading: segment === 'bills' ? 'none' : 'tile' }}
+          status={billState.status}
+        />
       </Card>
     )
   }

@@ -22,7 +22,15 @@ export function ComposerLoadingView({
   return (
     <Screen backIcon="close" onBack={onClose}>
       <Card isFilling>
-        {status === 'missing' ? <ErrorState message={t('missing')} /> : <PendingState onRetry={onRetry} skeleton={{ leading: 'none', lineCount: 1 }} status={status} />}
+        {status === 'missing' ? (
+          <ErrorState message={t('missing')} />
+        ) : (
+          <PendingState
+            onRetry={onRetry}
+            skeleton={{ leading: 'none', lineCount: 1 }}
+            status={status}
+          />
+        )}
       </Card>
     </Screen>
   )

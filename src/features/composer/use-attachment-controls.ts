@@ -31,7 +31,9 @@ function toItem(attachment: OutgoingAttachment, upload: QueuedUpload | undefined
 /** Adds `files` to the draft, unless that would exceed the number of attachments. */
 export function attachFiles(draft: Draft, files: Omit<OutgoingAttachment, 'isLink'>[]): void {
   if (draft.getSnapshot().attachments.length + files.length > MAX_ATTACHMENT_COUNT) {
-    showToast({ message: i18n.t('composer:attach.tooMany', { limit: String(MAX_ATTACHMENT_COUNT) }) })
+    showToast({
+      message: i18n.t('composer:attach.tooMany', { limit: String(MAX_ATTACHMENT_COUNT) }),
+    })
     return
   }
   draft.updateComposition((composition) => addAttachments(composition, files))

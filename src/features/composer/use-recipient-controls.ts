@@ -15,7 +15,12 @@ import {
   type RecipientInput,
 } from './composer-model'
 import type { RecipientControls } from './RecipientEditor'
-import { clampRecipient, deduplicateRecipients, formatRecipient, hasCompleteEntry } from './recipients'
+import {
+  clampRecipient,
+  deduplicateRecipients,
+  formatRecipient,
+  hasCompleteEntry,
+} from './recipients'
 import type { Draft } from './use-draft'
 
 const MAX_SUGGESTION_COUNT = 5

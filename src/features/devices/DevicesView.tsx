@@ -97,7 +97,11 @@ export function DevicesView(props: DevicesViewProps): ReactElement {
         <DeviceGroups {...props} />
       ) : (
         <Card isFilling>
-          <PendingState onRetry={state.onRefresh} skeleton={{ rowCount: 3 }} status={state.status} />
+          <PendingState
+            onRetry={state.onRefresh}
+            skeleton={{ rowCount: 3 }}
+            status={state.status}
+          />
         </Card>
       )}
     </Screen>
