@@ -101,6 +101,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.md,
   },
   label: { flexShrink: 1 },
-  row: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -hitSlop },
+  row: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -HIT_SLOP },
   rowContent: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: HIT_SLOP },
 }))

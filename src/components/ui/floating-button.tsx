@@ -16,7 +16,7 @@ const TOAST_CLEARANCE = 56
 export function FloatingButton(action: IconAction): ReactElement {
   const hasToast = useToastStore((state) => state.toast !== null)
   const offsetStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: withSpring(hasToast ? -toastClearance : 0, spring) }],
+    transform: [{ translateY: withSpring(hasToast ? -TOAST_CLEARANCE : 0, spring) }],
   }))
   return (
     <Animated.View style={offsetStyle}>

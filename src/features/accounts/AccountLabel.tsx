@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     flexDirection: 'row',
     gap: spacing.xs,
-    marginTop: -touchOverlap,
+    marginTop: -TOUCH_OVERLAP,
     maxWidth: '100%',
     paddingTop: TOUCH_OVERLAP,
   },

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next'
 
 import type { Account, Folder, FolderRole, MailSummary } from '@/api/generated'
-import { getDomain } from '@/features/accounts/connection-model'
 import { getFolderName } from '@/features/mail/mail-labels'
 import type { MailSource } from '@/features/mail/mail-list-query'
 import type { ListState } from '@/lib/list-state'
+import { getDomain } from '@/lib/mail-address'
 
 /** A list that a chip selects: a folder, the starred mail, or the Inbox of all accounts. */
 export interface Mailbox {

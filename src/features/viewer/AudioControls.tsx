@@ -47,7 +47,7 @@ function Scrubber({ positionMs, durationMs, onSeek }: AudioPlayback): ReactEleme
           aria-label={t('playbackPosition')}
           aria-valuetext={formatDuration(shownMs)}
           onAccessibilityAction={({ nativeEvent }) =>
-            onSeek(positionMs + (nativeEvent.actionName === 'increment' ? SKIP_MS : -skipMs))
+            onSeek(positionMs + (nativeEvent.actionName === 'increment' ? SKIP_MS : -SKIP_MS))
           }
           onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
           role="slider"
