@@ -16,7 +16,7 @@ import {
   useLocalRecordings,
 } from './local-recordings'
 
-export const MAX_RECORDING_BYTES = 4 * 3_600_000 * PCM_BYTES_PER_MS
+const MAX_RECORDING_BYTES = 4 * 3_600_000 * PCM_BYTES_PER_MS
 
 export type PauseReason = MicrophoneLoss | 'user' | 'denied' | 'writeFailed' | 'appClosed'
 

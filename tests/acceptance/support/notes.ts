@@ -42,7 +42,7 @@ export async function saveOnOtherDevice(
   return (await saveNote({ client, path: { id }, body })).data.id
 }
 
-export async function listServerNotes({ client }: TestUser) {
+async function listServerNotes({ client }: TestUser) {
   const { items } = (await listNotes({ client })).data
   return Promise.all(items.map(async ({ id }) => (await getNote({ client, path: { id } })).data))
 }
