@@ -18,6 +18,7 @@ import {
   services,
   setNetwork,
 } from './support/app'
+import { findMailRow, launchWithMails } from './support/mail'
 
 const unsentRecords = createRecordStore<string>('unsent')
 
@@ -54,6 +55,16 @@ it('opens the cached Inbox after a restart without a network', async () => {
   await restartApp()
 
   expect(await screen.findByText('No mail yet')).toBeOnTheScreen()
+})
+
+it('shows the cached Inbox before any request is answered', async () => {
+  await launchWithMails({ subject: 'Budget' })
+  await closeApp()
+  services.network = { ...services.network, fetch: () => new Promise(() => {}) }
+
+  await launchApp()
+
+  expect(await findMailRow('Budget')).toBeOnTheScreen()
 })
 
 it('sends a change made offline after a restart and a reconnect', async () => {

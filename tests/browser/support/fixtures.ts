@@ -10,6 +10,15 @@ interface Fixtures {
   server: TestServer
 }
 
+/** Makes the preview in `page` use `server`. */
+export async function connectPage(page: Page, server: TestServer) {
+  const { url: apiUrl, controlUrl } = server.addresses
+  await page.addInitScript(
+    ([key, value]) => window === window.top && localStorage.setItem(key, value),
+    [SERVER_URLS_KEY, JSON.stringify({ apiUrl, controlUrl })] as const,
+  )
+}
+
 export const test = baseTest.extend<Fixtures>({
   serverSettings: [{}, { option: true }],
 
@@ -23,11 +32,7 @@ export const test = baseTest.extend<Fixtures>({
   baseURL: async ({ server: _server }, provide) => provide(process.env.PREVIEW_URL),
 
   page: async ({ page, server }, provide) => {
-    const { url: apiUrl, controlUrl } = server.addresses
-    await page.addInitScript(
-      ([key, value]) => window === window.top && localStorage.setItem(key, value),
-      [SERVER_URLS_KEY, JSON.stringify({ apiUrl, controlUrl })] as const,
-    )
+    await connectPage(page, server)
     const pageErrors: Error[] = []
     page.on('pageerror', (error) => pageErrors.push(error))
     await provide(page)
