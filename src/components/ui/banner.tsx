@@ -45,7 +45,15 @@ export function Banner({ message, tone = 'warning', icon, action }: BannerProps)
         {message}
       </Text>
       {/* The accent colours fall below 4.5:1 on their own tint, so the label stays neutral. */}
-      {action && <Button {...action} size="small" style={styles.action} variant="plain" />}
+      {action && (
+        <Button
+          label={action.label}
+          onPress={action.onPress}
+          size="small"
+          style={styles.action}
+          variant="plain"
+        />
+      )}
     </View>
   )
 }

@@ -59,7 +59,13 @@ export function RowContent({
         )}
       </View>
       {!!value && (
-        <Text color="textTertiary" numberOfLines={1} style={styles.value} variant="secondary">
+        <Text
+          color="textTertiary"
+          maxFontSizeMultiplier={1.3}
+          numberOfLines={1}
+          style={styles.value}
+          variant="secondary"
+        >
           {value}
         </Text>
       )}

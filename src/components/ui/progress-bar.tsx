@@ -44,6 +44,7 @@ export function ProgressBar({
             key={segment.color}
             style={{
               backgroundColor: colors[segment.color],
+              minWidth: height / 2,
               width: `${getPercentage(segment.value)}%`,
             }}
           />
