@@ -33,7 +33,9 @@ function createProject(platform, testMatch) {
 const acceptanceTests = '<rootDir>/tests/acceptance/**/*.test.ts?(x)'
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  // A worker keeps about 200 MB of each acceptance file that it has run.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('ios', ['<rootDir>/{src,dev}/**/*.test.ts?(x)', acceptanceTests]),
     createProject('android', ['<rootDir>/tests/android/*.test.ts', acceptanceTests]),

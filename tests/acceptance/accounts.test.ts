@@ -197,6 +197,6 @@ it('returns to the home account when the selected account is removed', async () 
   await pressButton('Remove account')
   await pressButton('Remove')
 
-  expect(await screen.findByText('Sent to my number')).toBeOnTheScreen()
+  await waitFor(() => expect(screen.queryByText('Sent to my number')).not.toBeNull())
   expect(await getAccounts(user)).toHaveLength(1)
 })

@@ -6,7 +6,7 @@ import { EnrichedTextInput } from 'react-native-enriched-html'
 import { spacing, typography } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
-import { fromEditorHtml, removeMarkup, toEditorHtml } from './body-html'
+import { fromEditorHtml, hasText, removeMarkup, toEditorHtml } from './body-html'
 import type { RichText } from './use-rich-text'
 
 interface BodyEditorProps {
@@ -31,10 +31,11 @@ export function BodyEditor({
   const [defaultValue] = useState(() => toEditorHtml(initialHtml))
   const wasFocusedRef = useRef(false)
 
-  // The editor also reports its initial content, normalised, which is not an edit. Focus alone cannot
-  // tell them apart: iOS applies `autoFocus` before the view can send its focus event.
+  // The editor also reports its empty state and then its initial content, normalised, which are not edits.
+  // Focus alone cannot tell them apart: iOS applies `autoFocus` before the view can send its focus event.
   function handleChange(editorHtml: string): void {
-    const isEdit = wasFocusedRef.current || removeMarkup(editorHtml) !== removeMarkup(initialHtml)
+    const hasNewText = hasText(editorHtml) && removeMarkup(editorHtml) !== removeMarkup(initialHtml)
+    const isEdit = wasFocusedRef.current || hasNewText
     if (isEdit) onChange(fromEditorHtml(editorHtml))
     wasFocusedRef.current = isEdit
   }

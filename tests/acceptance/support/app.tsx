@@ -88,7 +88,10 @@ export async function setNetwork(networkType: NetworkType) {
 
 /** Waits until the button is shown and enabled, then presses it. */
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }))
+  const query = { name, disabled: false }
+  const button = await screen.findByRole('button', query)
+  // A response may have remounted the button since it was found, and a press on the old one is lost.
+  fireEvent.press(screen.queryByRole('button', query) ?? button)
 }
 
 export async function typeText(label: string | RegExp, text: string) {
