@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import type { Folder } from '@/api/generated'
@@ -28,6 +29,10 @@ export function useMailboxContent(folders: Folder[], checkProviders: () => void)
   const list = replaceRows(serverList, rows)
   useMailPrefetch(listedMailbox?.role === 'inbox' ? rows : [], folders)
 
+  // A covered list may measure zero height, which would make it page through the whole folder.
+  const isFocused = useIsFocused()
+  const onEndReached = isFocused ? list.state.onEndReached : undefined
+
   async function refreshMails(): Promise<void> {
     checkProviders()
     await list.state.onRefresh?.()
@@ -40,7 +45,7 @@ export function useMailboxContent(folders: Folder[], checkProviders: () => void)
     onSelectMailbox: selectMailbox,
     onChangeSearch: setSearch,
     list: source
-      ? { ...list, state: { ...list.state, onRefresh: refreshMails } }
+      ? { ...list, state: { ...list.state, onEndReached, onRefresh: refreshMails } }
       : { mails: [], state: loadState },
     getMailTag: (mail) => {
       if (source?.kind === 'allInboxes') return getAccountTag(mail.accountId, accounts)
