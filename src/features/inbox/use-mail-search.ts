@@ -19,11 +19,12 @@ export function useMailSearch(accountId: string | undefined): MailSearch {
   const text = useDebouncedValue(search?.text.trim() ?? '')
   useScreenBackHandler(search !== undefined, () => setSearch(undefined))
 
-  // The source must not depend on `search` itself, or each key would render every row again.
-  const filters = search?.filters
-  const hasCriteria = filters !== undefined && (text !== '' || filters.length > 0)
-  const searchSource: MailSource | undefined = hasCriteria
-    ? { kind: 'search', parameters: toSearchParameters({ filters, text }, accountId) }
-    : undefined
-  return { search, searchSource, setSearch }
+  const hasCriteria = search !== undefined && (text !== '' || search.filters.length > 0)
+  return {
+    search,
+    searchSource: hasCriteria
+      ? { kind: 'search', parameters: toSearchParameters({ ...search, text }, accountId) }
+      : undefined,
+    setSearch,
+  }
 }
