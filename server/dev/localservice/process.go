@@ -6,10 +6,8 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"net"
 	"os"
 	"os/exec"
-	"strconv"
 	"syscall"
 	"time"
 )
@@ -101,29 +99,4 @@ func (p *Process) Kill() {
 // GetPID returns the process ID of the current run.
 func (p *Process) GetPID() int {
 	return p.command.Process.Pid
-}
-
-// FindFreePorts returns portCount different loopback ports that are free now.
-func FindFreePorts(ctx context.Context, portCount int) ([]string, error) {
-	ports := make([]string, portCount)
-	for index := range ports {
-		listener, err := new(net.ListenConfig).Listen(ctx, "tcp", "127.0.0.1:0")
-		if err != nil {
-			return nil, err
-		}
-		defer listener.Close()
-		ports[index] = strconv.Itoa(listener.Addr().(*net.TCPAddr).Port)
-	}
-	return ports, nil
-}
-
-// NewPortCheck returns a CheckReady function that passes once address accepts connections.
-func NewPortCheck(address string) func(context.Context) error {
-	return func(ctx context.Context) error {
-		connection, err := new(net.Dialer).DialContext(ctx, "tcp", address)
-		if err != nil {
-			return err
-		}
-		return connection.Close()
-	}
 }
