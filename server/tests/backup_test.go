@@ -17,9 +17,12 @@ const backupPhoto = "the bytes of a photo"
 var (
 	backupPhotoHash = fmt.Sprintf("%x", sha256.Sum256([]byte(backupPhoto)))
 
-	photoUnknown = generated.BackupHashCheck{StoredHashes: []string{}, DeletedHashes: []string{}}
-	photoStored  = generated.BackupHashCheck{StoredHashes: []string{backupPhotoHash}, DeletedHashes: []string{}}
-	photoDeleted = generated.BackupHashCheck{StoredHashes: []string{}, DeletedHashes: []string{backupPhotoHash}}
+	noHashes      = []string{}
+	photoHashes   = []string{backupPhotoHash}
+	photoUnknown  = generated.BackupHashCheck{StoredHashes: noHashes, DeletedHashes: noHashes, ExcludedHashes: noHashes}
+	photoStored   = generated.BackupHashCheck{StoredHashes: photoHashes, DeletedHashes: noHashes, ExcludedHashes: noHashes}
+	photoDeleted  = generated.BackupHashCheck{StoredHashes: noHashes, DeletedHashes: photoHashes, ExcludedHashes: noHashes}
+	photoExcluded = generated.BackupHashCheck{StoredHashes: noHashes, DeletedHashes: noHashes, ExcludedHashes: photoHashes}
 )
 
 func (u driveUser) backUpPhoto() generated.DriveFile {
@@ -32,6 +35,10 @@ func (u driveUser) checkPhoto() generated.BackupHashCheck {
 
 func (u driveUser) listDeletedHashes(query string) generated.BackupHashPage {
 	return requireJSON[generated.BackupHashPage](u.t, u.Client, "GET /backup/hashes/deleted"+query, nil)
+}
+
+func (u driveUser) excludeFromBackup(file generated.DriveFile) {
+	u.send("PUT /backup/exclusions/"+file.ID.String(), nil)
 }
 
 func TestBackupCheckConfirmsVerifiedFile(t *testing.T) {
@@ -109,4 +116,37 @@ func TestDeletedHashesArePaged(t *testing.T) {
 
 	assert.Len(t, slices.Compact(slices.Concat(firstPage.Items, lastPage.Items)), 1500)
 	assert.Nil(t, lastPage.NextCursor)
+}
+
+func TestExcludedPhotoIsRecognisedAfterItsFileIsDeleted(t *testing.T) {
+	user := startDrive(t)
+	photo := user.backUpPhoto()
+
+	user.excludeFromBackup(photo)
+	user.send(formatFileRoute("DELETE", photo.ID, ""), nil)
+
+	assert.Equal(t, photoExcluded, user.checkPhoto())
+}
+
+func TestExcludedPhotoLeavesNoHashEvenAfterAnotherCheck(t *testing.T) {
+	user := startDrive(t)
+	user.excludeFromBackup(user.backUpPhoto())
+
+	user.checkPhoto()
+
+	var rows []string
+	require.NoError(t, user.server.App.DB.Raw(
+		"SELECT backup_hashes::text FROM backup_hashes UNION ALL SELECT backup_exclusions::text FROM backup_exclusions").Scan(&rows).Error)
+	require.Len(t, rows, 1)
+	assert.NotContains(t, rows[0], backupPhotoHash)
+}
+
+func TestExclusionKeepsNothingOfFileThatNoBackupReliedOn(t *testing.T) {
+	user := startDrive(t)
+	file := user.upload("Holiday.jpg", backupPhoto)
+
+	user.excludeFromBackup(file)
+	user.send(formatFileRoute("DELETE", file.ID, ""), nil)
+
+	assert.Equal(t, photoUnknown, user.checkPhoto())
 }

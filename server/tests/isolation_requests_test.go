@@ -78,6 +78,7 @@ var foreignRequestsByRoute = map[string][]foreignRequest{
 	"POST /files/{id}/share":            {{"/files/$file/share", ""}},
 	"DELETE /files/{id}/share":          {{"/files/$file/share", ""}},
 	"POST /mails/{id}/save-attachments": {{"/mails/$message/save-attachments", `{}`}},
+	"PUT /backup/exclusions/{id}":       {{"/backup/exclusions/$file", ""}},
 	"POST /drive/folders":               {{"/drive/folders", `{"name":"a","id":"$directory"}`}, {"/drive/folders", `{"name":"a","parentId":"$directory"}`}},
 	"POST /drive/move":                  {{"/drive/move", `{"ids":["$file"]}`}},
 	"POST /drive/delete":                {{"/drive/delete", `{"ids":["$file"]}`}},

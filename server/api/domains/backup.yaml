@@ -14,7 +14,7 @@ paths:
             schema: { $ref: '#/components/schemas/BackupHashes' }
       responses:
         '200':
-          description: A hash in neither list was never backed up.
+          description: A hash in no list was never backed up.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/BackupHashCheck' }
@@ -33,6 +33,20 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/BackupHashPage' }
         default: { $ref: '#/components/responses/Problem' }
+  /backup/exclusions/{id}:
+    put:
+      operationId: excludeFromBackup
+      summary: Forget the hash of a drive file that moves to the vault, and keep it out of the backup
+      description: >-
+        A remembered hash is replaced by a keyed digest, and is reported as excluded from then on. For
+        a file that no backup relied on, nothing is kept. A repeat is harmless.
+      tags: [backup]
+      parameters:
+        - { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '204':
+          description: Done.
+        default: { $ref: '#/components/responses/Problem' }
 components:
   schemas:
     BackupHashes:
@@ -47,12 +61,16 @@ components:
           items: { type: string, pattern: '^[0-9a-f]{64}$' }
     BackupHashCheck:
       type: object
-      required: [storedHashes, deletedHashes]
+      required: [storedHashes, deletedHashes, excludedHashes]
       properties:
         storedHashes:
           type: array
           items: { type: string }
         deletedHashes:
+          type: array
+          items: { type: string }
+        excludedHashes:
+          description: Their files were moved to the vault.
           type: array
           items: { type: string }
     BackupHashPage:

@@ -1,7 +1,7 @@
 // Package backup tells a phone which of its photos the user's drive holds, and which the user deleted.
 //
-// A hash is never forgotten, so a phone may take one that it backed up as stored unless it is listed
-// as deleted.
+// The hash of a backed-up photo outlives its file, so that no phone uploads the photo again. A move to
+// the vault replaces the hash with a keyed digest.
 //
 // Hashes are SHA-256 in lower-case hexadecimal. Every answer concerns only the calling user's files.
 package backup
@@ -33,19 +33,24 @@ type Service struct {
 	DB *gorm.DB
 }
 
-// Check sorts hashes. One that is in neither list was never backed up.
+// Check sorts hashes. One that is in no list was never backed up.
 type Check struct {
-	StoredHashes  []string
-	DeletedHashes []string
+	StoredHashes   []string
+	DeletedHashes  []string
+	ExcludedHashes []string
 }
 
 // CheckHashes also remembers the stored hashes, because the phone relies on those files from now on,
 // however they arrived.
 func (s *Service) CheckHashes(ctx context.Context, userID uuid.UUID, hashes []string) (Check, error) {
 	db := s.DB.WithContext(ctx)
-	arguments := map[string]any{"user": userID, "hashes": strings.Join(hashes, ",")}
-	check := Check{StoredHashes: []string{}, DeletedHashes: []string{}}
-	err := db.Raw(`
+	excludedHashes, otherHashes, err := partitionExcluded(db, userID, hashes)
+	if err != nil {
+		return Check{}, err
+	}
+	arguments := map[string]any{"user": userID, "hashes": strings.Join(otherHashes, ",")}
+	check := Check{StoredHashes: []string{}, DeletedHashes: []string{}, ExcludedHashes: excludedHashes}
+	err = db.Raw(`
 		WITH stored AS (SELECT DISTINCT space_id, sha256 FROM `+storedFiles+` AND sha256 IN `+requestedHashes+`),
 		remembered AS (INSERT INTO backup_hashes SELECT * FROM stored ORDER BY sha256 ON CONFLICT DO NOTHING)
 		SELECT encode(sha256, 'hex') FROM stored`, arguments).Scan(&check.StoredHashes).Error
