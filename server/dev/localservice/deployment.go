@@ -15,6 +15,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"golang.org/x/sync/errgroup"
 
 	"dialpost.example/server/dev/devserver"
 )
@@ -48,12 +49,24 @@ func StartDeployment(ctx context.Context) (*Deployment, error) {
 	}
 	d := &Deployment{Directory: directory}
 	d.cleanups = append(d.cleanups, func() error { return os.RemoveAll(directory) })
-	for _, step := range []func(context.Context) error{d.buildBinary, d.startStandIns, d.startStores, d.CreateDatabase} {
-		if err := step(ctx); err != nil {
-			return nil, errors.Join(err, d.Close())
-		}
+	// The linker works while the object store waits for its own parts to connect.
+	var group errgroup.Group
+	group.Go(func() error { return d.buildBinary(ctx) })
+	group.Go(func() error { return d.startDependencies(ctx) })
+	if err := group.Wait(); err != nil {
+		return nil, errors.Join(err, d.Close())
 	}
 	return d, nil
+}
+
+func (d *Deployment) startDependencies(ctx context.Context) error {
+	if err := d.startStandIns(); err != nil {
+		return err
+	}
+	if err := d.startStores(ctx); err != nil {
+		return err
+	}
+	return d.CreateDatabase(ctx)
 }
 
 // Close stops every process, and deletes the databases and the directory.
@@ -85,7 +98,7 @@ func (d *Deployment) buildBinary(ctx context.Context) error {
 	return nil
 }
 
-func (d *Deployment) startStandIns(context.Context) (err error) {
+func (d *Deployment) startStandIns() (err error) {
 	if d.StandIns, err = devserver.StartStandIns(filepath.Join(d.Directory, "stand-ins")); err != nil {
 		return err
 	}

@@ -61,8 +61,8 @@ func StartSeaweedFS(ctx context.Context, directory string) (*SeaweedFS, error) {
 	return store, store.Start(ctx)
 }
 
-// checkWritable creates the bucket and stores several objects at once. The S3 port opens before the volumes do,
-// and for its first 15 s the store takes single writes but fails concurrent ones.
+// checkWritable creates the bucket and stores several objects at once. The S3 port opens before the volumes do.
+// SeaweedFS 4.18 also accepts its very first write, and then refuses writes until 15 s after its start.
 func (s *SeaweedFS) checkWritable(ctx context.Context) error {
 	const concurrentWriteCount = 24
 	if err := NewPortCheck(strings.TrimPrefix(s.Config.Endpoint, "http://"))(ctx); err != nil {
