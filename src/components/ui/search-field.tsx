@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 
+import { useDebouncedInput } from '@/lib/use-debounced-input'
 import { minTouchSize, radius, spacing } from '@/theme/tokens'
 import { createThemedStyles } from '@/theme/use-theme'
 
@@ -23,9 +24,11 @@ interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'maxLength
 export function SearchField({ onCancel, ...inputProps }: SearchFieldProps): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
+  const input = useDebouncedInput(inputProps)
 
   function cancelSearch(): void {
     Keyboard.dismiss()
+    input.onChangeText('')
     onCancel?.()
   }
 
@@ -35,6 +38,7 @@ export function SearchField({ onCancel, ...inputProps }: SearchFieldProps): Reac
         <Icon color="textTertiary" icon={Search} size={18} />
         <TextInput
           {...inputProps}
+          {...input}
           aria-label={inputProps.placeholder}
           autoCapitalize="none"
           autoCorrect={false}
@@ -42,12 +46,12 @@ export function SearchField({ onCancel, ...inputProps }: SearchFieldProps): Reac
           role="searchbox"
           style={styles.input}
         />
-        {inputProps.value !== '' && (
+        {input.value !== '' && (
           <IconButton
             color="textTertiary"
             icon={CircleX}
             label={t('clear')}
-            onPress={() => inputProps.onChangeText('')}
+            onPress={() => input.onChangeText('')}
             size={18}
           />
         )}

@@ -2,7 +2,7 @@ export const inbox = {
   allInboxes: 'All inboxes',
   write: 'Write',
   searchPlaceholder: 'Search mail',
-  searchOffline: 'Offline. Searching only mail saved on this device.',
+  searchOffline: 'Can’t reach Dialpost. Searching only mail saved on this device.',
   unreadFolder: '{{folder}}, {{count}} unread',
   filters: { unread: 'Unread', hasAttachments: 'Attachments', starred: 'Starred' },
   copyAddress: 'Copy my address',

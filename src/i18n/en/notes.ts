@@ -12,7 +12,7 @@ export const notes = {
   continuedTitle: 'Recording, continued',
   noNoteOpen: 'Choose a note to open',
   offline: 'Offline. Your changes sync when you’re back.',
-  offlineSearch: 'Offline. Searching the notes on this device.',
+  offlineSearch: 'Can’t reach Dialpost. Searching only notes saved on this device.',
   empty: {
     title: 'No notes yet',
     message: 'Record a meeting, scan a page or write something down.',

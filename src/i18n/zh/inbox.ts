@@ -4,7 +4,7 @@ export const inbox: Translation<'inbox'> = {
   allInboxes: '所有收件箱',
   write: '写邮件',
   searchPlaceholder: '搜索邮件',
-  searchOffline: '当前没有网络，只搜索本机已保存的邮件。',
+  searchOffline: '无法连接 Dialpost，只搜索本机已保存的邮件。',
   unreadFolder: '{{folder}}，{{count}} 封未读',
   filters: { unread: '未读', hasAttachments: '有附件', starred: '星标' },
   copyAddress: '复制我的邮箱地址',

@@ -14,7 +14,7 @@ export const notes: Translation<'notes'> = {
   continuedTitle: '录音（续）',
   noNoteOpen: '选择一篇笔记',
   offline: '当前没有网络，更改将在联网后同步。',
-  offlineSearch: '当前没有网络，仅搜索本机上的笔记。',
+  offlineSearch: '无法连接 Dialpost，只搜索本机已保存的笔记。',
   empty: {
     title: '还没有笔记',
     message: '录一场会议、扫描一页文字，或者随手写点什么。',
