@@ -1,11 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { waitFor } from '@testing-library/react-native'
 import { router } from 'expo-router'
 
 import { getMe } from '@/api/generated'
 
 import { useDeviceState } from '../../dev/stand-ins/device-state'
 import { storedFiles } from '../../dev/stand-ins/file-storage'
-import { launchApp, launchSignedIn, pressButton, server, services, typeText } from './support/app'
+import { launchApp, launchSignedIn, server, services } from './support/app'
+import { pressButton, typeText, waitUntilShown } from './support/screen'
 import { waitForSharedItem } from './support/share-sheet'
 
 const DORMANCY_SECONDS = 181 * 24 * 60 * 60
@@ -61,7 +62,7 @@ describe('export', () => {
     await launchSignedIn()
     router.push('/export')
     await pressButton('Export Files')
-    await screen.findByText('Downloading, 2 KB so far')
+    await waitUntilShown('Downloading, 2 KB so far')
 
     await pressButton('Back')
     await pressButton('Stop')
@@ -77,7 +78,7 @@ describe('deletion', () => {
     await typeText('Your phone number', '137 0000 0000')
     await pressButton('Delete my account')
 
-    expect(await screen.findByText('That isn’t this account’s number.')).toBeOnTheScreen()
+    await waitUntilShown('That isn’t this account’s number.')
   })
 
   it('deletes the account and its local files', async () => {
@@ -87,7 +88,7 @@ describe('deletion', () => {
     await typeText('Your phone number', phone.replace('+86', ' '))
     await pressButton('Delete my account')
 
-    await screen.findByText('Your account has been deleted')
+    await waitUntilShown('Your account has been deleted')
     expect((await getMe({ client, throwOnError: false })).response.status).toBe(401)
     expect(storedFiles.has('documents/user/recording')).toBe(false)
   })
@@ -101,6 +102,6 @@ it('says that the mailbox is new when the previous account was detached', async 
 
   await pressButton('One-tap sign-in')
 
-  await screen.findByText('No mail yet')
-  expect(await screen.findByText(/you have a new, empty mailbox/)).toBeOnTheScreen()
+  await waitUntilShown('No mail yet')
+  await waitUntilShown(/you have a new, empty mailbox/)
 })

@@ -6,9 +6,9 @@ import { addAccount, listAccounts, removeAccount } from '@/api/generated'
 import { suggestValues, toAccountConnection } from '@/features/accounts/connection-model'
 
 import type { TestUser } from '../support/test-server'
-import { launchSignedIn, pressButton, server, setNetwork, typeText } from './support/app'
-import { waitUntilGone } from './support/drive'
+import { launchSignedIn, server, setNetwork } from './support/app'
 import { runRowAction } from './support/mail'
+import { pressButton, typeText, waitUntilGone, waitUntilShown } from './support/screen'
 
 const providerPassword = 'dialpost-dev'
 const providerSubject = 'Photos from the reunion'
@@ -30,7 +30,7 @@ async function launchWithTwoAccounts() {
   await addAccount({ client: user.client, body })
   await server.deliverMail({ to: user.homeAddress, subject: 'Sent to my number', html: 'Hello' })
   await launchSignedIn({ user })
-  await screen.findByText('Sent to my number')
+  await waitUntilShown('Sent to my number')
   return { user, address, accountId: body.id }
 }
 
@@ -56,13 +56,13 @@ async function submitNewAccount(password: string) {
 it('check 3: a bad password is reported, and nothing is saved until the test passes', async () => {
   const user = await submitNewAccount('wrong')
 
-  expect(await screen.findByText(/didn’t accept this user name or password/)).toBeOnTheScreen()
+  await waitUntilShown(/didn’t accept this user name or password/)
   expect(await getAccounts(user)).toHaveLength(1)
 
   await typeText('Password', providerPassword)
   await pressButton('Test and add')
 
-  expect(await screen.findByText(providerSubject)).toBeOnTheScreen()
+  await waitUntilShown(providerSubject)
   expect(await getAccounts(user)).toHaveLength(2)
 })
 
@@ -72,7 +72,7 @@ it('check 4: after a switch, the Inbox lists only the selected account’s mail'
 
   await pressButton(/^Switch to .*@post\.example/)
 
-  expect(await screen.findByText(providerSubject)).toBeOnTheScreen()
+  await waitUntilShown(providerSubject)
   expect(screen.queryByText('Sent to my number')).not.toBeOnTheScreen()
 })
 
@@ -81,7 +81,7 @@ it('lists the mail of every account under All inboxes', async () => {
 
   await selectAllInboxes()
 
-  expect(await screen.findByText(providerSubject)).toBeOnTheScreen()
+  await waitUntilShown(providerSubject)
   expect(screen.getByText('Sent to my number')).toBeOnTheScreen()
 })
 
@@ -94,30 +94,30 @@ it('moves a mail deleted under All inboxes to the Trash of its own account', asy
   await pressButton(/^Switch to .*@post\.example/)
   await pressButton('Trash')
 
-  expect(await screen.findByText(providerSubject)).toBeOnTheScreen()
+  await waitUntilShown(providerSubject)
 })
 
 it('shows new mail live under All inboxes', async () => {
   const { user } = await launchWithTwoAccounts()
   await selectAllInboxes()
-  await screen.findByText(providerSubject)
+  await waitUntilShown(providerSubject)
 
   await server.deliverMail({ to: user.homeAddress, subject: 'Just arrived', html: 'Hello' })
 
-  expect(await screen.findByText('Just arrived')).toBeOnTheScreen()
+  await waitUntilShown('Just arrived')
 })
 
 it('has the new mail of an account that was not selected when the phone went offline', async () => {
   const { user } = await launchWithTwoAccounts()
   await pressButton(/^Switch to .*@post\.example/)
-  await screen.findByText(providerSubject)
+  await waitUntilShown(providerSubject)
   await server.deliverMail({ to: user.homeAddress, subject: 'Just arrived', html: 'Hello' })
   await waitFor(async () => expect(await readDeviceStorage('mailList')).toContain('Just arrived'))
   await setNetwork('offline')
 
   await pressButton(/^Switch to .*@dialpost\.example/)
 
-  expect(await screen.findByText('Just arrived')).toBeOnTheScreen()
+  await waitUntilShown('Just arrived')
 })
 
 it('deletes the device’s copy of the mail of a removed account', async () => {
@@ -135,7 +135,7 @@ it('offers no password form for Outlook', async () => {
 
   await typeText('Mail address', 'jo@hotmail.com')
 
-  expect(await screen.findByText('Outlook can’t be added')).toBeOnTheScreen()
+  await waitUntilShown('Outlook can’t be added')
   expect(screen.queryByLabelText('Password')).not.toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: 'Test and add' })).not.toBeOnTheScreen()
 })
@@ -149,7 +149,7 @@ it('accepts a pasted host with spaces, capitals and a port', async () => {
   await typeText('Incoming server', ' IMAP.Post.Example:143 ')
   await pressButton('Test and add')
 
-  expect(await screen.findByText(providerSubject)).toBeOnTheScreen()
+  await waitUntilShown(providerSubject)
 })
 
 it('asks before it discards a half-filled form', async () => {
@@ -159,7 +159,7 @@ it('asks before it discards a half-filled form', async () => {
 
   await pressButton('Back')
 
-  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen()
+  await waitUntilShown('Discard changes?')
 })
 
 it('shows the re-enter banner until the new password is saved', async () => {
@@ -170,8 +170,8 @@ it('shows the re-enter banner until the new password is saved', async () => {
   await typeText('Password', 'changed')
   await pressButton('Test and save')
 
-  await screen.findByText('Sent to my number')
-  await waitFor(() => expect(screen.queryByText(/no longer works/)).not.toBeOnTheScreen())
+  await waitUntilShown('Sent to my number')
+  await waitUntilGone(/no longer works/)
 })
 
 it('saves an account’s name and signature', async () => {
@@ -182,7 +182,7 @@ it('saves an account’s name and signature', async () => {
   await typeText('Signature', 'Jo\nHarbour')
   await pressButton('Save')
 
-  await screen.findByText('Saved')
+  await waitUntilShown('Saved')
   expect((await getAccounts(user))[1]).toMatchObject({
     displayName: 'Jo Lee',
     signature: 'Jo\nHarbour',
@@ -197,6 +197,6 @@ it('returns to the home account when the selected account is removed', async () 
   await pressButton('Remove account')
   await pressButton('Remove')
 
-  await waitFor(() => expect(screen.queryByText('Sent to my number')).not.toBeNull())
+  await waitUntilShown('Sent to my number')
   expect(await getAccounts(user)).toHaveLength(1)
 })

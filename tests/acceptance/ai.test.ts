@@ -1,19 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
 import { joinAiBeta } from '@/api/generated'
 
 import { signInToConsole } from '../support/console'
-import {
-  launchSignedIn,
-  pressButton,
-  server,
-  serverSettings,
-  services,
-  setNetwork,
-  typeText,
-} from './support/app'
+import { launchSignedIn, server, serverSettings, services, setNetwork } from './support/app'
 import { listServerMails, typeBody } from './support/composer'
-import { findMailRow, launchWithMails } from './support/mail'
+import { launchWithMails, pressMailRow } from './support/mail'
+import { pressButton, pressControl, typeText, waitUntilShown } from './support/screen'
 
 serverSettings.DEV_SEED = 'true'
 
@@ -41,7 +34,7 @@ async function launchAsMember() {
 }
 
 async function openReviewMail() {
-  fireEvent.press(await findMailRow('Review'))
+  await pressMailRow('Review')
   await screen.findByRole('button', { name: 'Forward' })
 }
 
@@ -53,8 +46,8 @@ async function typePrompt(prompt: string) {
 }
 
 /** Returns the editor's content as of its last replacement from outside. */
-async function getEditorHtml() {
-  return (await screen.findByLabelText('Message')).props.defaultValue
+function getEditorHtml() {
+  return waitFor(() => screen.getByLabelText('Message').props.defaultValue)
 }
 
 function recordAiRequests() {
@@ -82,10 +75,10 @@ describe('acceptance check 10: AI access', () => {
 
   it('summarises in the open Reader once an operator approves the sign-up', async () => {
     const user = await launchWithMails(reviewMail)
-    fireEvent.press(screen.getByRole('tab', { name: 'Me' }))
+    await pressControl('tab', 'Me')
     await pressButton('Join the AI tools beta')
-    await screen.findByText('Waiting')
-    fireEvent.press(screen.getByRole('tab', { name: 'Mail' }))
+    await waitUntilShown('Waiting')
+    await pressControl('tab', 'Mail')
     await openReviewMail()
     expect(screen.queryByText('AI Summary')).toBeNull()
 
@@ -109,7 +102,7 @@ it('sends one request, with the prompt and the chosen tone, only after a tap', a
   const requestBodies = recordAiRequests()
   await launchAsMember()
   await typePrompt(' Ask for a call ')
-  fireEvent.press(screen.getByRole('radio', { name: 'Formal' }))
+  await pressControl('radio', 'Formal')
   expect(requestBodies).toEqual([])
 
   await pressButton('Write with AI')
@@ -139,7 +132,7 @@ it.each(['ai', 'aiMidStream'])('keeps the prompt and the body in an %s outage', 
 
   await pressButton('Write with AI')
 
-  await screen.findByText(unavailableMessage)
+  await waitUntilShown(unavailableMessage)
   expect(screen.getByDisplayValue('Ask for a call')).toBeOnTheScreen()
   await server.callControl('/outages', {})
   await pressButton('Write with AI')
@@ -154,7 +147,7 @@ it('keeps the prompt when the panel is closed and reopened', async () => {
   await pressButton('Close AI write')
   await pressButton('AI write')
 
-  expect(await screen.findByDisplayValue('Ask for a call')).toBeOnTheScreen()
+  await waitUntilShown(() => screen.queryByDisplayValue('Ask for a call'))
 })
 
 it('refuses a prompt over 2,000 characters', async () => {
@@ -162,7 +155,7 @@ it('refuses a prompt over 2,000 characters', async () => {
 
   await typePrompt('a'.repeat(2001))
 
-  await screen.findByText('Shorten this to 2,000 characters or fewer.')
+  await waitUntilShown('Shorten this to 2,000 characters or fewer.')
   expect(screen.getByRole('button', { name: 'Write with AI' })).toBeDisabled()
 })
 
@@ -184,7 +177,7 @@ it('offers no fragment of a reply that failed in mid-stream', async () => {
 
   await pressButton('AI Reply')
 
-  await screen.findByText(unavailableMessage)
+  await waitUntilShown(unavailableMessage)
   expect(screen.getByRole('button', { name: 'Use reply' })).toBeDisabled()
 })
 
@@ -195,5 +188,5 @@ it('reports AI as unavailable while the phone is offline', async () => {
 
   await pressButton('AI Summary')
 
-  expect(await screen.findByText(unavailableMessage)).toBeOnTheScreen()
+  await waitUntilShown(unavailableMessage)
 })

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { getMe } from '@/api/generated'
 import { nativePushGateway } from '@/device/native/push-gateway'
@@ -6,12 +6,13 @@ import { endSession } from '@/session/session-lifecycle'
 
 import { setPermission, useDeviceState } from '../../dev/stand-ins/device-state'
 import { tapNotification } from '../../dev/stand-ins/notifications'
-import { launchSignedIn, pressButton, server, services } from './support/app'
-import { findMailRow } from './support/mail'
+import { launchSignedIn, server, services } from './support/app'
+import { waitForMailRow } from './support/mail'
+import { fireWhenShown, pressButton, waitUntilShown } from './support/screen'
 
 async function receiveNotification() {
   const user = await launchSignedIn()
-  await screen.findByText('No mail yet')
+  await waitUntilShown('No mail yet')
   await server.deliverMail({ to: user.homeAddress, subject: 'Lunch', text: 'On Friday?' })
   await waitFor(() => expect(useDeviceState.getState().notifications).toHaveLength(1))
   return useDeviceState.getState().notifications[0]
@@ -28,7 +29,7 @@ it('opens the mail when its notification is tapped', async () => {
 
   await act(async () => tapNotification(id))
 
-  expect(await screen.findByRole('button', { name: 'Reply' })).toBeOnTheScreen()
+  await waitUntilShown(() => screen.queryByRole('button', { name: 'Reply' }))
 })
 
 it('removes notifications at sign-out', async () => {
@@ -41,19 +42,25 @@ it('removes notifications at sign-out', async () => {
 
 it('shows no notification once Push notifications is off', async () => {
   const user = await launchSignedIn({ location: '/notifications' })
-  fireEvent.press(await screen.findByRole('switch', { name: 'Push notifications', checked: true }))
+  await fireWhenShown(
+    () => screen.queryByRole('switch', { name: 'Push notifications', checked: true }),
+    'press',
+  )
   await screen.findByRole('switch', { name: 'Push notifications', checked: false })
   await pressButton('Back')
 
   await server.deliverMail({ to: user.homeAddress, subject: 'Lunch' })
 
-  await findMailRow('Lunch')
+  await waitForMailRow('Lunch')
   expect(useDeviceState.getState().notifications).toEqual([])
 })
 
 it('sends a text for new mail once SMS alerts is on', async () => {
   const user = await launchSignedIn({ location: '/notifications' })
-  fireEvent.press(await screen.findByRole('switch', { name: 'SMS alerts', checked: false }))
+  await fireWhenShown(
+    () => screen.queryByRole('switch', { name: 'SMS alerts', checked: false }),
+    'press',
+  )
   await waitFor(async () => expect((await getMe({ client: user.client })).data.smsAlert).toBe(true))
 
   await server.deliverMail({ to: user.homeAddress, subject: 'Lunch' })

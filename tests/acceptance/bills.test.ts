@@ -9,13 +9,13 @@ import { signInToConsole } from '../support/console'
 import type { TestUser } from '../support/test-server'
 import {
   launchSignedIn,
-  pressButton,
   restartApp,
   server,
   serverSettings,
   services,
   setNetwork,
 } from './support/app'
+import { pressButton, pressControl, waitUntilGone, waitUntilShown } from './support/screen'
 
 serverSettings.DEV_SEED = 'true'
 
@@ -34,7 +34,7 @@ async function openBills(segment: 'Invoices' | 'Perks' | null = null, customer?:
     user: customer ?? (await createCustomer()),
     location: '/bills',
   })
-  if (segment) fireEvent.press(await screen.findByRole('tab', { name: segment }))
+  if (segment) await pressControl('tab', segment)
   return user
 }
 
@@ -67,14 +67,14 @@ describe('acceptance check 12: Bills', () => {
 
     await act(async () => router.navigate('/bills'))
 
-    expect(await screen.findByText('No mail yet')).toBeOnTheScreen()
+    await waitUntilShown('No mail yet')
     expect(screen.queryByText('Invoices')).toBeNull()
   })
 
   it('shows a carrier customer the newest bill under the Bills tab', async () => {
     const user = await launchSignedIn({ user: await createCustomer() })
 
-    fireEvent.press(await screen.findByRole('tab', { name: 'Bills' }))
+    await pressControl('tab', 'Bills')
 
     await waitForTotal((await getServerBill(user, 0)).totalCents)
     expect(screen.getByText('−¥10.00')).toBeOnTheScreen()
@@ -97,7 +97,7 @@ it('shows the cached bill with its date when the carrier fails', async () => {
 
   await openBills(null, user)
 
-  await screen.findByText(/^Can’t reach your carrier\. Last updated: Today, \d\d:\d\d$/)
+  await waitUntilShown(/^Can’t reach your carrier\. Last updated: Today, \d\d:\d\d$/)
   await waitForTotal(bill.totalCents)
 })
 
@@ -108,7 +108,7 @@ it('shows the cached bill with its date after a restart offline', async () => {
 
   await restartApp('/bills')
 
-  await screen.findByText(/^You’re offline\. Last updated: Today, \d\d:\d\d$/)
+  await waitUntilShown(/^You’re offline\. Last updated: Today, \d\d:\d\d$/)
   await waitForTotal(bill.totalCents)
 })
 
@@ -116,12 +116,12 @@ it('loads the bills on a retry after the first fetch failed', async () => {
   const user = await createCustomer()
   await server.callControl('/outages', { carrier: true })
   await openBills(null, user)
-  await screen.findByText(carrierMessage)
+  await waitUntilShown(carrierMessage)
   await server.callControl('/outages', {})
 
   await pressButton('Try again')
 
-  expect(await screen.findByText('Monthly plan')).toBeOnTheScreen()
+  await waitUntilShown('Monthly plan')
 })
 
 it('saves an invoice and opens it in the viewer', async () => {
@@ -147,35 +147,36 @@ it('shares an invoice as a PDF', async () => {
 
 it('names the carrier when an invoice cannot be fetched', async () => {
   await openBills()
-  await screen.findByText('Monthly plan')
+  await waitUntilShown('Monthly plan')
   await server.callControl('/outages', { carrier: true })
 
   await pressButton('Download invoice')
 
-  expect(await screen.findByText(carrierMessage)).toBeOnTheScreen()
+  await waitUntilShown(carrierMessage)
 })
 
 it('sends one claim for a double tap', async () => {
   const fetchSpy = jest.fn(services.network.fetch)
   services.network = { ...services.network, fetch: fetchSpy }
   await openBills('Perks')
-  const button = await screen.findByRole('button', { name: `Claim ${dataPerk}` })
+  await waitUntilShown(dataPerk)
+  const button = screen.getByRole('button', { name: `Claim ${dataPerk}` })
 
   fireEvent.press(button)
   fireEvent.press(button)
 
-  await screen.findByText('Claimed')
+  await waitUntilShown('Claimed')
   const urls = fetchSpy.mock.calls.map(([request]) => (request as Request).url)
   expect(urls.filter((url) => url.endsWith('/claim'))).toHaveLength(1)
 })
 
 it('shows a claim that another device made', async () => {
   const user = await openBills('Perks')
-  await screen.findByText(dataPerk)
+  await waitUntilShown(dataPerk)
 
   await claimPerk({ client: user.client, path: { id: await getPerkId(user, dataPerk) } })
 
-  expect(await screen.findByText('Claimed')).toBeOnTheScreen()
+  await waitUntilShown('Claimed')
 })
 
 it('leaves a perk claimable when the carrier fails', async () => {
@@ -184,20 +185,20 @@ it('leaves a perk claimable when the carrier fails', async () => {
 
   await pressButton(`Claim ${dataPerk}`)
 
-  await screen.findByText(carrierMessage)
-  expect(
-    await screen.findByRole('button', { name: `Claim ${dataPerk}`, disabled: false }),
-  ).toBeOnTheScreen()
+  await waitUntilShown(carrierMessage)
+  await waitUntilShown(() =>
+    screen.queryByRole('button', { name: `Claim ${dataPerk}`, disabled: false }),
+  )
 })
 
 it('removes a perk that expired while it was shown', async () => {
   const title = '100 minutes abroad'
   const user = await openBills('Perks')
-  await screen.findByText(title)
+  await waitUntilShown(title)
   await (await signInToConsole(server)).endPerk(await getPerkId(user, title))
 
   await pressButton(`Claim ${title}`)
 
-  await screen.findByText('This perk has expired.')
-  await waitFor(() => expect(screen.queryByText(title)).toBeNull())
+  await waitUntilShown('This perk has expired.')
+  await waitUntilGone(title)
 })

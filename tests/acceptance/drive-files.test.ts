@@ -1,17 +1,20 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
 import { createDriveFolder, deleteFile, getMail, listTrash } from '@/api/generated'
 
 import { useDeviceState } from '../../dev/stand-ins/device-state'
-import { launchSignedIn, pressButton, server, typeText } from './support/app'
+import { launchSignedIn, server } from './support/app'
 import { listServerMails, waitForSubjects, writeMail } from './support/composer'
+import { chooseFileAction, storeFile, waitForServerFiles } from './support/drive'
 import {
-  chooseFileAction,
+  fireWhenShown,
+  pressButton,
+  pressControl,
   pressTopButton,
-  storeFile,
-  waitForServerFiles,
+  typeText,
   waitUntilGone,
-} from './support/drive'
+  waitUntilShown,
+} from './support/screen'
 
 /** Opens a drive that holds the folder Archive and the files Budget.txt and Plan.txt. */
 async function launchDrive() {
@@ -23,7 +26,7 @@ async function launchDrive() {
   const budget = await storeFile(user, 'Budget.txt')
   await storeFile(user, 'Plan.txt')
   await launchSignedIn({ user, location: '/drive' })
-  await screen.findByText('Plan.txt')
+  await waitUntilShown('Plan.txt')
   return { user, folder, budget }
 }
 
@@ -32,7 +35,7 @@ it('shows a file that another device uploads', async () => {
 
   await storeFile(user, 'From laptop.txt')
 
-  expect(await screen.findByText('From laptop.txt')).toBeOnTheScreen()
+  await waitUntilShown('From laptop.txt')
 })
 
 it('renames a file', async () => {
@@ -47,11 +50,11 @@ it('renames a file', async () => {
 
 it('moves the selected files into a folder', async () => {
   const { user, folder } = await launchDrive()
-  fireEvent(screen.getByText('Budget.txt'), 'longPress')
-  fireEvent.press(await screen.findByRole('checkbox', { name: /Plan.txt/ }))
+  await fireWhenShown('Budget.txt', 'longPress')
+  await pressControl('checkbox', /Plan.txt/)
 
   await pressButton('Move')
-  await screen.findByText('Move to')
+  await waitUntilShown('Move to')
   await pressTopButton(/^Archive/)
   await pressButton('Move here')
 
@@ -62,11 +65,11 @@ it('names the number of files that it selects in a folder with more pages', asyn
   const user = await server.createUser()
   await Promise.all(Array.from({ length: 51 }, (_, index) => storeFile(user, `${index}.txt`)))
   await launchSignedIn({ user, location: '/drive' })
-  fireEvent(await screen.findByText('0.txt'), 'longPress')
+  await fireWhenShown('0.txt', 'longPress')
 
   await pressButton('Select first 50')
 
-  expect(await screen.findByText('50 selected')).toBeOnTheScreen()
+  await waitUntilShown('50 selected')
 })
 
 it('does not offer a folder as its own destination', async () => {
@@ -74,7 +77,7 @@ it('does not offer a folder as its own destination', async () => {
 
   await chooseFileAction('Archive', 'Move')
 
-  expect(await screen.findByText('No folders here')).toBeOnTheScreen()
+  await waitUntilShown('No folders here')
 })
 
 it('brings a deleted file back with Undo', async () => {
@@ -107,7 +110,7 @@ it('empties the Trash after a confirmation', async () => {
   await pressButton('Empty Trash')
   await pressButton('Delete forever')
 
-  await screen.findByText('Trash is empty')
+  await waitUntilShown('Trash is empty')
   expect((await listTrash({ client: user.client })).data.items).toEqual([])
 })
 
@@ -118,18 +121,18 @@ it('finds a file in a subfolder', async () => {
   await pressButton('Search')
   await typeText('Search files', '预算')
 
-  expect(await screen.findByText('去年预算.txt')).toBeOnTheScreen()
+  await waitUntilShown('去年预算.txt')
   await waitUntilGone('Plan.txt')
 })
 
 it('says so when another device deletes the open folder', async () => {
   const { user, folder } = await launchDrive()
   await pressButton(/^Archive/)
-  await screen.findByText('This folder is empty')
+  await waitUntilShown('This folder is empty')
 
   await deleteFile({ client: user.client, path: { id: folder.id } })
 
-  expect(await screen.findByText('This folder was deleted')).toBeOnTheScreen()
+  await waitUntilShown('This folder was deleted')
 })
 
 it('sends a copy of a file under its own name', async () => {
@@ -149,13 +152,13 @@ it('ends public access when the link to a file is revoked', async () => {
   await launchDrive()
   await chooseFileAction('Plan.txt', 'Share a link')
   await pressButton('Copy link')
-  await screen.findByText('Copied')
+  await waitUntilShown('Copied')
   const url = useDeviceState.getState().clipboardText
   expect((await fetch(url)).status).toBe(200)
 
   await chooseFileAction('Plan.txt', 'Share a link')
   await pressButton('Revoke link')
-  await screen.findByText('Revoke this link?')
+  await waitUntilShown('Revoke this link?')
   await pressTopButton('Revoke link')
 
   await waitFor(async () => expect((await fetch(url)).status).toBe(410))
@@ -170,7 +173,7 @@ it('saves the attachments of a mail to the drive', async () => {
   await pressButton('Save to drive')
   await pressButton('View')
 
-  expect(await screen.findByRole('button', { name: 'More for Invoice.txt' })).toBeOnTheScreen()
+  await waitUntilShown(() => screen.queryByRole('button', { name: 'More for Invoice.txt' }))
 })
 
 it('attaches a file of the drive to a mail', async () => {
@@ -179,7 +182,7 @@ it('attaches a file of the drive to a mail', async () => {
   await writeMail({ to: recipient.phone })
   await pressButton('Attach')
   await pressTopButton('Drive')
-  fireEvent.press(await screen.findByRole('checkbox', { name: /Plan.txt/ }))
+  await pressControl('checkbox', /Plan.txt/)
 
   await pressButton('Attach 1 file')
   await pressButton('Send')
@@ -196,5 +199,5 @@ it('downloads a PDF and hands it to the PDF view', async () => {
 
   await pressButton(/^发票 一月.pdf/)
 
-  expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen()
+  await waitUntilShown(() => screen.queryByTestId('pdf-view'))
 })

@@ -1,19 +1,13 @@
 import { createHash, randomBytes } from 'node:crypto'
 
-import { screen, waitFor } from '@testing-library/react-native'
+import { waitFor } from '@testing-library/react-native'
 
 import { getStorageUsage } from '@/api/generated'
 
 import { setPermission, useDeviceState } from '../../dev/stand-ins/device-state'
-import {
-  launchSignedIn,
-  pressButton,
-  restartApp,
-  server,
-  setNetwork,
-  typeText,
-} from './support/app'
+import { launchSignedIn, restartApp, server, setNetwork } from './support/app'
 import { uploadFromFiles, waitForServerFiles } from './support/drive'
+import { pressButton, typeText, waitUntilShown } from './support/screen'
 
 const report = { name: '报告 🎉.txt', mime: 'text/plain', content: 'Quarterly report' }
 
@@ -23,7 +17,7 @@ it('check 11: refuses a file larger than the remaining quota with "Storage full"
 
   await uploadFromFiles([{ name: 'Video.mp4', mime: 'video/mp4', content: randomBytes(1001) }])
 
-  expect(await screen.findByText('Storage full')).toBeOnTheScreen()
+  await waitUntilShown('Storage full')
   expect((await getStorageUsage({ client: user.client })).data.usedBytes).toBe(0)
 })
 
@@ -33,7 +27,7 @@ it('uploads the first file and shows its text', async () => {
   await uploadFromFiles([report])
   await pressButton(report.name)
 
-  expect(await screen.findByText('Quarterly report')).toBeOnTheScreen()
+  await waitUntilShown('Quarterly report')
 })
 
 it('uploads a file of several parts unchanged', async () => {
@@ -49,23 +43,23 @@ it('uploads a file of several parts unchanged', async () => {
 it('says that a duplicate is already in this folder', async () => {
   await launchSignedIn({ location: '/drive' })
   await uploadFromFiles([report])
-  await screen.findByText(report.name)
+  await waitUntilShown(report.name)
 
   await uploadFromFiles([{ ...report, name: 'Copy.txt' }])
 
-  expect(await screen.findByText('Already in this folder')).toBeOnTheScreen()
+  await waitUntilShown('Already in this folder')
 })
 
 it('uploads into a folder created offline, after a restart and a reconnect', async () => {
   const user = await launchSignedIn({ location: '/drive' })
-  await screen.findByText('Your drive is empty')
+  await waitUntilShown('Your drive is empty')
   await setNetwork('offline')
   await pressButton('New folder')
   await typeText('Folder name', 'Reports')
   await pressButton('Create')
   await pressButton(/^Reports/)
   await uploadFromFiles([report])
-  await screen.findByText('Waiting for a connection')
+  await waitUntilShown('Waiting for a connection')
 
   await restartApp('/drive')
   await setNetwork('wifi')

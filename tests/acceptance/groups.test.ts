@@ -16,8 +16,9 @@ import { useInvitationLinkStore } from '@/features/groups/invitation-link-store'
 
 import { useDeviceState } from '../../dev/stand-ins/device-state'
 import { createPhoneNumber, type TestUser } from '../support/test-server'
-import { launchApp, launchSignedIn, pressButton, restartApp, server, typeText } from './support/app'
+import { launchApp, launchSignedIn, restartApp, server } from './support/app'
 import { chooseFileAction, storeFile, uploadFromFiles, waitForServerFiles } from './support/drive'
+import { pressButton, typeText, waitUntilShown } from './support/screen'
 
 async function createFamilyGroup() {
   const owner = await server.createUser()
@@ -60,7 +61,7 @@ it('invites a number that signs up later', async () => {
   await pressButton('Invite by phone number')
   await typeText('Phone number', `${phone.slice(3, 6)} ${phone.slice(6)}`)
   await pressButton('Invite')
-  await screen.findByText('Invited')
+  await waitUntilShown('Invited')
 
   const { client } = await server.createUser({ phone })
   expect((await listGroupInvitations({ client })).data.items).toMatchObject([
@@ -85,7 +86,7 @@ it('joins through a link that opens the running app', async () => {
   router.push(`/join/${group.inviteCode}`)
   await pressButton('Accept')
 
-  expect(await screen.findByText('Recipes.txt')).toBeOnTheScreen()
+  await waitUntilShown('Recipes.txt')
 })
 
 it('keeps an invitation link through a restart and sign-in', async () => {
@@ -99,7 +100,7 @@ it('keeps an invitation link through a restart and sign-in', async () => {
   await pressButton('One-tap sign-in')
   await pressButton('Accept')
 
-  expect(await screen.findByText('Recipes.txt')).toBeOnTheScreen()
+  await waitUntilShown('Recipes.txt')
 })
 
 it('explains a link that the owner has reset', async () => {
@@ -108,7 +109,7 @@ it('explains a link that the owner has reset', async () => {
 
   await launchSignedIn({ location: `/join/${group.inviteCode}` })
 
-  expect(await screen.findByText('This link no longer works')).toBeOnTheScreen()
+  await waitUntilShown('This link no longer works')
 })
 
 it('offers a member no way to delete a file of someone else', async () => {
@@ -146,11 +147,11 @@ it('hides the files as soon as the member is removed', async () => {
   const { owner, group } = await createFamilyGroup()
   const member = await addMember(group)
   await launchSignedIn({ user: member, location: `/groups/${group.id}` })
-  await screen.findByText('Recipes.txt')
+  await waitUntilShown('Recipes.txt')
 
   await removeGroupMember({ client: owner.client, path: { id: group.id, userId: member.user.id } })
 
-  await screen.findByText('This group is no longer available')
+  await waitUntilShown('This group is no longer available')
   expect(screen.queryByText('Recipes.txt')).toBeNull()
 })
 
@@ -174,5 +175,5 @@ it('returns to the list after the member leaves', async () => {
   await pressButton('Leave group')
   await pressButton('Leave')
 
-  expect(await screen.findByText('No groups yet')).toBeOnTheScreen()
+  await waitUntilShown('No groups yet')
 })

@@ -1,37 +1,42 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { screen, waitFor, within } from '@testing-library/react-native'
 
 import { listPendingMutations } from '@/api/pending-mutations'
 
 import { useDeviceState } from '../../dev/stand-ins/device-state'
+import { launchSignedIn, restartApp, server, setNetwork } from './support/app'
 import {
-  launchSignedIn,
+  launchWithMails,
+  pressMailRow,
+  runRowAction,
+  waitForMailRow,
+  waitForServerMails,
+} from './support/mail'
+import {
+  fireWhenShown,
   pressButton,
-  restartApp,
-  server,
-  setNetwork,
   typeText,
-} from './support/app'
-import { waitUntilGone } from './support/drive'
-import { findMailRow, launchWithMails, runRowAction, waitForServerMails } from './support/mail'
+  waitUntilGone,
+  waitUntilShown,
+} from './support/screen'
 
 async function launchWithTrashedMail() {
   const user = await launchWithMails({ subject: 'Budget' })
   await runRowAction('Budget', 'Delete')
   await waitFor(() => expect(listPendingMutations()).toEqual([]))
   await pressButton('Trash')
-  await findMailRow('Budget')
+  await waitForMailRow('Budget')
   return user
 }
 
 describe('the list', () => {
   it('shows a new mail and its unread count without a refresh', async () => {
     const user = await launchSignedIn()
-    await screen.findByText('No mail yet')
+    await waitUntilShown('No mail yet')
 
     await server.deliverMail({ to: user.homeAddress, subject: 'Budget' })
 
-    expect(await findMailRow('Budget')).toBeOnTheScreen()
-    expect(await screen.findByRole('button', { name: 'Inbox, 1 unread' })).toBeOnTheScreen()
+    await waitForMailRow('Budget')
+    await waitUntilShown(() => screen.queryByRole('button', { name: 'Inbox, 1 unread' }))
   })
 
   it('copies the home address from the empty Inbox', async () => {
@@ -59,7 +64,7 @@ describe('triage', () => {
 
     await pressButton('Undo')
 
-    expect(await findMailRow('Budget')).toBeOnTheScreen()
+    await waitForMailRow('Budget')
     await waitForServerMails(user, [{ folder: 'inbox' }])
   })
 
@@ -69,10 +74,13 @@ describe('triage', () => {
       { subject: 'Second' },
       { subject: 'Third' },
     )
-    fireEvent(await findMailRow('First'), 'longPress')
-    fireEvent.press(await findMailRow('Third'))
+    await pressMailRow('First', 'longPress')
+    await pressMailRow('Third')
 
-    fireEvent.press(within(await screen.findByTestId('selection-bar')).getByText('Archive'))
+    await fireWhenShown(
+      () => within(screen.getByTestId('selection-bar')).queryByText('Archive'),
+      'press',
+    )
 
     await waitForServerMails(user, [
       { folder: 'archive' },
@@ -83,7 +91,7 @@ describe('triage', () => {
 
   it('restores a mail from Trash', async () => {
     const user = await launchWithTrashedMail()
-    fireEvent(await findMailRow('Budget'), 'longPress')
+    await pressMailRow('Budget', 'longPress')
 
     await pressButton('Restore')
 
@@ -108,7 +116,7 @@ describe('search', () => {
     await typeText('Search mail', '团建')
 
     await waitUntilGone('Budget')
-    expect(await findMailRow('Outing')).toBeOnTheScreen()
+    await waitForMailRow('Outing')
   })
 
   it('narrows the results to mail with attachments', async () => {
@@ -116,12 +124,12 @@ describe('search', () => {
       { subject: 'Plan', attachments: [{ filename: 'plan.txt', content: 'plan' }] },
       { subject: 'Budget' },
     )
-    fireEvent(screen.getByLabelText('Search mail'), 'focus')
+    await fireWhenShown(() => screen.queryByLabelText('Search mail'), 'focus')
 
     await pressButton('Attachments')
 
     await waitUntilGone('Budget')
-    expect(await findMailRow('Plan')).toBeOnTheScreen()
+    await waitForMailRow('Plan')
   })
 
   it('says when nothing matches', async () => {
@@ -129,7 +137,7 @@ describe('search', () => {
 
     await typeText('Search mail', 'invoice')
 
-    expect(await screen.findByText('No results')).toBeOnTheScreen()
+    await waitUntilShown('No results')
   })
 })
 
@@ -140,7 +148,7 @@ describe('offline', () => {
     await runRowAction('Budget', 'Delete')
 
     await restartApp()
-    await findMailRow('Plan')
+    await waitForMailRow('Plan')
     expect(screen.queryByText('Budget')).toBeNull()
     await setNetwork('wifi')
 
@@ -155,7 +163,7 @@ describe('offline', () => {
 
     await pressButton('Undo')
 
-    expect(await findMailRow('Budget')).toBeOnTheScreen()
+    await waitForMailRow('Budget')
   })
 
   it('searches the cached mail', async () => {
@@ -165,6 +173,6 @@ describe('offline', () => {
     await typeText('Search mail', 'CAFE')
 
     await waitUntilGone('Budget')
-    expect(await findMailRow('Café')).toBeOnTheScreen()
+    await waitForMailRow('Café')
   })
 })

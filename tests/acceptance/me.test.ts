@@ -1,11 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
 import { getMe } from '@/api/generated'
 import { useLanguageStore } from '@/i18n/language-store'
 import { useAppearanceStore } from '@/theme/appearance-store'
 
 import { useDeviceState } from '../../dev/stand-ins/device-state'
-import { closeApp, launchApp, launchSignedIn, pressButton, server, setNetwork } from './support/app'
+import { closeApp, launchApp, launchSignedIn, server, setNetwork } from './support/app'
+import { pressButton, pressTopButton, waitUntilShown } from './support/screen'
 
 const SIGN_IN_NOTICE = 'New sign-in on Test device'
 
@@ -29,7 +30,7 @@ describe('profile and settings', () => {
     await pressButton(/Language/)
     await pressButton('简体中文')
 
-    expect(await screen.findByRole('heading', { name: '我的' })).toBeOnTheScreen()
+    await waitUntilShown(() => screen.queryByRole('heading', { name: '我的' }))
   })
 
   it('switches the appearance', async () => {
@@ -38,17 +39,19 @@ describe('profile and settings', () => {
     await pressButton(/Appearance/)
     await pressButton('Dark')
 
-    expect(await screen.findByRole('button', { name: 'Appearance' })).toHaveTextContent(/Dark/)
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Appearance' })).toHaveTextContent(/Dark/),
+    )
   })
 
   it('signs out', async () => {
     await launchSignedIn({ location: '/me' })
 
     await pressButton('Sign out')
-    await screen.findByText('Sign out?')
-    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!)
+    await waitUntilShown('Sign out?')
+    await pressTopButton('Sign out')
 
-    expect(await screen.findByRole('button', { name: 'One-tap sign-in' })).toBeOnTheScreen()
+    await waitUntilShown(() => screen.queryByRole('button', { name: 'One-tap sign-in' }))
   })
 })
 
@@ -59,44 +62,44 @@ describe('devices', () => {
     await launchSignedIn({ user, location: '/devices' })
 
     await pressButton('Sign out Test device')
-    await screen.findByText('Sign out Test device?')
-    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!)
+    await waitUntilShown('Sign out Test device?')
+    await pressTopButton('Sign out')
 
-    await screen.findByText('You aren’t signed in anywhere else.')
+    await waitUntilShown('You aren’t signed in anywhere else.')
     const { response } = await getMe({ client: otherDevice.client, throwOnError: false })
     expect(response.status).toBe(401)
   })
 
   it('announces a sign-in on another device, with a way to review it', async () => {
     const { phone } = await launchSignedIn()
-    await screen.findByText('No mail yet')
+    await waitUntilShown('No mail yet')
 
     await server.createUser({ phone })
-    await screen.findByText(SIGN_IN_NOTICE)
+    await waitUntilShown(SIGN_IN_NOTICE)
     await pressButton('Review')
 
-    expect(await screen.findByRole('button', { name: 'Sign out Test device' })).toBeOnTheScreen()
+    await waitUntilShown(() => screen.queryByRole('button', { name: 'Sign out Test device' }))
   })
 
   it('announces a sign-in that happened while it was offline', async () => {
     const { phone } = await launchSignedIn()
-    await screen.findByText('No mail yet')
+    await waitUntilShown('No mail yet')
     await setNetwork('offline')
     await server.createUser({ phone })
 
     await setNetwork('wifi')
 
-    expect(await screen.findByText(SIGN_IN_NOTICE)).toBeOnTheScreen()
+    await waitUntilShown(SIGN_IN_NOTICE)
   })
 
   it('announces a sign-in that happened while the app was closed', async () => {
     const { phone } = await launchSignedIn({ location: '/devices' })
-    await screen.findByText('This device')
+    await waitUntilShown('This device')
     await closeApp()
     await server.createUser({ phone })
 
     await launchApp()
 
-    expect(await screen.findByText(SIGN_IN_NOTICE)).toBeOnTheScreen()
+    await waitUntilShown(SIGN_IN_NOTICE)
   })
 })

@@ -5,16 +5,7 @@ import { stopRecording } from '@/api/generated'
 import { setPermission } from '../../dev/stand-ins/device-state'
 import { storedFiles } from '../../dev/stand-ins/file-storage'
 import { isCapturing } from '../../dev/stand-ins/microphone'
-import {
-  launchSignedIn,
-  pressButton,
-  restartApp,
-  server,
-  services,
-  setNetwork,
-  typeText,
-} from './support/app'
-import { pressTopButton, waitUntilGone } from './support/drive'
+import { launchSignedIn, restartApp, server, services, setNetwork } from './support/app'
 import {
   meetingPcm,
   playMeeting,
@@ -22,6 +13,13 @@ import {
   recordMeeting,
   waitForServerNotes,
 } from './support/notes'
+import {
+  pressButton,
+  pressTopButton,
+  typeText,
+  waitUntilGone,
+  waitUntilShown,
+} from './support/screen'
 
 // The server inherits this, and so recognises through the protocol stand-in. Its diarizer is real.
 process.env.SPEECH_ENGINE = 'funasr'
@@ -50,7 +48,7 @@ it('labels the segments of a one-minute recording with two speakers', async () =
   await pressButton('Stop')
 
   await screen.findByRole('button', { name: 'Correct what was said at 00:00' })
-  await screen.findByText(/2 speakers/)
+  await waitUntilShown(/2 speakers/)
   const [first, second] = screen.getAllByTestId('segment')
   expect(within(first!).getByText('Speaker 1')).toBeTruthy()
   expect(within(second!).getByText('Speaker 2')).toBeTruthy()
@@ -70,7 +68,7 @@ it('keeps a name that a speaker gets during the recording', async () => {
   await pressButton('Speaker 1')
   await typeText('Name', 'Lin Wei')
   await pressButton('Save')
-  await screen.findByText('Lin Wei')
+  await waitUntilShown('Lin Wei')
   await pressButton('Stop')
 
   await waitForServerNotes(user, [
@@ -83,7 +81,7 @@ it('transcribes an offline recording on reconnect, after a restart', async () =>
   await setNetwork('offline')
   await recordMeeting()
   await pressButton('Stop')
-  await screen.findByText(/The recording is saved on this device/)
+  await waitUntilShown(/The recording is saved on this device/)
 
   await restartApp('/notes')
   await setNetwork('wifi')
@@ -99,7 +97,7 @@ it('lists the new title of a recording whose audio is refused', async () => {
 
   await screen.findByLabelText('Title')
   await typeText('Title', 'Budget')
-  await screen.findByText(/Saved$/)
+  await waitUntilShown(/Saved$/)
   await pressButton('Back')
 
   await screen.findByRole('button', { name: /^Budget, Audio not uploaded yet/ })
@@ -115,8 +113,8 @@ it('loses and repeats no audio when the app is killed with audio unsent', async 
   await restartApp('/notes')
   await setNetwork('wifi')
   await pressButton('Open recorder')
-  await screen.findByText(/Paused because Dialpost was closed/)
-  await screen.findByText('00:40')
+  await waitUntilShown(/Paused because Dialpost was closed/)
+  await waitUntilShown('00:40')
   await pressAndWaitForCapture('Resume')
   await playMeeting(40_000)
   await pressButton('Stop')
@@ -143,7 +141,7 @@ it('says that the microphone is denied', async () => {
 
   await pressButton('Record')
 
-  await screen.findByText('Dialpost isn’t allowed to use the microphone.')
+  await waitUntilShown('Dialpost isn’t allowed to use the microphone.')
   expect(screen.getByRole('button', { name: 'Grant access' })).toBeTruthy()
 })
 
@@ -153,7 +151,7 @@ it('pauses when the microphone is lost', async () => {
 
   await act(async () => setPermission('microphone', 'denied'))
 
-  await screen.findByText(/the microphone became unavailable/)
+  await waitUntilShown(/the microphone became unavailable/)
   expect(isCapturing()).toBe(false)
 })
 
@@ -163,7 +161,7 @@ it('pauses when the audio cannot be written', async () => {
 
   await recordMeeting(2000)
 
-  await screen.findByText('Paused because this device is out of space.')
+  await waitUntilShown('Paused because this device is out of space.')
 })
 
 it('stops at 4 hours', async () => {
@@ -175,7 +173,7 @@ it('stops at 4 hours', async () => {
 
   await recordMeeting(3000)
 
-  await screen.findByText('The recording reached 4 hours, and was stopped and saved.')
+  await waitUntilShown('The recording reached 4 hours, and was stopped and saved.')
   expect(appendBytes.mock.calls.map(([, bytes]) => bytes.length)).toEqual([32_000])
   expect(isCapturing()).toBe(false)
 })
@@ -215,7 +213,7 @@ it('corrects the text of a segment', async () => {
   await typeText('What was said', 'Good morning.')
   await pressButton('Save')
 
-  await screen.findByText('Good morning.')
+  await waitUntilShown('Good morning.')
   await waitForServerNotes(user, [{ segments: [{ text: 'Good morning.' }, {}] }])
 })
 
@@ -256,6 +254,6 @@ it('keeps the speakers and offers a retry while the speech engine is down', asyn
 
   await recordTwoTurns()
 
-  await screen.findByText('Transcription was unavailable. The audio and the speakers are kept.')
+  await waitUntilShown('Transcription was unavailable. The audio and the speakers are kept.')
   expect(screen.getByRole('button', { name: 'Try again' })).toBeTruthy()
 })

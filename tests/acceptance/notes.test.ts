@@ -6,16 +6,15 @@ import { getCachedNote } from '@/features/notes/note-queries'
 
 import { useDeviceState } from '../../dev/stand-ins/device-state'
 import { setNextPickedFiles } from '../../dev/stand-ins/file-pickers'
-import {
-  launchSignedIn,
-  pressButton,
-  restartApp,
-  server,
-  setNetwork,
-  typeText,
-} from './support/app'
-import { waitUntilGone } from './support/drive'
+import { launchSignedIn, restartApp, server, setNetwork } from './support/app'
 import { saveOnOtherDevice, waitForServerNotes } from './support/notes'
+import {
+  pressButton,
+  typeText,
+  waitForFieldValue,
+  waitUntilGone,
+  waitUntilShown,
+} from './support/screen'
 
 afterEach(() => jest.restoreAllMocks())
 
@@ -55,7 +54,7 @@ it('saves a new note while the user types', async () => {
   await typeText('Note text', 'Buy tea and paper')
 
   await waitForServerNotes(user, [{ title: '周末', body: 'Buy tea and paper' }])
-  await screen.findByText(/Saved$/)
+  await waitUntilShown(/Saved$/)
 })
 
 it('shows an edit from another device in the open note', async () => {
@@ -73,7 +72,7 @@ it('says that the open note was deleted on another device', async () => {
 
   await deleteNote({ client: user.client, path: { id } })
 
-  await screen.findByText('This note was deleted')
+  await waitUntilShown('This note was deleted')
 })
 
 it('keeps an offline edit across a restart, and sends it on reconnect', async () => {
@@ -97,7 +96,7 @@ it('keeps both texts when two devices edit one note', async () => {
   await saveOnOtherDevice(user, { title: 'Shopping', body: 'Coffee', baseRevision: 1 }, id)
 
   await setNetwork('wifi')
-  await screen.findByText(/Two devices edited this note/)
+  await waitUntilShown(/Two devices edited this note/)
   await typeText('Note text', 'Tea, rice and salt')
 
   await waitForServerNotes(user, [
@@ -110,7 +109,7 @@ it('restores a deleted note with Undo', async () => {
   const { user } = await launchWithNote()
   await pressButton(/^Shopping/)
   await pressButton('Delete note')
-  await screen.findByText('No notes yet')
+  await waitUntilShown('No notes yet')
   const undoButton = screen.getByRole('button', { name: 'Undo' })
   await waitForServerNotes(user, [])
 
@@ -123,7 +122,7 @@ it('restores a deleted note with Undo', async () => {
 it.each(['wifi', 'offline'] as const)('searches the text of notes on %s', async (network) => {
   const { user } = await launchWithNote()
   await saveOnOtherDevice(user, { title: 'Lease', body: 'Ask the landlord' })
-  await screen.findByText('Lease')
+  await waitUntilShown('Lease')
   await setNetwork(network)
 
   await typeText('Search notes', 'LANDLORD')
@@ -151,7 +150,7 @@ it('starts a mail from a note', async () => {
   await pressButton('Share')
   await pressButton('Send as mail')
 
-  expect((await screen.findByLabelText('Subject')).props.value).toBe('Shopping')
+  await waitForFieldValue('Subject', 'Shopping')
 })
 
 it('keeps the percent escapes of a note that becomes a mail', async () => {
@@ -162,7 +161,7 @@ it('keeps the percent escapes of a note that becomes a mail', async () => {
   await pressButton('Share')
   await pressButton('Send as mail')
 
-  expect((await screen.findByLabelText('Subject')).props.value).toBe('shop.example/green%20tea')
+  await waitForFieldValue('Subject', 'shop.example/green%20tea')
 })
 
 it('opens a note beside the list on a tablet', async () => {
@@ -181,7 +180,7 @@ it('refuses an oversized image before uploading it', async () => {
 
   await scanFile(new Uint8Array(25 * 1024 * 1024 + 1))
 
-  await screen.findByText(/This image is too large/)
+  await waitUntilShown(/This image is too large/)
 })
 
 it.each([
@@ -194,7 +193,7 @@ it.each([
 
   await scanFile('content')
 
-  await screen.findByText(expectedMessage)
+  await waitUntilShown(expectedMessage)
   expect(screen.getByRole('button', { name: expectedAction })).toBeTruthy()
 })
 
@@ -202,11 +201,11 @@ it('marks a scan in the list when its upload is refused', async () => {
   const user = await launchSignedIn({ location: '/notes' })
   await server.callControl('/quota', { phone: user.phone, quotaBytes: 1 })
   await scanFile('content')
-  await screen.findByText('Storage full')
+  await waitUntilShown('Storage full')
 
   await pressButton('Back')
 
-  await screen.findByText('Needs your attention')
+  await waitUntilShown('Needs your attention')
 })
 
 it('makes a note of an imported audio file', async () => {

@@ -1,26 +1,27 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { launchSignedIn, pressButton, restartApp, server, setNetwork } from './support/app'
+import { launchSignedIn, restartApp, server, setNetwork } from './support/app'
 import { listServerMails, waitForSubjects, writeMail } from './support/composer'
+import { pressButton, waitForFieldValue, waitUntilShown } from './support/screen'
 
 afterEach(() => jest.restoreAllMocks())
 
 it('delivers exactly one copy of a mail written offline, after a restart', async () => {
   const recipient = await server.createUser()
   const sender = await launchSignedIn()
-  await screen.findByText('No mail yet')
+  await waitUntilShown('No mail yet')
   await setNetwork('offline')
   await writeMail({ to: recipient.phone })
   await pressButton('Send')
-  await screen.findByText('Offline. 1 mail waits in the outbox.')
+  await waitUntilShown('Offline. 1 mail waits in the outbox.')
 
   await restartApp()
-  await screen.findByText('Offline. 1 mail waits in the outbox.')
+  await waitUntilShown('Offline. 1 mail waits in the outbox.')
   await setNetwork('wifi')
 
   await waitForSubjects(sender, 'sent', ['Budget'])
   await restartApp('/outbox')
-  await screen.findByText('Everything is sent')
+  await waitUntilShown('Everything is sent')
   expect(await listServerMails(recipient, 'inbox')).toHaveLength(1)
 })
 
@@ -42,7 +43,7 @@ it('delivers one copy when the answer to a send is lost', async () => {
 
   await waitFor(() => expect(sendRequestCount).toBe(2))
   await restartApp('/outbox')
-  await screen.findByText('Everything is sent')
+  await waitUntilShown('Everything is sent')
   expect(await listServerMails(recipient, 'inbox')).toHaveLength(1)
 })
 
@@ -54,9 +55,9 @@ it('turns an undone send back into a draft', async () => {
   await pressButton('Undo')
 
   await waitForSubjects(user, 'drafts', ['Budget'])
-  expect((await screen.findByLabelText('Subject')).props.value).toBe('Budget')
+  await waitForFieldValue('Subject', 'Budget')
   await restartApp('/outbox')
-  await screen.findByText('Everything is sent')
+  await waitUntilShown('Everything is sent')
 })
 
 it('shows a refusal by the relay, and reopens the mail for the refused recipient', async () => {
@@ -64,9 +65,9 @@ it('shows a refusal by the relay, and reopens the mail for the refused recipient
   await writeMail({ to: 'unknown@harbour.example, maya@harbour.example' })
   await pressButton('Send')
 
-  await screen.findByText('1 mail needs your attention.')
+  await waitUntilShown('1 mail needs your attention.')
   await pressButton('View')
-  await screen.findByText('This address doesn’t exist.')
+  await waitUntilShown('This address doesn’t exist.')
   await pressButton('Edit')
 
   await screen.findByRole('button', { name: 'unknown@harbour.example' })

@@ -1,19 +1,21 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { Dimensions } from 'react-native'
 
 import { searchMails } from '@/api/generated'
 import { getMailQueryKey } from '@/api/generated/@tanstack/react-query.gen'
 import { queryClient } from '@/api/query-client'
 
-import { launchSignedIn, pressButton, restartApp, setNetwork } from './support/app'
-import { findMailRow, launchWithMails, waitForServerMails } from './support/mail'
+import { launchSignedIn, restartApp, setNetwork } from './support/app'
+import { launchWithMails, pressMailRow, waitForMailRow, waitForServerMails } from './support/mail'
+import { pressButton, waitUntilShown } from './support/screen'
 
-/** A snippet ends before the marker, so only the Reader shows it. */
+/** A snippet ends before this text, so only the Reader shows it. */
+const BODY_END = /End of body/
 const budgetMail = { subject: 'Budget', text: `${'Figures follow. '.repeat(20)}End of body` }
 
 async function openBudgetMail() {
-  fireEvent.press(await findMailRow('Budget'))
-  return screen.findByText(/End of body/)
+  await pressMailRow('Budget')
+  await waitUntilShown(BODY_END)
 }
 
 it('marks an opened mail as read', async () => {
@@ -31,7 +33,7 @@ it('returns to the list with the mail unread after Mark unread', async () => {
 
   await pressButton('Mark unread')
 
-  expect(await screen.findByRole('button', { name: /^Unread, .*Budget/ })).toBeOnTheScreen()
+  await waitUntilShown(() => screen.queryByRole('button', { name: /^Unread, .*Budget/ }))
   await waitForServerMails(user, [{ read: false }])
 })
 
@@ -44,7 +46,7 @@ it('lists a starred mail under Starred', async () => {
   await pressButton('Starred')
 
   await screen.findByRole('heading', { name: 'Starred' })
-  expect(await findMailRow('Budget')).toBeOnTheScreen()
+  await waitForMailRow('Budget')
 })
 
 it('moves a mail to the chosen folder', async () => {
@@ -67,7 +69,7 @@ it('opens an attachment', async () => {
 
   await pressButton(/notes\.txt/)
 
-  expect(await screen.findByText('Travel is 8% over')).toBeOnTheScreen()
+  await waitUntilShown('Travel is 8% over')
 })
 
 it('opens another mail of the conversation', async () => {
@@ -80,7 +82,7 @@ it('opens another mail of the conversation', async () => {
 
   await pressButton(/What is the total/)
 
-  expect(await screen.findByRole('heading', { name: 'Question' })).toBeOnTheScreen()
+  await waitUntilShown(() => screen.queryByRole('heading', { name: 'Question' }))
 })
 
 it('opens a never opened mail after an offline cold start', async () => {
@@ -90,16 +92,17 @@ it('opens a never opened mail after an offline cold start', async () => {
     expect(queryClient.getQueryData(getMailQueryKey({ path: { id } }))).toBeDefined(),
   )
   await setNetwork('offline')
-
   await restartApp()
 
-  expect(await openBudgetMail()).toBeOnTheScreen()
+  await pressMailRow('Budget')
+
+  await waitUntilShown(BODY_END)
 })
 
 it('explains a link to a mail that no longer exists', async () => {
   await launchSignedIn({ location: '/mail/00000000-0000-4000-8000-000000000000' })
 
-  expect(await screen.findByText('This mail is gone')).toBeOnTheScreen()
+  await waitUntilShown('This mail is gone')
 })
 
 it('shows the mail beside the list on a tablet', async () => {
@@ -108,5 +111,5 @@ it('shows the mail beside the list on a tablet', async () => {
 
   await openBudgetMail()
 
-  expect(await findMailRow('Budget')).toBeOnTheScreen()
+  await waitForMailRow('Budget')
 })

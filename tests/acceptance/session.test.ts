@@ -12,20 +12,20 @@ import {
   closeApp,
   launchApp,
   launchSignedIn,
-  pressButton,
   restartApp,
   server,
   services,
   setNetwork,
 } from './support/app'
-import { findMailRow, launchWithMails } from './support/mail'
+import { launchWithMails, waitForMailRow } from './support/mail'
+import { pressButton, waitUntilShown } from './support/screen'
 
 const unsentRecords = createRecordStore<string>('unsent')
 
 async function signInWithSim(simPhone: string) {
   useDeviceState.setState({ simPhone })
   await pressButton('One-tap sign-in')
-  await screen.findByText('No mail yet')
+  await waitUntilShown('No mail yet')
 }
 
 async function revokeSessionWithUnsentRecord() {
@@ -49,12 +49,12 @@ async function enableSmsAlertOffline() {
 
 it('opens the cached Inbox after a restart without a network', async () => {
   await launchSignedIn()
-  await screen.findByText('No mail yet')
+  await waitUntilShown('No mail yet')
   await setNetwork('offline')
 
   await restartApp()
 
-  expect(await screen.findByText('No mail yet')).toBeOnTheScreen()
+  await waitUntilShown('No mail yet')
 })
 
 it('shows the cached Inbox before any request is answered', async () => {
@@ -64,7 +64,7 @@ it('shows the cached Inbox before any request is answered', async () => {
 
   await launchApp()
 
-  expect(await findMailRow('Budget')).toBeOnTheScreen()
+  await waitForMailRow('Budget')
 })
 
 it('sends a change made offline after a restart and a reconnect', async () => {
@@ -79,7 +79,7 @@ it('sends a change made offline after a restart and a reconnect', async () => {
 
 it('opens a new event socket when the phone moves from Wi-Fi to cellular', async () => {
   await launchSignedIn()
-  await screen.findByText('No mail yet')
+  await waitUntilShown('No mail yet')
   const openWebSocket = jest.spyOn(services.network, 'openWebSocket')
 
   await setNetwork('cellular')
@@ -89,11 +89,11 @@ it('opens a new event socket when the phone moves from Wi-Fi to cellular', async
 
 it('returns to Sign-in when the session is revoked', async () => {
   const { client } = await launchSignedIn()
-  await screen.findByText('No mail yet')
+  await waitUntilShown('No mail yet')
 
   await signOut({ client })
 
-  expect(await screen.findByText(/^You were signed out/)).toBeOnTheScreen()
+  await waitUntilShown(/^You were signed out/)
 })
 
 it('keeps unsent work for the same user after a revocation', async () => {
@@ -120,7 +120,7 @@ it('ignores a session that the Keychain kept from an earlier install', async () 
 
   await launchApp()
 
-  expect(await screen.findByText('One-tap sign-in')).toBeOnTheScreen()
+  await waitUntilShown('One-tap sign-in')
 })
 
 describe('sign-out', () => {
@@ -131,7 +131,7 @@ describe('sign-out', () => {
 
     void signOutAfterConfirmation(services)
 
-    expect(await screen.findByText(/^1 item exists only on this device/)).toBeOnTheScreen()
+    await waitUntilShown(/^1 item exists only on this device/)
   })
 
   it('deletes the stored token and data', async () => {
@@ -182,7 +182,7 @@ it('opens a link that arrived before sign-in', async () => {
 
   await pressButton('One-tap sign-in')
 
-  expect(await screen.findByText('This link leads nowhere')).toBeOnTheScreen()
+  await waitUntilShown('This link leads nowhere')
 })
 
 it('offers a way to the Inbox from an unknown link', async () => {
@@ -190,7 +190,7 @@ it('offers a way to the Inbox from an unknown link', async () => {
 
   await pressButton('Go to Inbox')
 
-  expect(await screen.findByText('No mail yet')).toBeOnTheScreen()
+  await waitUntilShown('No mail yet')
 })
 
 it('recovers from a screen that throws', async () => {
@@ -204,5 +204,5 @@ it('recovers from a screen that throws', async () => {
 
   await pressButton('Reopen Dialpost')
 
-  expect(await screen.findByRole('heading', { name: 'Inbox' })).toBeOnTheScreen()
+  await waitUntilShown(() => screen.queryByRole('heading', { name: 'Inbox' }))
 })

@@ -1,13 +1,14 @@
 import { readFileSync } from 'node:fs'
 
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { useEffect, useEffectEvent } from 'react'
 
 import type { HtmlViewProps } from '@/device/html-view'
 
-import { pressButton, services, setNetwork } from './support/app'
-import { findMailRow, launchWithMails } from './support/mail'
+import { services, setNetwork } from './support/app'
+import { launchWithMails, pressMailRow } from './support/mail'
+import { pressButton, waitUntilShown } from './support/screen'
 import { waitForSharedItem } from './support/share-sheet'
 
 const SCREEN_HEIGHT = 844
@@ -15,7 +16,7 @@ const JOINED_PNG = readFileSync('assets/splash-icon.png')
 
 async function openShareSheet(mail: Parameters<typeof launchWithMails>[0] = {}) {
   await launchWithMails({ subject: 'Budget', ...mail })
-  fireEvent.press(await findMailRow('Budget'))
+  await pressMailRow('Budget')
   await pressButton('Share')
 }
 
@@ -73,7 +74,7 @@ it('offers a link for a mail that is too long for one image', async () => {
 
   await pressButton('Share a link instead')
 
-  expect(await screen.findByText(/Anyone with the link can read this mail/)).toBeOnTheScreen()
+  await waitUntilShown(/Anyone with the link can read this mail/)
 })
 
 it('shares a link that shows the mail', async () => {
@@ -88,10 +89,10 @@ it('revokes a link from Shared links', async () => {
 
   await pressButton(/^Until /)
   await pressButton('Revoke link')
-  await screen.findByText('Revoke this link?')
+  await waitUntilShown('Revoke this link?')
   await pressButton('Revoke link')
 
-  expect(await screen.findByText('No active links')).toBeOnTheScreen()
+  await waitUntilShown('No active links')
   expect((await fetch(url)).status).toBe(410)
 })
 
@@ -104,7 +105,7 @@ it('creates the link on a retry after the network returns', async () => {
 
   await pressButton('Try again')
 
-  expect(await screen.findByRole('button', { name: 'Copy link' })).toBeOnTheScreen()
+  await waitUntilShown(() => screen.queryByRole('button', { name: 'Copy link' }))
 })
 
 it('shares the attachment that the user chooses', async () => {
@@ -115,7 +116,7 @@ it('shares the attachment that the user chooses', async () => {
   await openShareSheet({ attachments })
 
   await pressButton('2 files')
-  await screen.findByText('Choose a file to share')
+  await waitUntilShown('Choose a file to share')
   await pressButton(/预算/)
 
   expect(await waitForSharedItem()).toMatchObject({

@@ -4,7 +4,8 @@ import { formatPhoneNumber } from '@/lib/phone-number'
 
 import { useDeviceState } from '../../dev/stand-ins/device-state'
 import { createPhoneNumber } from '../support/test-server'
-import { launchApp, pressButton, server, setNetwork, typeText } from './support/app'
+import { launchApp, server, setNetwork } from './support/app'
+import { pressButton, typeText, waitUntilShown } from './support/screen'
 
 function getHomeAddress(phone: string) {
   return `${phone.replace('+86', '')}@dialpost.example`
@@ -18,7 +19,7 @@ async function submitPhone(text: string) {
 async function requestCode(phone: string) {
   await launchApp()
   await submitPhone(phone)
-  await screen.findByText('Enter the code')
+  await waitUntilShown('Enter the code')
   return server.getSignInCode(phone)
 }
 
@@ -36,14 +37,14 @@ it('check 1: a code opens an empty Inbox whose address is the number at the home
 
   await typeText('Sign-in code', await requestCode(phone))
 
-  expect(await screen.findByText('No mail yet')).toBeOnTheScreen()
+  await waitUntilShown('No mail yet')
   expect(screen.getByText(getHomeAddress(phone))).toBeOnTheScreen()
 })
 
 it('check 2: five wrong codes lock sign-in and show the resend timer', async () => {
   await enterFiveWrongCodes(await requestCode(createPhoneNumber()))
 
-  expect(await screen.findByText(/^Sign-in is locked/)).toBeOnTheScreen()
+  await waitUntilShown(/^Sign-in is locked/)
   expect(screen.getByLabelText('Sign-in code')).toBeDisabled()
   expect(screen.getByText(/^Send a new code in \d\d:\d\d$/)).toBeOnTheScreen()
 })
@@ -55,7 +56,7 @@ it('signs in with one tap and no code when the carrier confirms the SIM', async 
 
   await pressButton('One-tap sign-in')
 
-  await screen.findByText('No mail yet')
+  await waitUntilShown('No mail yet')
   expect(screen.getByText(getHomeAddress(simPhone))).toBeOnTheScreen()
   expect(await server.listTextMessages(simPhone)).toEqual([])
 })
@@ -74,7 +75,7 @@ it('says what is expected when the number is invalid', async () => {
   await submitPhone('138 0013')
 
   const expected = 'Enter an 11-digit mobile number that starts with 1.'
-  expect(await screen.findByText(expected)).toBeOnTheScreen()
+  await waitUntilShown(expected)
 })
 
 it('keeps the typed number for a retry when the server is unreachable', async () => {
@@ -82,12 +83,12 @@ it('keeps the typed number for a retry when the server is unreachable', async ()
   await launchApp()
   await setNetwork('offline')
   await submitPhone(phone)
-  await screen.findByText(/^Can’t reach Dialpost/)
+  await waitUntilShown(/^Can’t reach Dialpost/)
 
   await setNetwork('wifi')
   await pressButton('Try again')
 
-  expect(await screen.findByText(`+86 ${formatPhoneNumber(phone)}`)).toBeOnTheScreen()
+  await waitUntilShown(`+86 ${formatPhoneNumber(phone)}`)
 })
 
 it('accepts the first code after the user goes back and asks again', async () => {
@@ -97,7 +98,7 @@ it('accepts the first code after the user goes back and asks again', async () =>
 
   await typeText('Sign-in code', code)
 
-  expect(await screen.findByText('No mail yet')).toBeOnTheScreen()
+  await waitUntilShown('No mail yet')
 })
 
 it('says that a code has expired after five minutes', async () => {
@@ -106,5 +107,5 @@ it('says that a code has expired after five minutes', async () => {
 
   await typeText('Sign-in code', code)
 
-  expect(await screen.findByText(/^This code has expired/)).toBeOnTheScreen()
+  await waitUntilShown(/^This code has expired/)
 })

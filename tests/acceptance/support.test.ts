@@ -6,15 +6,8 @@ import { getSupportUnreadCount, listSupportMessages } from '@/api/generated'
 import { setNextPickedFiles } from '../../dev/stand-ins/file-pickers'
 import { signInToConsole } from '../support/console'
 import type { TestUser } from '../support/test-server'
-import {
-  launchSignedIn,
-  pressButton,
-  restartApp,
-  server,
-  serverSettings,
-  setNetwork,
-  typeText,
-} from './support/app'
+import { launchSignedIn, restartApp, server, serverSettings, setNetwork } from './support/app'
+import { pressButton, typeText, waitUntilShown } from './support/screen'
 
 serverSettings.DEV_SEED = 'true'
 
@@ -43,11 +36,11 @@ async function openFeedback() {
 it('follows the AI beta from sign-up to approval', async () => {
   const user = await launchSignedIn({ location: '/me' })
   await pressButton('Join the AI tools beta')
-  await screen.findByText('Waiting')
+  await waitUntilShown('Waiting')
 
   await operator.approveBeta(user)
 
-  expect(await screen.findByText('Find them when you read or write mail')).toBeOnTheScreen()
+  await waitUntilShown('Find them when you read or write mail')
 })
 
 describe('chat', () => {
@@ -66,7 +59,7 @@ describe('chat', () => {
 
     await pressButton('Customer service, 1 unread')
 
-    await screen.findByText('How can I help?')
+    await waitUntilShown('How can I help?')
     await waitFor(async () =>
       expect((await getSupportUnreadCount({ client: user.client })).data.unreadCount).toBe(0),
     )
@@ -74,10 +67,10 @@ describe('chat', () => {
 
   it('retries a failed message after a restart', async () => {
     const user = await launchSignedIn({ location: '/support' })
-    await screen.findByText('How can we help?')
+    await waitUntilShown('How can we help?')
     await setNetwork('offline')
     await sendMessage('Is anyone there?')
-    await screen.findByText(/Not sent/)
+    await waitUntilShown(/Not sent/)
     await restartApp('/support')
     await setNetwork('wifi')
 
@@ -92,7 +85,7 @@ describe('chat', () => {
 
     await restartApp('/support')
 
-    expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen()
+    await waitUntilShown(() => screen.queryByDisplayValue('Half a thought'))
   })
 })
 
@@ -103,7 +96,7 @@ it('searches and opens help articles offline', async () => {
   await typeText('Search help', 'forgot my PIN')
   await pressButton(/The vault and its PIN/)
 
-  expect(await screen.findByText(/the vault locks for 15 minutes/)).toBeOnTheScreen()
+  await waitUntilShown(/the vault locks for 15 minutes/)
 })
 
 describe('feedback', () => {
@@ -111,12 +104,12 @@ describe('feedback', () => {
     await openFeedback()
     setNextPickedFiles([{ name: 'screen.png', mime: 'image/png', content: new Uint8Array(64) }])
     await pressButton(/Add a screenshot/)
-    await screen.findByText('screen.png')
+    await waitUntilShown('screen.png')
     await typeText('Your feedback', 'The icon is cut off')
 
     await pressButton('Send feedback')
 
-    await screen.findByText('Thank you. We read every message.')
+    await waitUntilShown('Thank you. We read every message.')
     const rows = (await operator.getFeedbackHtml()).split('</li>')
     expect(rows.find((row) => row.includes('The icon is cut off'))).toContain('alt="Screenshot"')
   })
@@ -127,7 +120,7 @@ describe('feedback', () => {
 
     await pressButton('Send feedback')
 
-    expect(await screen.findByText('Write a few words first.')).toBeOnTheScreen()
+    await waitUntilShown('Write a few words first.')
   })
 
   it('keeps the text when sending fails', async () => {
@@ -137,7 +130,7 @@ describe('feedback', () => {
 
     await pressButton('Send feedback')
 
-    await screen.findByText('Can’t reach Dialpost. Check your connection.')
+    await waitUntilShown('Can’t reach Dialpost. Check your connection.')
     expect(screen.getByDisplayValue('Search is slow')).toBeOnTheScreen()
   })
 })

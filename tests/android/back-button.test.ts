@@ -1,10 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { DeviceEventEmitter } from 'react-native'
 
-import { typeText } from '../acceptance/support/app'
-import { waitUntilGone } from '../acceptance/support/drive'
-import { findMailRow, launchWithMails } from '../acceptance/support/mail'
+import { launchWithMails, pressMailRow, waitForMailRow } from '../acceptance/support/mail'
+import { typeText, waitUntilGone } from '../acceptance/support/screen'
 
 async function pressBackButton() {
   await act(async () => DeviceEventEmitter.emit('hardwareBackPress'))
@@ -21,12 +20,12 @@ it('ends a search', async () => {
 
   await pressBackButton()
 
-  expect(await findMailRow('Lunch')).toBeOnTheScreen()
+  await waitForMailRow('Lunch')
 })
 
 it('returns from a mail to the search that found it', async () => {
   await launchWithSearch()
-  fireEvent.press(await findMailRow('Budget'))
+  await pressMailRow('Budget')
   await screen.findByRole('button', { name: 'Reply' })
 
   await pressBackButton()

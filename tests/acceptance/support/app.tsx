@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
+import { act, configure, render, screen, waitFor } from '@testing-library/react-native'
 import { ExpoRoot } from 'expo-router'
 import { getMockContext } from 'expo-router/testing-library'
 import { Dimensions } from 'react-native'
@@ -86,14 +86,4 @@ export async function setNetwork(networkType: NetworkType) {
   await act(async () => useDeviceState.setState({ networkType }))
 }
 
-/** Waits until the button is shown and enabled, then presses it. */
-export async function pressButton(name: string | RegExp) {
-  const query = { name, disabled: false }
-  const button = await screen.findByRole('button', query)
-  // A response may have remounted the button since it was found, and a press on the old one is lost.
-  fireEvent.press(screen.queryByRole('button', query) ?? button)
-}
-
-export async function typeText(label: string | RegExp, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text)
-}
+export { pressButton, typeText } from './screen'

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto'
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { waitFor } from '@testing-library/react-native'
 
 import {
   completeUpload,
@@ -12,16 +12,16 @@ import {
 } from '@/api/generated'
 
 import { type ChosenFile, setNextPickedFiles } from '../../../dev/stand-ins/file-pickers'
+import { pressButton } from './screen'
 import type { TestUser } from '../../support/test-server'
-import { pressButton } from './app'
 
 /** Uploads a small text file as `user` on another device. */
 export async function storeFile(
   { client }: TestUser,
   name: string,
   fields: Partial<NewUpload> = {},
+  content = `Content of ${name}`,
 ) {
-  const content = `Content of ${name}`
   const sha256 = createHash('sha256').update(content).digest('hex')
   const body = {
     name,
@@ -54,18 +54,9 @@ export async function uploadFromFiles(files: ChosenFile[]) {
   await pressButton('Files')
 }
 
-/** Presses the last button with that name, which is the one in the open sheet or dialog. */
-export async function pressTopButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name, disabled: false })
-  fireEvent.press(buttons[buttons.length - 1]!)
-}
-
 export async function chooseFileAction(fileName: string, actionName: string) {
   await pressButton(`More for ${fileName}`)
   await pressButton(actionName)
 }
 
-export async function waitUntilGone(text: string | RegExp) {
-  // A failed attempt prints its value, which takes seconds for an element.
-  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0))
-}
+export { pressTopButton, waitUntilGone } from './screen'

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
 import { searchMails } from '@/api/generated'
 
 import type { TestUser } from '../../support/test-server'
 import { launchSignedIn, server } from './app'
+import { fireWhenShown, waitUntilShown } from './screen'
 
 type MailOptions = Parameters<typeof server.deliverMail>[0]
 
@@ -16,13 +17,22 @@ export async function launchWithMails(...mails: MailOptions[]) {
   return user
 }
 
-export function findMailRow(subject: string) {
-  return screen.findByRole('button', { name: new RegExp(`, ${subject},`) })
+function queryMailRow(subject: string) {
+  return screen.queryByRole('button', { name: new RegExp(`, ${subject},`) })
+}
+
+export async function waitForMailRow(subject: string) {
+  await waitUntilShown(() => queryMailRow(subject))
+}
+
+export async function pressMailRow(subject: string, eventName: 'press' | 'longPress' = 'press') {
+  await fireWhenShown(() => queryMailRow(subject), eventName)
 }
 
 /** Runs a swipe action in the way that a screen reader does; Jest has no gestures. */
 export async function runRowAction(subject: string, actionName: string) {
-  fireEvent(await findMailRow(subject), 'accessibilityAction', { nativeEvent: { actionName } })
+  const event = { nativeEvent: { actionName } }
+  await fireWhenShown(() => queryMailRow(subject), 'accessibilityAction', event)
 }
 
 /** Waits until the server's mails, newest first, have the `expected` fields. */

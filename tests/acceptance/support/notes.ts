@@ -7,8 +7,8 @@ import { getNote, listNotes, type NoteEdit, saveNote } from '@/api/generated'
 import { PCM_BYTES_PER_MS } from '@/device/microphone'
 
 import { feedMicrophone, isCapturing, WAV_HEADER_BYTES } from '../../../dev/stand-ins/microphone'
+import { pressButton } from './screen'
 import type { TestUser } from '../../support/test-server'
-import { pressButton } from './app'
 
 export const meetingPcm = readFileSync('server/dev/samplemeeting/meeting.wav').subarray(
   WAV_HEADER_BYTES,
