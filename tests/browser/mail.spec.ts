@@ -54,23 +54,21 @@ test('deletes a mail with a swipe to the left', async ({ page, server }) => {
   await expect(page.getByText('No mail yet')).toBeVisible()
 })
 
-test('requests a remote image only after the user allows it', async ({ page, server }) => {
-  const imageUrl = 'https://images.harbour.example/banner.png'
-  let requestCount = 0
-  await page.route(imageUrl, (route) => {
-    requestCount += 1
-    return route.fulfill({ path: 'assets/icon.png' })
-  })
+test('requests a remote image only after the user allows it', async ({
+  page,
+  server,
+  imageServer,
+}) => {
   const user = await signIn(page, server)
   await server.deliverMail({
     to: user.homeAddress,
     subject: 'News',
-    html: `<img src="${imageUrl}" alt="Banner">`,
+    html: `<img src="${imageServer.url}" alt="Banner">`,
   })
   await page.getByRole('button', { name: /News/ }).click()
   const image = getMailBody(page).getByAltText('Banner')
   await expect(image).toHaveJSProperty('complete', true)
-  expect(requestCount).toBe(0)
+  expect(imageServer.getRequestCount()).toBe(0)
 
   await page.getByRole('button', { name: 'Show images' }).click()
 

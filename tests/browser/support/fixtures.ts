@@ -2,12 +2,14 @@ import { test as baseTest, expect, type Page } from '@playwright/test'
 
 import { SERVER_URLS_KEY } from '../../../dev/dev-server-urls'
 import { TestServer, type TestUser } from '../../support/test-server'
+import { type ImageServer, startImageServer } from './image-server'
 
 interface Fixtures {
   /** Environment variables for the server, such as `DEV_SEED`. Set them with `test.use`. */
   serverSettings: Record<string, string>
   /** Each test has a server and a database of its own. */
   server: TestServer
+  imageServer: ImageServer
 }
 
 /** Makes the preview in `page` use `server`. */
@@ -27,6 +29,13 @@ export const test = baseTest.extend<Fixtures>({
     await server.start(serverSettings)
     await provide(server)
     await server.stop()
+  },
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  imageServer: async ({}, provide) => {
+    const imageServer = await startImageServer()
+    await provide(imageServer)
+    imageServer.stop()
   },
 
   baseURL: async ({ server: _server }, provide) => provide(process.env.PREVIEW_URL),
