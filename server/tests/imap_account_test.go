@@ -3,6 +3,7 @@ package tests
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/emersion/go-imap/v2"
 	"github.com/google/uuid"
@@ -144,6 +145,13 @@ func TestMailSentFromAnIMAPAccountUsesItsProvider(t *testing.T) {
 	assert.Empty(t, sender.listRelayed())
 }
 
+func countSentMessages(t *testing.T, mailbox *standin.ProviderMailbox) uint32 {
+	t.Helper()
+	status, err := mailbox.Status("Sent", &imap.StatusOptions{NumMessages: true})
+	require.NoError(t, err)
+	return *status.NumMessages
+}
+
 func TestMailSentFromAnIMAPAccountIsOnceInTheProvidersSent(t *testing.T) {
 	sender := newAuthor(t, startServer(t))
 	mailbox := sender.server.StandIns.Provider.CreateEmptyMailbox(providerAddress)
@@ -151,8 +159,45 @@ func TestMailSentFromAnIMAPAccountIsOnceInTheProvidersSent(t *testing.T) {
 
 	sender.sendMail(sender.composeMail(outsideAddress))
 
-	status, err := mailbox.Status("Sent", &imap.StatusOptions{NumMessages: true})
-	require.NoError(t, err)
-	assert.EqualValues(t, 1, *status.NumMessages)
+	assert.EqualValues(t, 1, countSentMessages(t, mailbox))
+	assert.Len(t, sender.listMails("sent"), 1)
+}
+
+// sendDuringIMAPOutage sends a mail that the provider's SMTP server takes, while its copy cannot be filed.
+func sendDuringIMAPOutage(t *testing.T) (author, *standin.ProviderMailbox) {
+	t.Helper()
+	sender := newAuthor(t, startServer(t))
+	mailbox := sender.server.StandIns.Provider.CreateEmptyMailbox(providerAddress)
+	sender.accountID, _ = importProviderAccount(t, sender.Client)
+	sender.server.StandIns.Provider.IsIMAPDown.Store(true)
+	sender.sendMail(sender.composeMail(outsideAddress))
+	return sender, mailbox
+}
+
+func (a author) waitForLastAttempt() {
+	a.t.Helper()
+	waitUntil(a.t, "no attempt is scheduled", func() bool {
+		var scheduledCount int64
+		require.NoError(a.t, a.server.App.DB.Table("sends").Where("next_attempt_at IS NOT NULL").Count(&scheduledCount).Error)
+		return scheduledCount == 0
+	})
+}
+
+func TestCopyReachesTheProvidersSentAfterAnOutage(t *testing.T) {
+	sender, mailbox := sendDuringIMAPOutage(t)
+	sender.server.StandIns.Provider.IsIMAPDown.Store(false)
+
+	sender.runAttemptsAfter(30 * time.Second)
+	sender.waitForLastAttempt()
+
+	assert.EqualValues(t, 1, countSentMessages(t, mailbox))
+}
+
+func TestCopyToTheProvidersSentIsAbandonedAfterOneDay(t *testing.T) {
+	sender, _ := sendDuringIMAPOutage(t)
+
+	sender.runAttemptsAfter(24 * time.Hour)
+	sender.waitForLastAttempt()
+
 	assert.Len(t, sender.listMails("sent"), 1)
 }

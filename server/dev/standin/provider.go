@@ -34,7 +34,9 @@ const (
 // Its mailboxes are in memory.
 type Provider struct {
 	// IsDown makes new connections fail.
-	IsDown      atomic.Bool
+	IsDown atomic.Bool
+	// IsIMAPDown is IsDown for the IMAP server alone.
+	IsIMAPDown  atomic.Bool
 	Certificate Certificate
 
 	// listeners is keyed by the public "host:port".
@@ -112,7 +114,7 @@ func (p *Provider) Dial(ctx context.Context, publicAddress string) (net.Conn, er
 	if !isKnown {
 		return nil, &net.DNSError{Err: "no such host", Name: publicAddress, IsNotFound: true}
 	}
-	if p.IsDown.Load() {
+	if p.IsDown.Load() || p.IsIMAPDown.Load() && strings.HasPrefix(publicAddress, "imap.") {
 		return nil, errors.New("provider stand-in is down")
 	}
 	return new(net.Dialer).DialContext(ctx, "tcp", listener.Addr().String())

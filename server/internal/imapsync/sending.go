@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"log/slog"
 	"slices"
 
 	"github.com/emersion/go-imap/v2"
@@ -44,7 +45,8 @@ func (s *Service) DialSMTP(ctx context.Context, accountID uuid.UUID) (*smtp.Clie
 }
 
 // StoreSent makes the provider's Sent folder hold one copy of raw, and ties that copy to mailID, the
-// local one. It is idempotent, and does not authorise.
+// local one. If the provider refuses the copy, the local one remains the only one. It is idempotent,
+// and does not authorise.
 func (s *Service) StoreSent(ctx context.Context, accountID, mailID uuid.UUID, raw []byte) error {
 	account, row, err := s.loadAccount(ctx, accountID)
 	if err != nil {
@@ -72,7 +74,10 @@ func (s *Service) StoreSent(ctx context.Context, accountID, mailID uuid.UUID, ra
 	}
 	defer client.Close()
 	defer context.AfterFunc(ctx, func() { _ = client.Close() })()
-	if err := s.appendUnlessFiled(client, raw, isCopy); err != nil {
+	if err := s.appendUnlessFiled(client, raw, isCopy); provider.IsRefusal(err) {
+		slog.WarnContext(ctx, "provider refused the copy in Sent", "mailId", mailID)
+		return nil
+	} else if err != nil {
 		return fmt.Errorf("store sent mail %s at the provider: %w", mailID, err)
 	}
 	return s.requestSync(ctx, account)
@@ -156,5 +161,8 @@ func findSentCopy(client *imapclient.Client, sentName string, raw []byte, isCopy
 		isFound = isFound || isCopy(message.content)
 		return nil
 	})
+	if isResponse(err) {
+		return isFound, nil // A damaged candidate must not prevent the APPEND.
+	}
 	return isFound, err
 }

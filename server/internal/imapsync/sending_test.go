@@ -105,3 +105,34 @@ func TestMailsWithOneEnvelopeAreBothStoredInSent(t *testing.T) {
 	f.waitForLinks()
 	assert.Equal(t, []string{"sent read", "sent read"}, f.remote.describeFolder("Sent Messages"))
 }
+
+func TestCopyThatTheProviderRefusesStaysInTheLocalSent(t *testing.T) {
+	f, mailID := newSendingFixture(t)
+	f.proxy.setScript(script{answerCommand: answerMatching("^APPEND", "TAG NO [OVERQUOTA] mailbox is full")})
+
+	f.storeSent(mailID)
+
+	f.remote.addMessages("Sent Messages", "later")
+	f.requestSync()
+	f.waitForLocal("Sent", "later", "sent read")
+}
+
+func TestCopyThatTheProviderRefusesTemporarilyIsAnError(t *testing.T) {
+	f, mailID := newSendingFixture(t)
+	f.proxy.setScript(script{answerCommand: answerMatching("^APPEND", serverBugResponse)})
+
+	err := f.service.StoreSent(t.Context(), f.account.ID, mailID, buildMessage("sent"))
+
+	assert.ErrorContains(t, err, "SERVERBUG")
+}
+
+func TestDamagedMailInSentDoesNotPreventTheCopy(t *testing.T) {
+	f, mailID := newSendingFixture(t)
+	f.stopSync()
+	f.remote.addMessages("Sent Messages", "damaged")
+	f.proxy.setScript(script{answerCommand: answerMatching("^FETCH", "TAG NO Some messages could not be fetched")})
+
+	f.storeSent(mailID)
+
+	assert.Equal(t, []string{"damaged", "sent read"}, f.remote.describeFolder("Sent Messages"))
+}

@@ -35,7 +35,7 @@ func (s *Service) attemptSend(ctx context.Context, sendID uuid.UUID) error {
 	stopRenewal()
 
 	now := s.Clock.Now()
-	if !now.Before(send.ExpiresAt) {
+	if send.isExpired(now) {
 		for _, delivery := range send.filterDeliveries(deliveryPending) {
 			delivery.State, delivery.Reason = deliveryFailed, ReasonUnreachable
 		}

@@ -100,14 +100,18 @@ func (s *Service) dialSMTP(ctx context.Context, account mail.Account) (*smtp.Cli
 	return s.Provider.DialSMTP(ctx, account.ID)
 }
 
+// storeSentCopy files raw in Sent, locally and at the account's provider. Once send has expired, a
+// failure at the provider is final, and the local copy suffices.
 func (s *Service) storeSentCopy(ctx context.Context, account mail.Account, send *Send, raw []byte) error {
 	mailID := uuid.NewSHA1(send.ID, []byte(mail.RoleSent))
-	err := s.ingestSent(ctx, account.ID, mail.Incoming{ID: mailID, Raw: raw, Bcc: send.Composition.Bcc}, nil)
-	if err == nil && account.Kind != mail.KindHome {
-		err = s.Provider.StoreSent(ctx, account.ID, mailID, raw)
-	}
-	if err != nil {
+	if err := s.ingestSent(ctx, account.ID, mail.Incoming{ID: mailID, Raw: raw, Bcc: send.Composition.Bcc}, nil); err != nil {
 		return fmt.Errorf("store the copy in Sent: %w", err)
+	}
+	if account.Kind != mail.KindHome {
+		if err := s.Provider.StoreSent(ctx, account.ID, mailID, raw); err != nil {
+			send.HasSentCopy = send.isExpired(s.Clock.Now())
+			return fmt.Errorf("store the provider's copy in Sent: %w", err)
+		}
 	}
 	send.HasSentCopy = true
 	return nil

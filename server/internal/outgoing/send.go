@@ -85,6 +85,10 @@ func (s *Send) filterDeliveries(states ...deliveryState) []*Delivery {
 	})
 }
 
+func (s *Send) isExpired(now time.Time) bool {
+	return !now.Before(s.ExpiresAt)
+}
+
 func (s *Send) needsSentCopy() bool {
 	return !s.HasSentCopy && len(s.filterDeliveries(deliveryDelivered, deliveryUncertain)) > 0
 }

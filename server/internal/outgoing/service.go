@@ -35,6 +35,7 @@ type Provider interface {
 	// DialSMTP returns an authenticated session. A refused login is an apperror with the code authFailed.
 	DialSMTP(ctx context.Context, accountID uuid.UUID) (*smtp.Client, error)
 	// StoreSent makes the provider's Sent folder hold raw once, as the remote copy of mailID. It is idempotent.
+	// It returns an error only if another attempt may succeed.
 	StoreSent(ctx context.Context, accountID, mailID uuid.UUID, raw []byte) error
 }
 
