@@ -9,12 +9,14 @@ import (
 	"time"
 
 	"github.com/emersion/go-imap/v2"
+
+	"dialpost.example/server/internal/job"
 )
 
 const (
 	// deferralDuration is how long a message whose FETCH ends the connection is left out of downloads.
 	deferralDuration = 10 * time.Minute
-	// maxDisconnectCount consecutive disconnections defer the folder's whole queue, which bounds the logins.
+	// maxDisconnectCount consecutive disconnections pause the folder's download, which bounds the logins.
 	maxDisconnectCount = 10
 )
 
@@ -27,8 +29,7 @@ func (d *download) fetchBatch(ctx context.Context, uids []imap.UID) error {
 	}
 	for index, uid := range slices.Backward(absentUIDs) {
 		if d.disconnectCount >= maxDisconnectCount {
-			d.deferMessages(ctx, slices.Concat(d.target.queuedUIDs, absentUIDs[:index+1]))
-			d.target.queuedUIDs = nil
+			d.pauseDownload(ctx, absentUIDs[:index+1])
 			return nil
 		}
 		if err := d.fetchSingleMessage(ctx, uid); err != nil {
@@ -46,7 +47,8 @@ func (d *download) fetchSingleMessage(ctx context.Context, uid imap.UID) error {
 	}
 	d.target.hasAbsentMessages = true
 	if wasDisconnected {
-		d.deferMessages(ctx, absentUIDs)
+		slog.WarnContext(ctx, "defer a message whose FETCH ends the connection", "folderId", d.target.FolderID)
+		d.target.deferMessages(absentUIDs, d.Clock.Now().Add(deferralDuration))
 	}
 	return nil
 }
@@ -57,7 +59,8 @@ func (d *download) fetchMessages(ctx context.Context, uids []imap.UID) (absentUI
 	var storeErr error
 	fetchErr := readMessages(d.client.Fetch(imap.UIDSetNum(uids...), messageItems), func(message fetchedMessage) error {
 		if index := slices.Index(absentUIDs, message.uid); index >= 0 && message.content != nil {
-			absentUIDs, d.disconnectCount = slices.Delete(absentUIDs, index, index+1), 0
+			absentUIDs = slices.Delete(absentUIDs, index, index+1)
+			d.disconnectCount, d.target.pauseCount = 0, 0
 			storeErr = d.addMessage(ctx, message)
 		}
 		return storeErr
@@ -84,13 +87,18 @@ func (d *download) reconnect(ctx context.Context) error {
 	return nil
 }
 
-func (d *download) deferMessages(ctx context.Context, uids []imap.UID) {
-	slog.WarnContext(ctx, "defer messages whose FETCH ends the connection", "folderId", d.target.FolderID, "messageCount", len(uids))
-	if d.target.retryTimesByUID == nil {
-		d.target.retryTimesByUID = map[imap.UID]time.Time{}
+// pauseDownload defers the queue and untriedUIDs, with a backoff. The messages that have ended the
+// connection wait longer than that, so the download resumes behind them however many are adjacent.
+func (d *download) pauseDownload(ctx context.Context, untriedUIDs []imap.UID) {
+	target, now := d.target, d.Clock.Now()
+	target.pauseCount++
+	resumeAt := now.Add(job.GetRetryDelay(target.pauseCount))
+	slog.WarnContext(ctx, "pause a download after repeated disconnections", "folderId", target.FolderID, "resumeAt", resumeAt)
+	for uid, retryAt := range target.retryTimesByUID {
+		if retryAt.After(now) {
+			target.retryTimesByUID[uid] = resumeAt.Add(deferralDuration)
+		}
 	}
-	for _, uid := range uids {
-		d.target.retryTimesByUID[uid] = d.Clock.Now().Add(deferralDuration)
-	}
-	d.target.hasAbsentMessages = true
+	target.deferMessages(slices.Concat(target.queuedUIDs, untriedUIDs), resumeAt)
+	target.queuedUIDs = nil
 }

@@ -2,6 +2,7 @@ package imapsync_test
 
 import (
 	"errors"
+	"slices"
 	"strings"
 	"testing"
 
@@ -67,6 +68,17 @@ func TestProviderThatEndsEveryFetchGetsBoundedLogins(t *testing.T) {
 
 	const connectionTestCount, sessionCount, reconnectionCount = 1, 1, 10
 	assert.Len(t, f.proxy.listCommands("^LOGIN"), connectionTestCount+sessionCount+reconnectionCount)
+}
+
+func TestAdjacentMailsThatEndTheConnectionDoNotHoldBackOlderMail(t *testing.T) {
+	f := newFixture(t)
+	f.remote.addMessages("INBOX", "mail oldest", "intact")
+	f.remote.addMessages("INBOX", listNumberedSubjects(12)...)
+	f.proxy.setScript(newDisconnectingScript("mail"))
+
+	f.importAccount()
+
+	f.advanceUntil("the older mail arrives", func() bool { return slices.Equal([]string{"intact"}, f.describeFolder("Inbox")) })
 }
 
 func TestDamagedFolderDoesNotStopTheImport(t *testing.T) {

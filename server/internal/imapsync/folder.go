@@ -29,6 +29,8 @@ type folder struct {
 	hasAbsentMessages bool
 	// retryTimesByUID holds the deferred messages, and when each may be queued again.
 	retryTimesByUID map[imap.UID]time.Time
+	// pauseCount is the number of times that the download was paused since a message last arrived.
+	pauseCount int
 	// hasUnresolvedCopies asks resolveCopies to check the folder.
 	hasUnresolvedCopies bool
 }
@@ -44,6 +46,17 @@ func (f *folder) queueMessages(uids []imap.UID, now time.Time) {
 	}
 	slices.Sort(f.queuedUIDs)
 	f.queuedUIDs = slices.Compact(f.queuedUIDs)
+}
+
+// deferMessages keeps uids out of the download queue until retryAt.
+func (f *folder) deferMessages(uids []imap.UID, retryAt time.Time) {
+	if f.retryTimesByUID == nil {
+		f.retryTimesByUID = map[imap.UID]time.Time{}
+	}
+	for _, uid := range uids {
+		f.retryTimesByUID[uid] = retryAt
+	}
+	f.hasAbsentMessages = true
 }
 
 func listRemoteFolders(client *imapclient.Client) (folders []remoteFolder, namePrefix string, err error) {
