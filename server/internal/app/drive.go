@@ -19,9 +19,11 @@ import (
 // buildDriveServices needs the mail services.
 func (a *App) buildDriveServices(smsClient *sms.Client) {
 	a.Backup = &backup.Service{DB: a.DB}
-	a.Groups = &group.Service{DB: a.DB, Clock: a.Clock, Events: a.Events, SMS: smsClient, PublicURL: a.Links.PublicURL}
 	a.Drive = &drive.Service{
 		DB: a.DB, Clock: a.Clock, Events: a.Events, Blobs: a.Blobs, Mails: a.Mails, Thumbnails: thumbnail.NewRenderer(),
+	}
+	a.Groups = &group.Service{
+		DB: a.DB, Clock: a.Clock, Events: a.Events, SMS: smsClient, PublicURL: a.Links.PublicURL, BeforeRemove: a.Drive.ReassignGroupFiles,
 	}
 	a.Vaults = &vault.Service{DB: a.DB, Clock: a.Clock, Events: a.Events, Drive: a.Drive}
 	a.Links.GetFile = func(ctx context.Context, userID, fileID uuid.UUID) (sharelink.File, error) {

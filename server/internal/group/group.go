@@ -59,6 +59,8 @@ type Service struct {
 	SMS    SMSSender
 	// PublicURL is the origin of the invitation web page.
 	PublicURL string
+	// BeforeRemove runs under the group's lock, in the transaction in which a member leaves or is removed.
+	BeforeRemove func(tx *gorm.DB, group Group, memberID uuid.UUID) error
 }
 
 // Get returns a group of which the user is a member, or a not-found error. db may be a transaction.
@@ -162,7 +164,8 @@ func (s *Service) publishChange(ctx context.Context, groupID uuid.UUID, userIDs 
 	for _, userID := range userIDs {
 		if !notified[userID] {
 			notified[userID] = true
-			s.Events.Publish(ctx, userID, event.Event{Topic: event.TopicGroups, ID: groupID}, event.Event{Topic: event.TopicFiles})
+			s.Events.Publish(ctx, userID,
+				event.Event{Topic: event.TopicGroups, ID: groupID}, event.Event{Topic: event.TopicFiles}, event.Event{Topic: event.TopicMe})
 		}
 	}
 }

@@ -55,7 +55,7 @@ func (s *Service) GetDetails(ctx context.Context, userID, groupID uuid.UUID) (De
 }
 
 // RemoveMember ends a membership, and with it the member's unfinished uploads. The owner removes
-// anyone else, and a member only themselves. The member's files stay.
+// anyone else, and a member only themselves. BeforeRemove decides where the member's files go.
 func (s *Service) RemoveMember(ctx context.Context, userID, groupID, memberID uuid.UUID) error {
 	return s.change(ctx, groupID, func(tx *gorm.DB) error {
 		group, err := Get(tx, userID, groupID)
@@ -67,7 +67,13 @@ func (s *Service) RemoveMember(ctx context.Context, userID, groupID, memberID uu
 		case memberID == group.OwnerID:
 			return ErrOwnerCannotLeave
 		}
-		err = database.RequireRow(tx.Delete(&Member{}, "group_id = ? AND user_id = ?", groupID, memberID), "member")
+		if err := tx.Take(&Member{}, "group_id = ? AND user_id = ?", groupID, memberID).Error; err != nil {
+			return database.MapNotFound(err, "member")
+		}
+		if err := s.BeforeRemove(tx, group, memberID); err != nil {
+			return err
+		}
+		err = tx.Delete(&Member{}, "group_id = ? AND user_id = ?", groupID, memberID).Error
 		if err != nil || userID == memberID {
 			return err
 		}
