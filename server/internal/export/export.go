@@ -12,6 +12,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"dialpost.example/server/internal/apperror"
 	"dialpost.example/server/internal/blob"
 	"dialpost.example/server/internal/mail"
 	"dialpost.example/server/internal/note"
@@ -49,11 +50,12 @@ func createEntry(archive *zip.Writer, path string, method uint16, modified time.
 }
 
 // forEachRow calls visit for every row of query, in batches, so that no connection is held meanwhile.
+// It skips a row that visit no longer finds, because the user has deleted it since.
 func forEachRow[Row any](query *gorm.DB, visit func(Row) error) error {
 	var rows []Row
 	return query.FindInBatches(&rows, batchSize, func(*gorm.DB, int) error {
 		for _, row := range rows {
-			if err := visit(row); err != nil {
+			if err := visit(row); err != nil && !apperror.HasKind(err, apperror.NotFound) {
 				return err
 			}
 		}

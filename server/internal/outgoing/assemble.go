@@ -13,6 +13,7 @@ import (
 	"dialpost.example/server/internal/apperror"
 	"dialpost.example/server/internal/mail"
 	"dialpost.example/server/internal/mailhtml"
+	"dialpost.example/server/internal/mimebuild"
 )
 
 // maxMailBytes limits the body, inline images and attachments together, before transfer encoding.
@@ -27,7 +28,7 @@ var errOriginalMissing = apperror.New(apperror.Unprocessable, "originalMissing",
 
 // assembly is a composition whose references are resolved and whose size is within the limit.
 type assembly struct {
-	message   message
+	message   mimebuild.Message
 	contents  []retainedAttachment
 	sizeBytes int64
 }
@@ -36,7 +37,7 @@ type assembly struct {
 // It returns attachmentMissing, originalMissing or mailTooLarge.
 func (s *Service) assembleMessage(ctx context.Context, account mail.Account, composition Composition) (*assembly, error) {
 	_, senderDomain, _ := strings.Cut(account.Address, "@")
-	result := &assembly{message: message{
+	result := &assembly{message: mimebuild.Message{
 		MessageID: uuid.NewString() + "@" + senderDomain,
 		Date:      s.Clock.Now(),
 		From:      mail.Address{Name: account.DisplayName, Address: account.Address},
@@ -55,7 +56,7 @@ func (s *Service) assembleMessage(ctx context.Context, account mail.Account, com
 			return nil, err
 		}
 		result.contents = append(result.contents, content)
-		result.addFile(messageFile{Name: attachment.Name, MIME: attachment.MIME, BlobID: content.BlobID}, content.SizeBytes)
+		result.addFile(mimebuild.File{Name: attachment.Name, MIME: attachment.MIME, BlobID: content.BlobID}, content.SizeBytes)
 	}
 	quoteHTML, err := s.addOriginal(ctx, result, account.UserID, composition.Original)
 	if err != nil {
@@ -71,7 +72,7 @@ func (s *Service) assembleMessage(ctx context.Context, account mail.Account, com
 	return result, err
 }
 
-func (a *assembly) addFile(file messageFile, sizeBytes int64) {
+func (a *assembly) addFile(file mimebuild.File, sizeBytes int64) {
 	a.message.Files = append(a.message.Files, file)
 	a.sizeBytes += sizeBytes
 }
@@ -97,7 +98,7 @@ func (s *Service) addOriginal(ctx context.Context, result *assembly, userID uuid
 	}
 	for _, image := range parent.Attachments {
 		if image.Inline {
-			result.addFile(messageFile{Name: image.Name, MIME: image.MIME, ContentID: image.ContentID, BlobID: image.BlobID}, image.SizeBytes)
+			result.addFile(mimebuild.File{Name: image.Name, MIME: image.MIME, ContentID: image.ContentID, BlobID: image.BlobID}, image.SizeBytes)
 		}
 	}
 	format := replyQuoteFormat
@@ -123,7 +124,7 @@ func (s *Service) encodeAssembly(ctx context.Context, assembled *assembly, store
 		return err
 	}
 	defer release()
-	raw, err := encodeMessage(assembled.message, func(blobID uuid.UUID) (io.ReadCloser, error) {
+	raw, err := mimebuild.Encode(assembled.message, func(blobID uuid.UUID) (io.ReadCloser, error) {
 		return s.Blobs.Open(ctx, blobID)
 	})
 	if err != nil {

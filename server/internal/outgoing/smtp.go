@@ -9,6 +9,8 @@ import (
 	"time"
 
 	"github.com/wneessen/go-mail/smtp"
+
+	"dialpost.example/server/internal/textformat"
 )
 
 const (
@@ -126,7 +128,7 @@ func recordSMTPError(deliveries []*Delivery, err error) {
 		setOutcome(deliveries, deliveryPending, ReasonUnreachable, "")
 		return
 	}
-	text := strings.ToValidUTF8(fmt.Sprintf("%d %.*s", reply.Code, maxReplyLength, toSingleLine(reply.Msg)), "")
+	text := strings.ToValidUTF8(fmt.Sprintf("%d %.*s", reply.Code, maxReplyLength, textformat.ToSingleLine(reply.Msg)), "")
 	if reply.Code < firstPermanentCode {
 		setOutcome(deliveries, deliveryPending, ReasonUnreachable, text)
 		return

@@ -1,7 +1,11 @@
 // Package textformat shortens text and formats sizes for display.
 package textformat
 
-import "fmt"
+import (
+	"fmt"
+	"strings"
+	"unicode"
+)
 
 // Truncate returns the first maxLength characters of text.
 func Truncate(text string, maxLength int) string {
@@ -26,4 +30,11 @@ func FormatSize(sizeBytes int64) string {
 	default:
 		return fmt.Sprintf("%.1f GB", size/(1<<30))
 	}
+}
+
+// ToSingleLine replaces each run of control characters with a space, so that text cannot start another header.
+func ToSingleLine(text string) string {
+	return strings.TrimSpace(strings.Join(strings.FieldsFunc(text, func(character rune) bool {
+		return unicode.In(character, unicode.Cc, unicode.Zl, unicode.Zp)
+	}), " "))
 }

@@ -1,4 +1,5 @@
-package outgoing
+// Package mimebuild encodes a mail as an RFC 5322 message. It is the reverse of package mimeparse.
+package mimebuild
 
 import (
 	"bytes"
@@ -11,13 +12,12 @@ import (
 	"slices"
 	"strings"
 	"time"
-	"unicode"
 
 	"github.com/google/uuid"
 	gomail "github.com/wneessen/go-mail"
 
-	"dialpost.example/server/internal/mail"
 	"dialpost.example/server/internal/mailhtml"
+	"dialpost.example/server/internal/mimeparse"
 	"dialpost.example/server/internal/textformat"
 )
 
@@ -30,31 +30,32 @@ const (
 	defaultMIMEType      = "application/octet-stream"
 )
 
-// message is the content of one outgoing mail. It has no Bcc field, so a Bcc address cannot reach the wire.
-type message struct {
+// Message is the content of one mail. It has no Bcc field, so a Bcc address cannot reach the wire.
+type Message struct {
 	// MessageID and the elements of References have no angle brackets.
 	MessageID string
 	// References lists the ancestors, oldest first. The last one is the parent.
 	References []string
 	Date       time.Time
-	From       mail.Address
-	To, Cc     []mail.Address
+	From       mimeparse.Address
+	To, Cc     []mimeparse.Address
 	Subject    string
 	HTML       string
-	Files      []messageFile
+	Files      []File
 }
 
-// messageFile is an attachment, or an inline image when ContentID is set.
-type messageFile struct {
+// File is an attachment, or an inline image when ContentID is set.
+type File struct {
 	Name, MIME string
 	ContentID  string
 	BlobID     uuid.UUID
 }
 
-type blobOpener func(blobID uuid.UUID) (io.ReadCloser, error)
+// BlobOpener returns the content of a File.
+type BlobOpener func(blobID uuid.UUID) (io.ReadCloser, error)
 
-// encodeMessage returns the RFC 5322 form of content, with a plain-text alternative.
-func encodeMessage(content message, openBlob blobOpener) ([]byte, error) {
+// Encode returns the RFC 5322 form of content, with a plain-text alternative.
+func Encode(content Message, openBlob BlobOpener) ([]byte, error) {
 	encoder := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
 	encoder.SetMessageIDWithValue(content.MessageID)
 	encoder.SetDateWithValue(content.Date)
@@ -103,7 +104,7 @@ func encodeMessage(content message, openBlob blobOpener) ([]byte, error) {
 // or although a reader would take it for an encoded word (RFC 2047).
 func formatSubject(subject string) string {
 	const wordRuneCount = 11
-	subject = toSingleLine(subject)
+	subject = textformat.ToSingleLine(subject)
 	if len(subject) <= maxHeaderWordLength && !strings.Contains(subject, "=?") {
 		return subject
 	}
@@ -114,7 +115,7 @@ func formatSubject(subject string) string {
 	return strings.Join(words, " ")
 }
 
-func copyBlob(writer io.Writer, blobID uuid.UUID, openBlob blobOpener) error {
+func copyBlob(writer io.Writer, blobID uuid.UUID, openBlob BlobOpener) error {
 	reader, err := openBlob(blobID)
 	if err != nil {
 		return err
@@ -125,8 +126,8 @@ func copyBlob(writer io.Writer, blobID uuid.UUID, openBlob blobOpener) error {
 }
 
 // buildFileHeader names the file twice: by RFC 2231, and by the RFC 2047 name parameter that QQ Mail requires.
-func buildFileHeader(file messageFile) textproto.MIMEHeader {
-	name := textformat.Truncate(toSingleLine(file.Name), maxFileNameRuneCount)
+func buildFileHeader(file File) textproto.MIMEHeader {
+	name := textformat.Truncate(textformat.ToSingleLine(file.Name), maxFileNameRuneCount)
 	mediaType, _, err := mime.ParseMediaType(file.MIME)
 	// RFC 2045, section 6.4, forbids base64 for composite types.
 	if err != nil || !strings.Contains(mediaType, "/") ||
@@ -137,7 +138,7 @@ func buildFileHeader(file messageFile) textproto.MIMEHeader {
 	disposition := "attachment"
 	if file.ContentID != "" {
 		disposition = "inline"
-		header.Set("Content-ID", "<"+toSingleLine(file.ContentID)+">")
+		header.Set("Content-ID", "<"+textformat.ToSingleLine(file.ContentID)+">")
 	}
 	contentType := mime.FormatMediaType(mediaType, map[string]string{"name": mime.BEncoding.Encode("UTF-8", name)})
 	header.Set("Content-Type", strings.ReplaceAll(contentType, "?= =?", "?=\r\n =?"))
@@ -181,18 +182,23 @@ func formatReferences(messageIDs []string) []string {
 	return references
 }
 
-// toSingleLine replaces each run of control characters with a space, so that text cannot start another header.
-func toSingleLine(text string) string {
-	return strings.TrimSpace(strings.Join(strings.FieldsFunc(text, func(character rune) bool {
-		return unicode.In(character, unicode.Cc, unicode.Zl, unicode.Zp)
-	}), " "))
+// FormatAddressField returns a header field that Message lacks, with its line ending, or "" without addresses.
+func FormatAddressField(name string, addresses []mimeparse.Address) string {
+	if len(addresses) == 0 {
+		return ""
+	}
+	texts := make([]string, len(addresses))
+	for index, address := range toMailAddresses(addresses) {
+		texts[index] = address.String()
+	}
+	return name + ": " + strings.Join(texts, ",\r\n ") + "\r\n"
 }
 
-func toMailAddress(recipient mail.Address) *netmail.Address {
-	return &netmail.Address{Name: toSingleLine(recipient.Name), Address: recipient.Address}
+func toMailAddress(recipient mimeparse.Address) *netmail.Address {
+	return &netmail.Address{Name: textformat.ToSingleLine(recipient.Name), Address: textformat.ToSingleLine(recipient.Address)}
 }
 
-func toMailAddresses(recipients []mail.Address) []*netmail.Address {
+func toMailAddresses(recipients []mimeparse.Address) []*netmail.Address {
 	addresses := make([]*netmail.Address, len(recipients))
 	for index, recipient := range recipients {
 		addresses[index] = toMailAddress(recipient)

@@ -1,4 +1,4 @@
-package outgoing
+package mimebuild
 
 import (
 	"bytes"
@@ -15,31 +15,30 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"dialpost.example/server/internal/mail"
 	"dialpost.example/server/internal/mimeparse"
 )
 
-func newMessage() message {
-	return message{
+func newMessage() Message {
+	return Message{
 		MessageID: "1@dialpost.example",
 		Date:      time.Date(2027, time.January, 10, 9, 0, 0, 0, time.UTC),
-		From:      mail.Address{Name: "Yu Lan", Address: "13800138000@dialpost.example"},
-		To:        []mail.Address{{Name: "Maya Chen", Address: "maya@harbour.example"}},
+		From:      mimeparse.Address{Name: "Yu Lan", Address: "13800138000@dialpost.example"},
+		To:        []mimeparse.Address{{Name: "Maya Chen", Address: "maya@harbour.example"}},
 		Subject:   "Budget",
 		HTML:      "<div>Hello <b>Maya</b></div>",
 	}
 }
 
-func requireEncoded(t *testing.T, content message) []byte {
+func requireEncoded(t *testing.T, content Message) []byte {
 	t.Helper()
-	raw, err := encodeMessage(content, func(uuid.UUID) (io.ReadCloser, error) {
+	raw, err := Encode(content, func(uuid.UUID) (io.ReadCloser, error) {
 		return io.NopCloser(strings.NewReader("file content")), nil
 	})
 	require.NoError(t, err)
 	return raw
 }
 
-func requireHeader(t *testing.T, content message) netmail.Header {
+func requireHeader(t *testing.T, content Message) netmail.Header {
 	t.Helper()
 	parsed, err := netmail.ReadMessage(bytes.NewReader(requireEncoded(t, content)))
 	require.NoError(t, err)
@@ -56,9 +55,9 @@ func TestMessageHasPlainTextAlternative(t *testing.T) {
 func TestLineBreakInUserTextAddsNoHeader(t *testing.T) {
 	const text = "Hello\r\nX-Extra: 1"
 	content := newMessage()
-	content.Subject, content.From.Name, content.To[0].Name = text, text, text
+	content.Subject, content.From.Name, content.To[0].Name, content.To[0].Address = text, text, text, text
 	content.References = []string{text}
-	content.Files = []messageFile{{Name: text, MIME: text, ContentID: text}}
+	content.Files = []File{{Name: text, MIME: text, ContentID: text}}
 
 	raw := requireEncoded(t, content)
 
@@ -85,7 +84,7 @@ func TestNoLineExceedsTheSMTPLimit(t *testing.T) {
 	content := newMessage()
 	content.Subject = strings.Repeat("x", 1000)
 	content.HTML = strings.Repeat("y", 5000)
-	content.Files = []messageFile{{Name: strings.Repeat("长", 255)}, {Name: strings.Repeat("n", 1000)}}
+	content.Files = []File{{Name: strings.Repeat("长", 255)}, {Name: strings.Repeat("n", 1000)}}
 
 	for line := range bytes.Lines(requireEncoded(t, content)) {
 		assert.LessOrEqual(t, len(line), 1000)
@@ -95,7 +94,7 @@ func TestNoLineExceedsTheSMTPLimit(t *testing.T) {
 func TestFileNameSurvivesEncoding(t *testing.T) {
 	for _, name := range []string{`plan "final".pdf`, "二〇二七年第一季度市场推广预算明细表（最终确认版本）.xlsx"} {
 		content := newMessage()
-		content.Files = []messageFile{{Name: name, MIME: "application/pdf"}}
+		content.Files = []File{{Name: name, MIME: "application/pdf"}}
 
 		expected := []mimeparse.Attachment{{Name: name, MIME: "application/pdf", Content: []byte("file content")}}
 		assert.Equal(t, expected, mimeparse.Parse(requireEncoded(t, content)).Attachments)
@@ -103,7 +102,7 @@ func TestFileNameSurvivesEncoding(t *testing.T) {
 }
 
 func TestChineseFileNameIsAlsoAnEncodedWord(t *testing.T) {
-	header := buildFileHeader(messageFile{Name: "预算表.xlsx", MIME: "application/zip"})
+	header := buildFileHeader(File{Name: "预算表.xlsx", MIME: "application/zip"})
 
 	_, parameters, err := mime.ParseMediaType(header.Get("Content-Type"))
 
@@ -132,10 +131,10 @@ func TestLongThreadKeepsItsRootAndNewestReferences(t *testing.T) {
 
 func TestUnreadableAttachmentFailsTheMessage(t *testing.T) {
 	content := newMessage()
-	content.Files = []messageFile{{Name: "a.pdf"}, {Name: "b.pdf"}}
+	content.Files = []File{{Name: "a.pdf"}, {Name: "b.pdf"}}
 	expected := errors.New("object store is down")
 
-	_, actual := encodeMessage(content, func(uuid.UUID) (io.ReadCloser, error) { return nil, expected })
+	_, actual := Encode(content, func(uuid.UUID) (io.ReadCloser, error) { return nil, expected })
 
 	assert.ErrorIs(t, actual, expected)
 }
