@@ -49,9 +49,9 @@ paths:
   /me/export/{kind}:
     get:
       operationId: exportData
-      summary: Download the user's home mail, drive files or notes as a ZIP archive
+      summary: Download the user's mail, drive files or notes as a ZIP archive
       description: >-
-        Mail is one mbox file per folder, and a note is a text file. The vault, the trash of the drive and the mail of other providers are left out. A failure breaks the connection, so a partial archive never looks complete.
+        Mail is one mbox file per folder of each account, and a note is a text file. The vault and the trash of the drive are left out. A failure breaks the connection, so a partial archive never looks complete.
       tags: [auth]
       parameters:
         - {name: kind, in: path, required: true, schema: {$ref: '#/components/schemas/ExportKind'}}
@@ -862,7 +862,7 @@ paths:
       operationId: removeGroupMember
       summary: Remove a member, or leave the group
       description: >-
-        Only the owner removes others, which also resets the invitation link. The member's files stay. Errors: 409 ownerCannotLeave.
+        Only the owner removes others, which also resets the invitation link. The member's files pass to the owner, or move to the member's own drive if they exceed the owner's quota. Errors: 409 ownerCannotLeave.
       tags: [groups]
       parameters:
         - {name: id, in: path, required: true, schema: {type: string, format: uuid}}

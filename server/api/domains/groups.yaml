@@ -80,8 +80,8 @@ paths:
       operationId: removeGroupMember
       summary: Remove a member, or leave the group
       description: >-
-        Only the owner removes others, which also resets the invitation link. The member's files stay.
-        Errors: 409 ownerCannotLeave.
+        Only the owner removes others, which also resets the invitation link. The member's files pass to the owner,
+        or move to the member's own drive if they exceed the owner's quota. Errors: 409 ownerCannotLeave.
       tags: [groups]
       parameters:
         - { name: id, in: path, required: true, schema: { type: string, format: uuid } }
