@@ -1,18 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
-import { getMail, listAccounts, updateAccountIdentity } from '@/api/generated'
+import { getMail, listAccounts, signOut, updateAccountIdentity } from '@/api/generated'
 
 import { useDeviceState } from '../../dev/stand-ins/device-state'
 import { setNextPickedFiles } from '../../dev/stand-ins/file-pickers'
-import {
-  launchSignedIn,
-  pressButton,
-  restartApp,
-  server,
-  setNetwork,
-  typeText,
-} from './support/app'
+import { closeApp, launchSignedIn, restartApp, server, setNetwork } from './support/app'
 import { listServerMails, typeBody, waitForSubjects, writeMail } from './support/composer'
+import { fireWhenShown, pressButton, typeText, waitUntilShown } from './support/screen'
 import { waitForSharedItem } from './support/share-sheet'
 
 it('check 5: Send via messenger shares a link that shows the mail, without a recipient', async () => {
@@ -21,7 +15,7 @@ it('check 5: Send via messenger shares a link that shows the mail, without a rec
 
   await pressButton('Send via messenger')
 
-  await screen.findByText('Kept in Sent. The link works for 7 days.')
+  await waitUntilShown('Kept in Sent. The link works for 7 days.')
   const shared = await waitForSharedItem()
   const page = await fetch(shared?.kind === 'link' ? shared.url : '')
   expect(await page.text()).toContain('Meet at the harbour')
@@ -33,7 +27,7 @@ it('sends a mail with an attachment to a phone number', async () => {
   await writeMail({ to: recipient.phone })
   setNextPickedFiles([{ name: '预算表.csv', mime: 'text/csv', content: 'travel,108' }])
   await pressButton('Take a photo')
-  await screen.findByText('预算表.csv')
+  await waitUntilShown('预算表.csv')
 
   await pressButton('Send')
 
@@ -106,14 +100,14 @@ it('signs an open mail with the signature that the user sets from its From row',
 
 it('deletes a draft that was written and swiped away offline', async () => {
   const user = await launchSignedIn()
-  await screen.findByText('No mail yet')
+  await waitUntilShown('No mail yet')
   await setNetwork('offline')
   await writeMail({ subject: 'Train notes' })
   await pressButton('Close')
   await pressButton('Drafts')
 
-  const row = await screen.findByRole('button', { name: /Train notes/ })
-  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'Delete' } })
+  const queryRow = () => screen.queryByRole('button', { name: /Train notes/ })
+  await fireWhenShown(queryRow, 'accessibilityAction', { nativeEvent: { actionName: 'Delete' } })
   await setNetwork('wifi')
 
   await waitForSubjects(user, 'trash', ['Train notes'])
@@ -128,9 +122,9 @@ it('suggests a past correspondent', async () => {
   await typeText('To', 'may')
   await pressButton(/^Maya Chen/)
 
-  expect(
-    await screen.findByRole('button', { name: 'Maya Chen <maya@harbour.example>' }),
-  ).toBeTruthy()
+  await waitUntilShown(() =>
+    screen.queryByRole('button', { name: 'Maya Chen <maya@harbour.example>' }),
+  )
 })
 
 it('marks an invalid recipient and keeps the mail open', async () => {
@@ -139,7 +133,7 @@ it('marks an invalid recipient and keeps the mail open', async () => {
 
   await pressButton('Send')
 
-  await screen.findByText('One of the recipients isn’t a valid address.')
+  await waitUntilShown('One of the recipients isn’t a valid address.')
   expect(screen.getByRole('button', { name: 'maya@harbour, not a valid address' })).toBeTruthy()
 })
 
@@ -157,13 +151,13 @@ it('saves the draft while the composer stays open', async () => {
 
   await writeMail({})
 
-  await screen.findByText('Draft saved')
+  await waitUntilShown('Draft saved')
   await waitForSubjects(user, 'drafts', ['Budget'])
 })
 
 it('reopens a draft written offline after a restart', async () => {
   await launchSignedIn()
-  await screen.findByText('No mail yet')
+  await waitUntilShown('No mail yet')
   await setNetwork('offline')
   await writeMail({ subject: 'Train notes' })
   await pressButton('Close')
@@ -203,5 +197,17 @@ it('leaves a draft that was sent offline out of the search results', async () =>
 
   await typeText('Search mail', 'train')
 
-  expect(await screen.findByText('No results')).toBeOnTheScreen()
+  await waitUntilShown('No results')
+})
+
+it('keeps what was typed just before the session was revoked', async () => {
+  const { client, phone } = await launchSignedIn()
+  await writeMail({ subject: 'Unsaved' })
+
+  await signOut({ client })
+
+  await waitUntilShown(/^You were signed out/)
+  await closeApp()
+  const user = await launchSignedIn({ user: await server.createUser({ phone }) })
+  await waitForSubjects(user, 'drafts', ['Unsaved'])
 })

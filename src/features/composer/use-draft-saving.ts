@@ -39,19 +39,25 @@ function useAutosave(saveChanges: () => void): void {
   useEffect(() => {
     useOpenComposerCount.setState((count) => count + 1, true)
     const timer = setInterval(() => saveLatest(), AUTOSAVE_INTERVAL_MS)
-    const unsubscribe = appLifecycle.subscribe((state) => {
-      if (state !== 'active') saveLatest()
-    })
+    const unsubscribers = [
+      appLifecycle.subscribe((state) => {
+        if (state !== 'active') saveLatest()
+      }),
+      // The user's storage closes right after this notification, and before the composer unmounts.
+      useSessionStore.subscribe(({ hasExpired }) => {
+        if (hasExpired) saveLatest()
+      }),
+    ]
     return () => {
       clearInterval(timer)
-      unsubscribe()
+      unsubscribers.forEach((unsubscribe) => unsubscribe())
       saveLatest()
       useOpenComposerCount.setState((count) => count - 1, true)
     }
   }, [appLifecycle])
 }
 
-/** Saves a changed draft every 10 seconds, on leaving the foreground and on unmounting. */
+/** Saves a changed draft every 10 seconds, on backgrounding, on a revocation and on unmounting. */
 export function useDraftSaving(
   id: string,
   initial: Composition,
@@ -65,7 +71,9 @@ export function useDraftSaving(
   function saveChanges(): boolean {
     const snapshot = getSnapshot()
     const isChanged = JSON.stringify(snapshot) !== JSON.stringify(savedRef.current)
-    if (isChanged && isEnabledRef.current && useSessionStore.getState().session) {
+    const { session, hasExpired } = useSessionStore.getState()
+    const isSignedOut = !session && !hasExpired
+    if (isChanged && isEnabledRef.current && !isSignedOut) {
       isEditedRef.current = true
       savedRef.current = snapshot
       saveLocalDraft(id, snapshot).catch(() => {

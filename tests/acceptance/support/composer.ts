@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { type FolderRole, listAccounts, listFolderMails, listFolders } from '@/api/generated'
 
 import type { TestUser } from '../../support/test-server'
-import { pressButton, typeText } from './app'
+import { pressButton, typeText } from './screen'
 
 export async function typeBody(text: string) {
   const editor = await screen.findByLabelText('Message')
