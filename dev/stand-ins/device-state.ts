@@ -24,6 +24,9 @@ interface DeviceState {
   /** The last link with which another app opened this one. */
   incomingUrl: string
   sharedItems: SharedItem[]
+  /** How many `Display` calls are in effect. */
+  appSwitcherHideCount: number
+  keepAwakeCount: number
 }
 
 /** The simulated phone. Stand-ins read it; the preview's panel and the tests write it. */
@@ -43,6 +46,8 @@ export const useDeviceState = create<DeviceState>(() => ({
   openedUrls: [],
   incomingUrl: '',
   sharedItems: [],
+  appSwitcherHideCount: 0,
+  keepAwakeCount: 0,
 }))
 
 export function setPermission(name: PermissionName, answer: PermissionAnswer): void {

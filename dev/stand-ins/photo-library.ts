@@ -77,6 +77,8 @@ export const standInPhotoLibrary: PhotoLibrary = {
       })),
   getThumbnailUri: (assetId) =>
     getState().photos.find(({ id }) => id === assetId)?.thumbnailUri ?? '',
+  isOnDevice: async (assetId) =>
+    getState().photos.some(({ id, isInCloud }) => id === assetId && !isInCloud),
   readAsset: async (asset, { exportDirectory, allowsDownload }) => {
     const photo = listVisiblePhotos().find(({ id }) => id === asset.id)
     if (!photo || photo.isUnreadable || (photo.isInCloud && !allowsDownload)) {

@@ -6,6 +6,7 @@ import { standInBiometricStorage } from './biometric-storage'
 import { standInBulkCrypto } from './bulk-crypto'
 import { standInCarrier } from './carrier'
 import { subscribeToDeviceField, useDeviceState } from './device-state'
+import { standInDisplay } from './display'
 import { standInFilePickers } from './file-pickers'
 import { standInFileStorage } from './file-storage'
 import { StandInHtmlView } from './html-view'
@@ -38,6 +39,7 @@ export function createStandInServices(): DeviceServices {
     carrier: standInCarrier,
     clipboard: { setText: async (text) => useDeviceState.setState({ clipboardText: text }) },
     deviceName: 'Simulated phone',
+    display: standInDisplay,
     files: standInFileStorage,
     haptics: { play: () => undefined },
     HtmlView: StandInHtmlView,

@@ -45,6 +45,8 @@ export interface PhotoLibrary extends AccessControl {
   /** Lists each asset of those albums once, or the whole library for null. */
   listAssets: (albumIds: string[] | null) => Promise<LibraryAsset[]>
   getThumbnailUri: (assetId: string) => string
+  /** False when the original is only in iCloud. It starts no download. */
+  isOnDevice: (assetId: string) => Promise<boolean>
   readAsset: (asset: LibraryAsset, options: ReadOptions) => Promise<AssetContent>
   /** iOS and Android 11 or later ask the user first. Rejects when the user declines. */
   deleteAssets: (assetIds: string[]) => Promise<void>

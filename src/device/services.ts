@@ -7,6 +7,7 @@ import type { BiometricStorage } from './biometric-storage'
 import type { BulkCrypto } from './bulk-crypto'
 import type { Carrier } from './carrier'
 import type { Clipboard } from './clipboard'
+import type { Display } from './display'
 import type { FilePickers } from './file-pickers'
 import type { FileStorage } from './file-storage'
 import type { Haptics } from './haptics'
@@ -35,6 +36,7 @@ export interface DeviceServices {
   clipboard: Clipboard
   /** The model name that identifies this device in the list of sessions. */
   deviceName: string
+  display: Display
   files: FileStorage
   haptics: Haptics
   HtmlView: ComponentType<HtmlViewProps>

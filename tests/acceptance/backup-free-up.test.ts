@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native'
 
 import { createUpload, deleteFile, emptyTrash, uploadPart } from '@/api/generated'
 import { useBackupSettings } from '@/features/backup/backup-store'
-import { freeUpSpace, planFreeUp } from '@/features/backup/free-up-space'
+import { freeUpSpace } from '@/features/backup/free-up-space'
+import { planFreeUp } from '@/features/backup/space-plan'
 import { trashFiles } from '@/features/drive/drive-mutations'
 
 import {
@@ -11,15 +12,21 @@ import {
   usePhotoLibraryState,
 } from '../../dev/stand-ins/photo-library'
 import type { TestUser } from '../support/test-server'
-import { pressButton, restartApp, services, setNetwork } from './support/app'
-import { listBackedUpFiles, listPhonePhotos, startJob, waitUntilUpToDate } from './support/backup'
-import { pressTopButton } from './support/drive'
+import { restartApp, services, setNetwork } from './support/app'
+import {
+  listBackedUpFiles,
+  listPhonePhotos,
+  PHOTOS,
+  startJob,
+  waitUntilUpToDate,
+} from './support/backup'
+import { pressButton, pressTopButton, waitUntilShown } from './support/screen'
 
 /** Backs up Safe.jpg and Doubtful.jpg, then turns the job off so that it repairs nothing. */
 async function backUpTwoPhotos(fields?: Partial<SimulatedPhoto>) {
   putPhoto('Safe.jpg')
   putPhoto('Doubtful.jpg', fields)
-  const user = await startJob('Photos and videos')
+  const user = await startJob(PHOTOS)
   await waitUntilUpToDate()
   useBackupSettings.setState({ photos: false })
   return user
@@ -47,14 +54,23 @@ afterEach(() => jest.restoreAllMocks())
 it('shows what it frees, warns about iCloud, and removes the items after a confirmation', async () => {
   await backUpTwoPhotos()
   await pressButton('Free up space')
-  await screen.findByText(/also be deleted from iCloud/)
+  await waitUntilShown(/also be deleted from iCloud/)
 
   await pressButton('Free up 42 B')
-  await screen.findByText('Remove 2 items from this phone?')
+  await waitUntilShown('Remove 2 items from this phone?')
   await pressTopButton('Remove')
 
-  expect(await screen.findByText('42 B removed')).toBeOnTheScreen()
+  await waitUntilShown('42 B removed')
   expect(listPhonePhotos()).toEqual([])
+})
+
+it('leaves an item that is only in iCloud out of what it frees', async () => {
+  await backUpTwoPhotos({ isInCloud: true })
+
+  await pressButton('Free up space')
+
+  await waitUntilShown('Free up 19 B')
+  expect(screen.getByText(/1 item is only in iCloud/)).toBeOnTheScreen()
 })
 
 it('saves a removed photo to the phone again, unchanged', async () => {
@@ -74,7 +90,7 @@ it('saves a removed photo to the phone again, unchanged', async () => {
 it('does not propose an item whose server copy is in the trash', async () => {
   await trashFile(await backUpTwoPhotos(), 'Doubtful.jpg')
 
-  const plan = await planFreeUp(services)
+  const plan = await planFreeUp(services.photoLibrary)
 
   expect(plan.removableAssets.map(({ name }) => name)).toEqual(['Safe.jpg'])
 })

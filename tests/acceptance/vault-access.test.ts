@@ -4,16 +4,8 @@ import { screen } from '@testing-library/react-native'
 import { getVaultStatus, resetVault, unlockVault as requestUnlock } from '@/api/generated'
 
 import type { TestUser } from '../support/test-server'
-import {
-  closeApp,
-  launchSignedIn,
-  pressButton,
-  restartApp,
-  server,
-  services,
-  setNetwork,
-  typeText,
-} from './support/app'
+import { closeApp, launchSignedIn, restartApp, server, services, setNetwork } from './support/app'
+import { pressButton, typeText, waitUntilShown } from './support/screen'
 import {
   addToVault,
   chooseVaultSetting,
@@ -34,7 +26,7 @@ async function causeLockout({ client }: TestUser) {
 
 async function enableBiometricsAndLock() {
   await chooseVaultSetting(/Unlock with your face/)
-  await screen.findByText('You can now unlock without typing your PIN')
+  await waitUntilShown('You can now unlock without typing your PIN')
   await pressButton('Lock vault')
 }
 
@@ -46,10 +38,20 @@ async function startPinChange(newPin: string) {
 
 afterEach(() => jest.restoreAllMocks())
 
+it('sets up the vault with a PIN that is entered twice', async () => {
+  await launchSignedIn({ location: VAULT_LOCATION })
+
+  await pressButton('I understand, choose a PIN')
+  await enterPin('Choose a vault PIN', PIN)
+  await enterPin('Enter the PIN again', PIN)
+
+  await waitUntilShown('Your vault is empty')
+})
+
 it('warns at set-up that a lost PIN means lost files', async () => {
   await launchSignedIn({ location: VAULT_LOCATION })
 
-  expect(await screen.findByText(/If you lose your PIN, you lose your files/)).toBeTruthy()
+  await waitUntilShown(/If you lose your PIN, you lose your files/)
 })
 
 it('creates no vault when the two PINs differ', async () => {
@@ -59,7 +61,7 @@ it('creates no vault when the two PINs differ', async () => {
   await enterPin('Choose a vault PIN', PIN)
   await enterPin('Enter the PIN again', '135791')
 
-  await screen.findByText('The PINs didn’t match. Start again.')
+  await waitUntilShown('The PINs didn’t match. Start again.')
   expect((await getVaultStatus({ client })).data).toEqual({})
 })
 
@@ -69,13 +71,13 @@ it('locks for 15 minutes after five wrong PINs (acceptance check 8)', async () =
 
   for (const triesLeft of ['4 tries', '3 tries', '2 tries', '1 try']) {
     await enterPin('Enter your vault PIN', '000000')
-    await screen.findByText(`Wrong PIN. ${triesLeft} left.`)
+    await waitUntilShown(`Wrong PIN. ${triesLeft} left.`)
   }
   await enterPin('Enter your vault PIN', '000000')
 
-  expect(await screen.findByText(/^(15:00|14:\d\d)$/)).toBeTruthy()
+  await waitUntilShown(/^(15:00|14:\d\d)$/)
   await restartApp(VAULT_LOCATION)
-  await screen.findByText('Vault locked for 15 minutes')
+  await waitUntilShown('Vault locked for 15 minutes')
   await server.advanceClock(15 * 60)
   await restartApp(VAULT_LOCATION)
   await unlockVault()
@@ -87,7 +89,7 @@ it('unlocks with biometrics', async () => {
 
   await pressButton('Unlock with your face')
 
-  expect(await screen.findByText('Your vault is empty')).toBeTruthy()
+  await waitUntilShown('Your vault is empty')
 })
 
 it('refuses biometrics during a lockout that another device caused', async () => {
@@ -101,7 +103,7 @@ it('refuses biometrics during a lockout that another device caused', async () =>
 
   await pressButton('Unlock with your face')
 
-  await screen.findByText('Vault locked for 15 minutes')
+  await waitUntilShown('Vault locked for 15 minutes')
   expect(screen.queryByRole('button', { name: 'Lock vault' })).toBeNull()
 })
 
@@ -112,7 +114,7 @@ it('asks for the PIN after the enrolled biometrics changed', async () => {
 
   await pressButton('Unlock with your face')
 
-  expect(await screen.findByText('Your PIN or biometrics changed. Enter your PIN.')).toBeTruthy()
+  await waitUntilShown('Your PIN or biometrics changed. Enter your PIN.')
 })
 
 it('opens the files on a second device with a changed PIN', async () => {
@@ -120,7 +122,7 @@ it('opens the files on a second device with a changed PIN', async () => {
   await addToVault(note)
   await startPinChange('246802')
   await enterPin('Enter the PIN again', '246802')
-  await screen.findByText('PIN changed')
+  await waitUntilShown('PIN changed')
   await closeApp()
   await AsyncStorage.clear()
 
@@ -131,7 +133,7 @@ it('opens the files on a second device with a changed PIN', async () => {
   await unlockVault('246802')
   await pressButton(/^Codes\.txt/)
 
-  expect(await screen.findByText('safe 4-8-15')).toBeTruthy()
+  await waitUntilShown('safe 4-8-15')
 })
 
 it('reports a PIN change whose response was lost as done', async () => {
@@ -146,7 +148,7 @@ it('reports a PIN change whose response was lost as done', async () => {
 
   await enterPin('Enter the PIN again', '246802')
 
-  expect(await screen.findByText('PIN changed')).toBeTruthy()
+  await waitUntilShown('PIN changed')
 })
 
 it('says to remember both PINs when a change cannot be confirmed', async () => {
@@ -156,7 +158,7 @@ it('says to remember both PINs when a change cannot be confirmed', async () => {
 
   await enterPin('Enter the PIN again', '246802')
 
-  expect(await screen.findByText(/Remember both PINs/)).toBeTruthy()
+  await waitUntilShown(/Remember both PINs/)
 })
 
 it('resets the vault after the confirmation word', async () => {
@@ -168,7 +170,7 @@ it('resets the vault after the confirmation word', async () => {
   await typeText('Type DELETE to confirm', 'delete')
   await pressButton('Delete all')
 
-  await screen.findByText('A vault for private files')
+  await waitUntilShown('A vault for private files')
   expect(await listVaultFiles(user)).toEqual([])
 })
 
@@ -177,5 +179,5 @@ it('drops its key when another device resets the vault', async () => {
 
   await resetVault({ client })
 
-  expect(await screen.findByText('A vault for private files')).toBeTruthy()
+  await waitUntilShown('A vault for private files')
 })

@@ -60,6 +60,8 @@ export const nativePhotoLibrary: PhotoLibrary = {
   listAssets,
   // An ID is a ph:// or content:// URI, which expo-image loads.
   getThumbnailUri: (assetId) => assetId,
+  isOnDevice: async (assetId) =>
+    Platform.OS !== 'ios' || !(await new Asset(assetId).getIsInCloud()),
   readAsset: Platform.OS === 'ios' ? exportApplePhoto : locateAndroidPhoto,
   deleteAssets: (assetIds) => Asset.delete(assetIds.map((id) => new Asset(id))),
   saveFile: async (path) => void (await Asset.create(nativeFileStorage.getUri(path))),

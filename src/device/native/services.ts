@@ -8,6 +8,7 @@ import { nativeBiometricStorage } from './biometric-storage'
 import { nativeBulkCrypto } from './bulk-crypto'
 import { nativeCarrier } from './carrier'
 import { nativeClipboard } from './clipboard'
+import { nativeDisplay } from './display'
 import { nativeFilePickers } from './file-pickers'
 import { nativeFileStorage } from './file-storage'
 import { nativeHaptics } from './haptics'
@@ -34,6 +35,7 @@ export const nativeServices: DeviceServices = {
   carrier: nativeCarrier,
   clipboard: nativeClipboard,
   deviceName: modelName ?? '',
+  display: nativeDisplay,
   files: nativeFileStorage,
   haptics: nativeHaptics,
   HtmlView: NativeHtmlView,

@@ -42,7 +42,11 @@ export function BackupContainer({
   const jobs = useBackupJobs()
   const heldCount = useUploadStore((uploads) => listJobUploads('messenger', uploads).length)
   const { data: folders } = useQuery(listSystemFoldersOptions())
-  const { removableAssets = [], unprotectedAssets = [] } = useSpacePlan().data ?? {}
+  const {
+    removableAssets = [],
+    unprotectedAssets = [],
+    inVaultCount = 0,
+  } = useSpacePlan().data ?? {}
   const getAccessControl = (kind: JobKind): AccessControl =>
     kind === 'photos' ? photoLibrary : addressBook
 
@@ -69,6 +73,7 @@ export function BackupContainer({
   return (
     <BackupView
       heldMessengerFileCount={heldCount}
+      inVaultCount={inVaultCount}
       jobs={jobs}
       messengerFileCount={folders?.items.find(({ role }) => role === 'messenger')?.childCount ?? 0}
       onBackUpAgain={() => void backUpDeletedPhotos()}
@@ -82,7 +87,11 @@ export function BackupContainer({
       onShowDeniedMenu={showDeniedMenu}
       onToggleJob={(kind, isEnabled) => void toggleJob(kind, isEnabled)}
       onWifiOnlyChange={(wifiOnly) => useBackupSettings.setState({ wifiOnly })}
-      removable={{ count: removableAssets.length, sizeBytes: sumSizes(removableAssets) }}
+      removable={{
+        count: removableAssets.length,
+        sizeBytes: sumSizes(removableAssets),
+        isUpperBound: photoLibrary.isApplePhotos,
+      }}
       segmentedControl={segmentedControl}
       settings={settings}
       unprotectedCount={unprotectedAssets.length}

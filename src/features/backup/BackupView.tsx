@@ -32,9 +32,12 @@ export interface BackupViewProps {
   jobs: BackupJobs
   messengerFileCount: number
   heldMessengerFileCount: number
-  removable: { count: number; sizeBytes: number }
+  /** With `isUpperBound`, the size includes any items that are only in iCloud. */
+  removable: { count: number; sizeBytes: number; isUpperBound?: boolean }
   /** The photos on this phone whose copies the user deleted from the drive. */
   unprotectedCount: number
+  /** The photos on this phone whose copies the user moved to the vault. */
+  inVaultCount: number
   onToggleJob: (kind: JobKind, isEnabled: boolean) => void
   onWifiOnlyChange: (wifiOnly: boolean) => void
   onGrantAccess: (kind: JobKind) => void
@@ -90,7 +93,7 @@ function Notices({ settings, jobs, unprotectedCount, ...props }: BackupViewProps
 function Settings({ settings, jobs, ...props }: BackupViewProps): ReactElement {
   const { t } = useTranslation('backup')
   const backedUpCounts = {
-    photos: Math.max(0, jobs.photos.itemsDone - props.unprotectedCount),
+    photos: Math.max(0, jobs.photos.itemsDone - props.unprotectedCount - props.inVaultCount),
     contacts: jobs.contacts.itemsDone,
     messenger: props.messengerFileCount,
   }
@@ -133,11 +136,12 @@ function Settings({ settings, jobs, ...props }: BackupViewProps): ReactElement {
 function PhoneSpace({ removable, onOpenPage }: BackupViewProps): ReactElement {
   const { t } = useTranslation('backup')
   const { formatSize } = useFormatters()
+  const size = formatSize(removable.sizeBytes)
   return (
     <RowGroup title={t('onThisPhone')}>
       <View style={styles.space}>
         <View style={styles.spaceTexts}>
-          <Text variant="title">{formatSize(removable.sizeBytes)}</Text>
+          <Text variant="title">{removable.isUpperBound ? t('maximumSize', { size }) : size}</Text>
           <Text color="textTertiary" variant="caption">
             {t('safeCount', { count: removable.count })}
           </Text>

@@ -9,10 +9,11 @@ import { i18n } from '@/i18n/i18n'
 import { getListState } from '@/lib/list-state'
 
 import { restartJob } from './backup-runner'
-import { type BackedUpAsset, freeUpSpace } from './free-up-space'
+import { freeUpSpace } from './free-up-space'
 import { FreeUpProgressView } from './FreeUpProgressView'
 import { FreeUpView } from './FreeUpView'
-import { useSpacePlan } from './use-space-plan'
+import type { BackedUpAsset } from './space-plan'
+import { useReviewedPlan } from './use-space-plan'
 
 const t = i18n.getFixedT(null, 'backup')
 
@@ -28,7 +29,7 @@ function confirmRemoval(count: number, isApplePhotos: boolean): Promise<boolean>
 export function FreeUpContainer(): ReactElement {
   const services = useServices()
   const { getThumbnailUri, isApplePhotos } = services.photoLibrary
-  const plan = useSpacePlan()
+  const plan = useReviewedPlan()
   const assets = plan.data?.removableAssets ?? []
   const [checkedCount, setCheckedCount] = useState(0)
   const controller = useRef<AbortController>(undefined)
@@ -45,11 +46,11 @@ export function FreeUpContainer(): ReactElement {
         onAssetChecked,
       })
     },
-    onError: showDriveError,
-    onSettled: () => {
-      restartJob('photos')
+    onError: (error) => {
+      showDriveError(error)
       void plan.refetch()
     },
+    onSettled: () => restartJob('photos'),
   })
 
   async function startRemoval(): Promise<void> {
@@ -71,6 +72,7 @@ export function FreeUpContainer(): ReactElement {
   return (
     <FreeUpView
       assets={assets}
+      cloudOnlyCount={plan.data?.cloudOnlyCount ?? 0}
       getThumbnailUri={getThumbnailUri}
       isApplePhotos={isApplePhotos}
       listState={getListState(plan)}

@@ -14,7 +14,7 @@ import { useFormatters } from '@/lib/use-formatters'
 import { spacing } from '@/theme/tokens'
 
 import type { FreeUpResult } from './free-up-space'
-import { JobProgress } from './StatusCard'
+import { JobProgress } from './JobProgress'
 
 export interface FreeUpProgressViewProps {
   checkedCount: number

@@ -15,12 +15,13 @@ import { radius, spacing } from '@/theme/tokens'
 import { createThemedStyles } from '@/theme/use-theme'
 
 import { sumSizes } from './asset-content'
-import type { BackedUpAsset } from './free-up-space'
 import { PhotoGrid } from './PhotoGrid'
+import type { BackedUpAsset } from './space-plan'
 
 export interface FreeUpViewProps {
   assets: BackedUpAsset[]
   partialCount: number
+  cloudOnlyCount: number
   listState: ListState
   isApplePhotos: boolean
   getThumbnailUri: (assetId: string) => string
@@ -28,15 +29,23 @@ export interface FreeUpViewProps {
   onBack: () => void
 }
 
-function Summary({ assets, partialCount, isApplePhotos }: FreeUpViewProps): ReactElement {
+/** Explains the backed-up items that are not offered for removal. It is empty without any. */
+function useRemainingItemsNote({ partialCount, cloudOnlyCount }: FreeUpViewProps): string {
+  const { t } = useTranslation('backup')
+  const sentences = [
+    partialCount > 0 && t('freeUp.partialCount', { count: partialCount }),
+    cloudOnlyCount > 0 && t('freeUp.cloudOnlyCount', { count: cloudOnlyCount }),
+  ]
+  return sentences.filter(Boolean).join(' ')
+}
+
+function Summary(props: FreeUpViewProps): ReactElement {
+  const { assets, isApplePhotos } = props
   const { t } = useTranslation('backup')
   const { formatSize } = useFormatters()
   const styles = useStyles()
-  const notes = [
-    t('freeUp.check'),
-    isApplePhotos && t('freeUp.livePhotos'),
-    partialCount > 0 && t('freeUp.partialCount', { count: partialCount }),
-  ]
+  const remainingItemsNote = useRemainingItemsNote(props)
+  const notes = [t('freeUp.check'), isApplePhotos && t('freeUp.livePhotos'), remainingItemsNote]
   return (
     <View style={styles.summary}>
       <Text variant="largeTitle">{formatSize(sumSizes(assets))}</Text>
@@ -51,10 +60,11 @@ function Summary({ assets, partialCount, isApplePhotos }: FreeUpViewProps): Reac
 
 /** Shows every item that "Free up space" would remove. */
 export function FreeUpView(props: FreeUpViewProps): ReactElement {
-  const { assets, partialCount, listState } = props
+  const { assets, listState } = props
   const { t } = useTranslation(['backup', 'common'])
   const { formatSize } = useFormatters()
   const styles = useStyles()
+  const remainingItemsNote = useRemainingItemsNote(props)
   const label = t('freeUp.action', { size: formatSize(sumSizes(assets)) })
   return (
     <Screen
@@ -69,11 +79,7 @@ export function FreeUpView(props: FreeUpViewProps): ReactElement {
           <EmptyState
             action={{ label: t('common:done'), onPress: props.onBack }}
             icon={Smartphone}
-            message={
-              partialCount > 0
-                ? t('freeUp.partialCount', { count: partialCount })
-                : t('freeUp.emptyMessage')
-            }
+            message={remainingItemsNote || t('freeUp.emptyMessage')}
             title={t('freeUp.emptyTitle')}
           />
         }

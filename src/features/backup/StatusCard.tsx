@@ -10,15 +10,13 @@ import { StyleSheet, View } from 'react-native'
 import { Card } from '@/components/ui/card'
 import { IconButton } from '@/components/ui/icon-button'
 import { IconTile } from '@/components/ui/icon-tile'
-import { ProgressBar } from '@/components/ui/progress-bar'
 import { Text } from '@/components/ui/text'
 import { useFormatters } from '@/lib/use-formatters'
 import { spacing } from '@/theme/tokens'
 
 import type { BackupJob } from './backup-job'
 import type { BackupStatus } from './backup-model'
-
-const MAX_SHOWN_MINUTES = 90
+import { JobProgress } from './JobProgress'
 
 const appearances = {
   off: { icon: CloudUpload, color: 'textSecondary' },
@@ -28,45 +26,6 @@ const appearances = {
   incomplete: { icon: CircleAlert, color: 'accentNotes' },
   done: { icon: CloudCheck, color: 'accentDrive' },
 } as const
-
-interface JobProgressProps {
-  label: string
-  doneCount: number
-  totalCount: number
-  secondsLeft?: number
-  isPaused?: boolean
-}
-
-export function JobProgress(props: JobProgressProps): ReactElement {
-  const { label, doneCount, totalCount, secondsLeft = 0, isPaused } = props
-  const { t } = useTranslation('backup')
-  const { formatCount } = useFormatters()
-  const minutesLeft = Math.ceil(secondsLeft / 60)
-  return (
-    <View style={styles.progress}>
-      <ProgressBar
-        color={isPaused ? 'disabled' : 'barDrive'}
-        label={label}
-        value={doneCount / totalCount}
-      />
-      <View style={styles.figures}>
-        <Text color="textTertiary" variant="mono">
-          {t('status.progressCount', {
-            done: formatCount(doneCount),
-            total: formatCount(totalCount),
-          })}
-        </Text>
-        {minutesLeft > 0 && !isPaused && (
-          <Text color="textTertiary" variant="mono">
-            {minutesLeft > MAX_SHOWN_MINUTES
-              ? t('status.hoursLeft', { count: Math.round(minutesLeft / 60) })
-              : t('status.minutesLeft', { count: minutesLeft })}
-          </Text>
-        )}
-      </View>
-    </View>
-  )
-}
 
 interface StatusCardProps {
   status: BackupStatus
@@ -119,11 +78,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   heading: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1 },
-  progress: { gap: spacing.sm },
-  figures: {
-    columnGap: spacing.md,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-  },
 })

@@ -13,6 +13,7 @@ const props: FreeUpViewProps = {
     sizeBytes: 9_400_000,
   })),
   partialCount: 4,
+  cloudOnlyCount: 120,
   listState: { status: 'ready' },
   isApplePhotos: true,
   getThumbnailUri: (id) => drawSamplePhoto(id).uri,
@@ -22,8 +23,8 @@ const props: FreeUpViewProps = {
 
 export const fixtures = defineFixtures(FreeUpView, {
   review: props,
-  android: { ...props, isApplePhotos: false, partialCount: 0 },
-  empty: { ...props, assets: [], partialCount: 0 },
+  android: { ...props, isApplePhotos: false, partialCount: 0, cloudOnlyCount: 0 },
+  empty: { ...props, assets: [], partialCount: 0, cloudOnlyCount: 0 },
   loading: { ...props, assets: [], listState: { status: 'loading' } },
   offline: { ...props, assets: [], listState: { status: 'offline' } },
 })

@@ -16,6 +16,7 @@ import { throwIfAborted } from '@/lib/abort'
 import { EXPORT_DIRECTORY, type HashedResource } from './asset-content'
 import { checkHashes } from './backup-hashes'
 import { JobInterruption, type JobKind } from './backup-job'
+import type { BackedUpEntry } from './photo-index'
 import { type StoreOptions, UploadFailure } from './photo-job'
 
 const sources: Record<JobKind, FileSource> = {
@@ -84,12 +85,17 @@ export async function storePhotoResources(
   asset: LibraryAsset,
   resources: HashedResource[],
   { includesDeleted, signal }: StoreOptions,
-): Promise<void> {
+): Promise<Pick<BackedUpEntry, 'isInVault'>> {
   const hashes = resources.map(({ sha256 }) => sha256)
-  const { storedHashes, deletedHashes } = await checkHashes(hashes, signal)
-  const skippedHashes = includesDeleted ? storedHashes : [...storedHashes, ...deletedHashes]
+  const { storedHashes, deletedHashes, excludedHashes } = await checkHashes(hashes, signal)
+  const skippedHashes = [
+    ...storedHashes,
+    ...excludedHashes,
+    ...(includesDeleted ? [] : deletedHashes),
+  ]
   const target = { source: sources.photos, capturedAt: new Date(asset.capturedAtMs).toISOString() }
   for (const resource of resources.filter(({ sha256 }) => !skippedHashes.includes(sha256))) {
     await uploadResource(files, resource, target, signal)
   }
+  return excludedHashes.length > 0 ? { isInVault: true } : {}
 }

@@ -26,6 +26,7 @@ const props: BackupViewProps = {
   heldMessengerFileCount: 0,
   removable: { count: 1886, sizeBytes: 6.8 * 1024 ** 3 },
   unprotectedCount: 0,
+  inVaultCount: 0,
   onToggleJob: noop,
   onWifiOnlyChange: noop,
   onGrantAccess: noop,

@@ -4,30 +4,14 @@ import type { LibraryAsset } from '@/device/photo-library'
 import { splitIntoBatches } from '@/lib/batches'
 
 import { sumSizes, withHashedContent } from './asset-content'
-import { checkHashes, listDeletedHashes } from './backup-hashes'
-import { getPhotoIndex, useBackupSettings } from './backup-store'
-import { isBackedUp } from './photo-index'
-import { getEffectiveAlbumIds } from './photo-job'
+import { checkHashes } from './backup-hashes'
+import { getPhotoIndex } from './backup-store'
+import type { BackedUpAsset } from './space-plan'
 
 /** The system asks the user once per batch. Android accepts at most 2,000 items in one request. */
 const DELETION_BATCH_SIZE = 1000
 
 type PhotoServices = Pick<DeviceServices, 'files' | 'photoLibrary'>
-
-export interface BackedUpAsset extends LibraryAsset {
-  hashes: string[]
-  sizeBytes: number
-}
-
-/** What "Free up space" expects to do. It is only a proposal: `freeUpSpace` trusts none of its hashes. */
-export interface SpacePlan {
-  /** Newest first. */
-  removableAssets: BackedUpAsset[]
-  /** The user deleted their copies from the drive. */
-  unprotectedAssets: BackedUpAsset[]
-  /** How many are backed up, but hold more on the phone: edits, a burst or the location. */
-  partialCount: number
-}
 
 export interface FreeUpResult {
   removedCount: number
@@ -36,25 +20,6 @@ export interface FreeUpResult {
   keptCount: number
   /** Why it did not finish. `declined` covers every refusal by the system. */
   interruption?: 'cancelled' | 'declined' | 'checkFailed'
-}
-
-export async function planFreeUp({ photoLibrary }: PhotoServices): Promise<SpacePlan> {
-  const plan: SpacePlan = { removableAssets: [], unprotectedAssets: [], partialCount: 0 }
-  const access = await photoLibrary.getAccess()
-  if (access === 'denied') return plan
-  const { albumIds } = useBackupSettings.getState()
-  const assets = await photoLibrary.listAssets(getEffectiveAlbumIds(albumIds, access))
-  const deletedHashes = await listDeletedHashes()
-  for (const asset of assets) {
-    const entry = getPhotoIndex().getEntry(asset.id)
-    if (!isBackedUp(entry) || entry.modifiedAtMs !== asset.modifiedAtMs) continue
-    const item = { ...asset, hashes: entry.hashes, sizeBytes: entry.sizeBytes }
-    if (entry.hashes.some((hash) => deletedHashes.has(hash))) plan.unprotectedAssets.push(item)
-    else if (entry.limitation) plan.partialCount += 1
-    else plan.removableAssets.push(item)
-  }
-  plan.removableAssets.sort((first, second) => second.capturedAtMs - first.capturedAtMs)
-  return plan
 }
 
 /** Resolves to null unless the hashes cover everything that deleting the asset would delete. */

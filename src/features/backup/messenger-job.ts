@@ -5,6 +5,7 @@ import type { FileStorage } from '@/device/file-storage'
 import type { SharedInFile } from '@/device/incoming-shares'
 import {
   enqueueUpload,
+  getOwnedPath,
   pauseUpload,
   removeUpload,
   resumeUpload,
@@ -37,8 +38,9 @@ export async function enqueueReceivedFiles(files: FileStorage, signal: AbortSign
   for (const [key, json] of await AsyncStorage.multiGet(keys)) {
     const id = key.slice(RECEIVED_KEY_PREFIX.length)
     const path = `${RECEIVED_DIRECTORY}/${id}`
-    // The file is gone when the app was killed after enqueueing it.
-    if (json && (await files.getSize(path)) !== null) {
+    // A launch that ended in this loop may have moved the file into the queue, or even uploaded it.
+    const sizeBytes = (await files.getSize(path)) ?? (await files.getSize(getOwnedPath(id)))
+    if (json && sizeBytes !== null) {
       throwIfAborted(signal)
       const { name, mime } = JSON.parse(json) as SharedInFile
       const target = { source: 'messenger' } as const

@@ -10,6 +10,8 @@ export interface BackedUpEntry {
   limitation?: 'partial' | 'locationStripped'
   /** The user deleted the asset's files from the drive, and then asked to back it up again. */
   isUploadRequested?: boolean
+  /** The user moved one of the asset's files to the vault. */
+  isInVault?: boolean
 }
 
 interface FailedEntry {
@@ -62,16 +64,27 @@ export class PhotoIndex {
 
   /** Makes the next run upload these assets, although the user deleted their copies. */
   requestUploads(assetIds: string[]): Promise<void> {
-    for (const assetId of assetIds) {
-      const shard = this.loadShard(getShardNumber(assetId))
-      const entry = shard.get(assetId)
-      if (isBackedUp(entry)) shard.set(assetId, { ...entry, isUploadRequested: true })
-    }
-    return this.saveShardsOfAssets(assetIds)
+    return this.updateEntries(assetIds, { isUploadRequested: true })
+  }
+
+  markInVault(sha256: string): Promise<void> {
+    const assetIds = this.listEntries()
+      .filter(([, entry]) => isBackedUp(entry) && entry.hashes.includes(sha256))
+      .map(([assetId]) => assetId)
+    return this.updateEntries(assetIds, { isInVault: true })
   }
 
   removeEntries(assetIds: string[]): Promise<void> {
     assetIds.forEach((assetId) => this.loadShard(getShardNumber(assetId)).delete(assetId))
+    return this.saveShardsOfAssets(assetIds)
+  }
+
+  private updateEntries(assetIds: string[], changes: Partial<BackedUpEntry>): Promise<void> {
+    for (const assetId of assetIds) {
+      const shard = this.loadShard(getShardNumber(assetId))
+      const entry = shard.get(assetId)
+      if (isBackedUp(entry)) shard.set(assetId, { ...entry, ...changes })
+    }
     return this.saveShardsOfAssets(assetIds)
   }
 

@@ -10,7 +10,7 @@ import {
   withHashedContent,
 } from './asset-content'
 import { JobInterruption, type JobRun } from './backup-job'
-import { type IndexEntry, isBackedUp, type PhotoIndex } from './photo-index'
+import { type BackedUpEntry, type IndexEntry, isBackedUp, type PhotoIndex } from './photo-index'
 
 const CONCURRENT_ASSET_COUNT = 4
 const FAILURE_RETRY_INTERVAL_MS = 24 * 60 * 60_000
@@ -25,12 +25,12 @@ export interface PhotoJob extends ContentServices {
   photoLibrary: ContentServices['photoLibrary'] & Pick<PhotoLibrary, 'getAccess' | 'listAssets'>
   index: PhotoIndex
   albumIds: string[] | null
-  /** Resolves once the drive holds each resource, or knows it as deleted by the user. */
+  /** Resolves once the drive holds each resource, or knows it as deleted or moved to the vault. */
   storeResources: (
     asset: LibraryAsset,
     resources: HashedResource[],
     options: StoreOptions,
-  ) => Promise<void>
+  ) => Promise<Pick<BackedUpEntry, 'isInVault'>>
 }
 
 /** The upload queue refused one file. */
@@ -104,9 +104,9 @@ async function backUpAsset(
       { allowsDownload: true, signal },
       async (content) => {
         const { resources, limitation } = content
-        await job.storeResources(asset, resources, { includesDeleted, signal })
+        const outcome = await job.storeResources(asset, resources, { includesDeleted, signal })
         const hashes = resources.map(({ sha256 }) => sha256)
-        return { modifiedAtMs, hashes, sizeBytes: sumSizes(resources), limitation }
+        return { ...outcome, modifiedAtMs, hashes, sizeBytes: sumSizes(resources), limitation }
       },
     )
   } catch (error) {

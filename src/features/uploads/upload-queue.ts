@@ -47,7 +47,7 @@ export const usePausedOwners = create<Partial<Record<UploadOwner, boolean>>>(() 
   backup: true,
 }))
 
-function getOwnedPath(id: string): LocalPath {
+export function getOwnedPath(id: string): LocalPath {
   return `${USER_DOCUMENTS_DIRECTORY}/uploads/${id}`
 }
 
@@ -85,10 +85,12 @@ export const deleteUploadRecord = removeRecord
 /** Resolves once the upload would survive a restart. A repeat with the same ID has no effect. */
 export async function enqueueUpload(files: FileStorage, request: UploadRequest): Promise<void> {
   if (getUpload(request.id)) return
-  const sizeBytes = await files.getSize(request.path)
-  if (sizeBytes === null) throw new Error(`upload source path=${request.path} does not exist`)
   const path = request.ownsFile ? getOwnedPath(request.id) : request.path
-  if (request.ownsFile) await files.moveFile(request.path, path)
+  // A launch that ended before it saved the record has already moved the file.
+  if (request.ownsFile && (await files.getSize(request.path)) !== null)
+    await files.moveFile(request.path, path)
+  const sizeBytes = await files.getSize(path)
+  if (sizeBytes === null) throw new Error(`upload source path=${request.path} does not exist`)
   const lastSequenceNumber = Object.values(useUploadStore.getState()).reduce(
     (maximum, upload) => Math.max(maximum, upload.sequenceNumber),
     0,

@@ -7,8 +7,8 @@ import { useCountdown } from '@/lib/use-countdown'
 
 import { PinView } from './PinView'
 import { useBiometricOption } from './use-biometric-option'
-import { useUnencryptedCount } from './use-import-rows'
 import { usePinEntry } from './use-pin-entry'
+import { useUnlockReminder } from './use-unlock-reminder'
 import { unlockWithBiometrics, unlockWithPin } from './vault-access'
 import { confirmReset, showVaultError } from './vault-commands'
 import { VaultNoticeView } from './VaultNoticeView'
@@ -25,19 +25,14 @@ export function UnlockContainer({
   const { t } = useTranslation('vault')
   const services = useServices()
   const biometrics = useBiometricOption()
-  const unencryptedCount = useUnencryptedCount()
+  const reminder = useUnlockReminder()
   const remainingSeconds = useCountdown(lockedUntilMs)
   const { viewProps, runCheck } = usePinEntry((pin) => unlockWithPin(services, pin))
 
   const onForgotPin = (): void => void confirmReset(services).catch(showVaultError)
   const checkBiometrics = async (): Promise<string | undefined> =>
     (await unlockWithBiometrics(services)) === 'expired' ? t('biometrics.expired') : undefined
-  const panelProps = {
-    segmentedControl,
-    banner: unencryptedCount > 0 && (
-      <Banner message={t('unencrypted', { count: unencryptedCount })} />
-    ),
-  }
+  const panelProps = { segmentedControl, banner: reminder && <Banner message={reminder} /> }
 
   if (remainingSeconds > 0) {
     return (

@@ -101,7 +101,11 @@ function UnlockedContainer(props: SegmentProps & { session: VaultSession }): Rea
 
 /** The Vault segment of the Drive tab. */
 export function VaultContainer(props: SegmentProps): ReactElement {
+  const { display } = useServices()
+  const isFocused = useIsFocused()
   const session = useVaultSession((state) => state.session)
+  // It outlasts the lock, since the system may take its picture before the PIN screen is drawn.
+  useEffect(() => (isFocused ? display.hideFromAppSwitcher() : undefined), [display, isFocused])
   return session ? (
     <UnlockedContainer {...props} session={session} />
   ) : (

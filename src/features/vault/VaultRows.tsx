@@ -77,7 +77,7 @@ export function ImportProgressRow({
         title={name}
         trailing={
           <View style={styles.buttons}>
-            {status.stage === 'failed' && (
+            {status.stage === 'failed' && status.canRetry && (
               <IconButton
                 {...iconProps}
                 icon={RotateCcw}

@@ -6,11 +6,11 @@ import { shareFile } from '@/features/viewer/file-export'
 import { FileViewerContainer } from '@/features/viewer/FileViewerContainer'
 import type { ViewableFile } from '@/features/viewer/viewer-model'
 
-import { decryptToCache } from './decrypted-files'
 import { DecryptionView } from './DecryptionView'
+import { decryptToCache, exportCopy } from './plaintext-files'
 import { getVaultErrorMessage } from './vault-error'
 import type { ReadableEntry } from './vault-model'
-import { recordActivity, runWithSystemUi } from './vault-session'
+import { recordActivity } from './vault-session'
 
 export interface OpenedFile {
   entry: ReadableEntry
@@ -18,15 +18,15 @@ export interface OpenedFile {
   isExport: boolean
 }
 
-/** Keeps the vault unlocked, and so the decrypted file in place, while another app receives it. */
+/** Makes the shared viewer hand files to other apps through `exportCopy`. */
 function wrapShareSheet(services: DeviceServices): DeviceServices {
-  const { shareSheet } = services
+  const { files, shareSheet } = services
   return {
     ...services,
     shareSheet: {
       ...shareSheet,
-      shareFile: (file) => runWithSystemUi(() => shareSheet.shareFile(file)),
-      openInOtherApp: (file) => runWithSystemUi(() => shareSheet.openInOtherApp(file)),
+      shareFile: (file) => exportCopy(files, file, shareSheet.shareFile),
+      openInOtherApp: (file) => exportCopy(files, file, shareSheet.openInOtherApp),
     },
   }
 }

@@ -3,12 +3,11 @@ import { useEffect } from 'react'
 
 import { getVaultStatusOptions } from '@/api/generated/@tanstack/react-query.gen'
 import { useServices } from '@/device/services'
-import { useReportUnsentWork } from '@/session/unsent-work'
 
-import { deleteDecryptedFiles } from './decrypted-files'
 import { startImportWorker } from './import-worker'
-import { useUnencryptedCount } from './use-import-rows'
-import { useRequestedMove } from './vault-commands'
+import { clearWaitingFiles, importWaitingFiles } from './picked-files'
+import { deletePlaintextFiles } from './plaintext-files'
+import { showVaultError, useRequestedMove } from './vault-commands'
 import { lockVault, startAutoLock, subscribeToLock, useVaultSession } from './vault-session'
 
 /** Locks when another device resets the vault or causes a lockout. */
@@ -26,19 +25,22 @@ function useRemoteLock(): void {
 /** Locks the vault, removes its plaintext from the device and runs its imports. */
 export function VaultWorker(): null {
   const services = useServices()
-  useReportUnsentWork('vault', useUnencryptedCount())
   useRemoteLock()
   useEffect(() => {
     // The system may have ended the last launch before its clean-up.
-    void deleteDecryptedFiles(services.files)
+    void deletePlaintextFiles(services.files)
     void services.pickers.deleteCachedCopies()
-    const unsubscribe = subscribeToLock(() => void deleteDecryptedFiles(services.files))
+    const unsubscribers = [
+      subscribeToLock(clearWaitingFiles),
+      subscribeToLock(() => void deletePlaintextFiles(services.files)),
+      useVaultSession.subscribe(() => void importWaitingFiles().catch(showVaultError)),
+    ]
     const stopAutoLock = startAutoLock(services.appLifecycle)
     const stopImportWorker = startImportWorker(services)
     return () => {
       stopImportWorker()
       stopAutoLock()
-      unsubscribe()
+      unsubscribers.forEach((unsubscribe) => unsubscribe())
       useRequestedMove.setState({ file: null })
     }
   }, [services])

@@ -2,16 +2,16 @@ import { randomUUID } from 'expo-crypto'
 import { create } from 'zustand'
 
 import type { DriveFile } from '@/api/generated'
-import type { PickedFile } from '@/device/file-pickers'
 import { type FileStorage, type LocalPath, USER_DOCUMENTS_DIRECTORY } from '@/device/file-storage'
 import { removeUpload, resumeUpload } from '@/features/uploads/upload-queue'
 import { toSafeFileName } from '@/features/viewer/viewer-model'
 import { createRecordStore } from '@/storage/record-store'
 
+import { getPickedCopyPath } from './plaintext-files'
 import { encryptMetadata, type FileMetadata, generateKey } from './vault-keys'
 import { requireVaultSession } from './vault-session'
 
-export const IMPORTS_DIRECTORY = `${USER_DOCUMENTS_DIRECTORY}/vault-imports`
+const IMPORTS_DIRECTORY = `${USER_DOCUMENTS_DIRECTORY}/vault-imports`
 const MAX_MIME_LENGTH = 255
 
 /** A file on its way into the vault. The record is persisted, so it holds no name and no key. */
@@ -21,16 +21,20 @@ export interface VaultImport {
   vaultId: string
   encryptedMetadata: string
   createdAt: string
-  /** The drive file to move. Without it, the source is a picker's copy in the import directory. */
+  /** The drive file to move. Without it, the source is a picker's copy, which lasts until a lock. */
   driveFileId?: string
   /** The SHA-256 of the ciphertext when it decrypted to the source. */
   verifiedSha256?: string
 }
 
+type SourceDescription = Omit<FileMetadata, 'fileKey'>
+
 export interface ImportProgress {
   encryptedFraction?: number
   /** Set while the import waits for a retry. */
   errorMessage?: string
+  /** The error is that the picked copy is gone, so no retry can succeed. */
+  isSourceDeleted?: boolean
 }
 
 const { useRecords, putRecord, removeRecord } = createRecordStore<VaultImport>('vaultImports')
@@ -38,16 +42,12 @@ const { useRecords, putRecord, removeRecord } = createRecordStore<VaultImport>('
 export const useImports = useRecords
 export const useImportProgress = create<Record<string, ImportProgress>>(() => ({}))
 
-export function getImportPaths(
-  id: string,
-): Record<'directory' | 'plaintext' | 'ciphertext', LocalPath> {
-  const directory = `${IMPORTS_DIRECTORY}/${id}`
-  return { directory, plaintext: `${directory}/plaintext`, ciphertext: `${directory}/ciphertext` }
+export function getCiphertextPath(id: string): LocalPath {
+  return `${IMPORTS_DIRECTORY}/${id}`
 }
 
-function buildImport({ name, mime, sizeBytes }: Omit<FileMetadata, 'fileKey'>): VaultImport {
+function buildImport(id: string, { name, mime, sizeBytes }: SourceDescription): VaultImport {
   const { vaultId, vaultKey } = requireVaultSession()
-  const id = randomUUID()
   const encryptedMetadata = encryptMetadata(vaultKey, id, {
     name: toSafeFileName(name),
     mime: mime.slice(0, MAX_MIME_LENGTH),
@@ -57,17 +57,15 @@ function buildImport({ name, mime, sizeBytes }: Omit<FileMetadata, 'fileKey'>): 
   return { id, vaultId, encryptedMetadata, createdAt: new Date().toISOString() }
 }
 
-/** Takes over the picker's copy under a path that does not contain its name. */
-export async function importPickedFile(files: FileStorage, file: PickedFile): Promise<void> {
-  const record = buildImport(file)
-  await files.moveFile(file.path, getImportPaths(record.id).plaintext)
-  await putRecord(record.id, record)
+/** Expects the picker's copy at `getPickedCopyPath(id)`. */
+export function importPickedFile(id: string, file: SourceDescription): Promise<void> {
+  return putRecord(id, buildImport(id, file))
 }
 
 export async function importDriveFile(file: DriveFile): Promise<void> {
   const records = Object.values(useImports.getState())
   if (records.some(({ driveFileId }) => driveFileId === file.id)) return
-  const record = { ...buildImport(file), driveFileId: file.id }
+  const record = { ...buildImport(randomUUID(), file), driveFileId: file.id }
   await putRecord(record.id, record)
 }
 
@@ -83,6 +81,7 @@ export function retryImport(id: string): void {
 /** Cancels an import, or forgets a finished one. A drive file stays where it is. */
 export async function removeImport(files: FileStorage, id: string): Promise<void> {
   await removeRecord(id)
-  await files.deletePath(getImportPaths(id).directory)
+  await files.deletePath(getPickedCopyPath(id))
+  await files.deletePath(getCiphertextPath(id))
   await removeUpload(id)
 }

@@ -3,28 +3,57 @@ import type { DeviceServices } from '@/device/services'
 import { createSemaphore } from '@/features/uploads/semaphore'
 import { getUpload, useUploadStore } from '@/features/uploads/upload-queue'
 
-import { encryptImport, finishImport } from './import-steps'
+import { finishImport } from './import-completion'
+import { encryptImport } from './import-encryption'
 import {
-  IMPORTS_DIRECTORY,
+  type ImportProgress,
   removeImport,
   useImportProgress,
   useImports,
   type VaultImport,
 } from './import-store'
-import { getVaultErrorMessage } from './vault-error'
-import { decryptMetadata } from './vault-keys'
+import { getVaultErrorMessage, VaultError } from './vault-error'
+import { decryptMetadata, type FileMetadata } from './vault-keys'
 import { useVaultSession } from './vault-session'
+
+const MAX_SMALL_FILE_BYTES = 32 * 1024 * 1024
 
 type Step = (signal: AbortSignal) => Promise<void>
 
 /**
+ * A lock deletes a picked copy, and a photo from the camera has no other. So a small file never waits
+ * for a large one, and no picked file waits for the network.
+ */
+function createEncryptionScheduler(
+  services: DeviceServices,
+): (record: VaultImport, metadata: FileMetadata) => Step {
+  const runWithMovePermit = createSemaphore(1)
+  const runWithSmallFilePermit = createSemaphore(1)
+  const runWithLargeFilePermit = createSemaphore(1)
+  return (record, { fileKey, sizeBytes }) =>
+    (signal) => {
+      const encrypt = (): Promise<void> => encryptImport(services, { record, fileKey, signal })
+      if (record.driveFileId) return runWithMovePermit(encrypt)
+      const runWithPermit =
+        sizeBytes <= MAX_SMALL_FILE_BYTES ? runWithSmallFilePermit : runWithLargeFilePermit
+      const allowSleep = services.display.keepAwake()
+      return runWithPermit(encrypt).finally(allowSleep)
+    }
+}
+
+function describeFailure(error: unknown): ImportProgress {
+  const isSourceDeleted = error instanceof VaultError && error.code === 'sourceDeleted'
+  return { errorMessage: getVaultErrorMessage(error), isSourceDeleted }
+}
+
+/**
  * Takes each import through encryption, upload and verification until the returned function is
- * called. An encryption starts only while the vault is unlocked. It outlasts a lock, with nothing
- * but its own file's key, because finishing is what removes the picker's plaintext copy.
+ * called. Encryption runs only while the vault is unlocked; the later steps need no key.
  */
 export function startImportWorker(services: DeviceServices): () => void {
   const runningSteps = new Map<string, AbortController>()
-  const runWithEncryptionPermit = createSemaphore(1)
+  const createEncryptionStep = createEncryptionScheduler(services)
+  let isStopped = false
 
   function findNextStep(record: VaultImport): Step | null {
     const upload = getUpload(record.id)
@@ -32,26 +61,27 @@ export function startImportWorker(services: DeviceServices): () => void {
     const { session } = useVaultSession.getState()
     if (!session) return null
     if (session.vaultId !== record.vaultId) return () => removeImport(services.files, record.id)
-    const { fileKey } = decryptMetadata(session.vaultKey, record.id, record.encryptedMetadata)
-    return (signal) =>
-      runWithEncryptionPermit(() => encryptImport(services, { record, fileKey, signal }))
+    return createEncryptionStep(
+      record,
+      decryptMetadata(session.vaultKey, record.id, record.encryptedMetadata),
+    )
   }
 
   async function runStep(id: string, step: Step): Promise<void> {
     const controller = new AbortController()
     runningSteps.set(id, controller)
     await step(controller.signal).catch((error: unknown) => {
-      if (controller.signal.aborted) return
-      useImportProgress.setState({ [id]: { errorMessage: getVaultErrorMessage(error) } })
+      if (!controller.signal.aborted) useImportProgress.setState({ [id]: describeFailure(error) })
     })
     runningSteps.delete(id)
-    if (!controller.signal.aborted) updateSteps()
+    if (!isStopped) updateSteps()
   }
 
   function updateSteps(): void {
     const records = useImports.getState()
+    const isLocked = !useVaultSession.getState().session
     runningSteps.forEach((controller, id) => {
-      if (!records[id]) controller.abort()
+      if (!records[id] || (isLocked && !getUpload(id))) controller.abort()
     })
     for (const record of Object.values(records)) {
       if (runningSteps.has(record.id)) continue
@@ -60,21 +90,19 @@ export function startImportWorker(services: DeviceServices): () => void {
     }
   }
 
-  const clearErrors = (): void => useImportProgress.setState({}, true)
+  const resetProgress = (): void => useImportProgress.setState({}, true)
   const unsubscribers = [
     useImports.subscribe(updateSteps),
     useImportProgress.subscribe(updateSteps),
     useUploadStore.subscribe(updateSteps),
-    useVaultSession.subscribe(clearErrors),
-    useNetworkStore.subscribe(clearErrors),
+    useVaultSession.subscribe(resetProgress),
+    useNetworkStore.subscribe(resetProgress),
   ]
-  // A launch that ended between taking a picker's copy and saving its record left the copy behind.
-  if (Object.keys(useImports.getState()).length === 0)
-    void services.files.deletePath(IMPORTS_DIRECTORY)
   updateSteps()
   return () => {
+    isStopped = true
     unsubscribers.forEach((unsubscribe) => unsubscribe())
     runningSteps.forEach((controller) => controller.abort())
-    clearErrors()
+    resetProgress()
   }
 }

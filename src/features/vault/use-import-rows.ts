@@ -8,14 +8,6 @@ import { decryptMetadata } from './vault-keys'
 import { getImportStatus, type ImportRow } from './vault-model'
 import type { VaultSession } from './vault-session'
 
-/** Counts the picked files that are still plaintext on this device. */
-export function useUnencryptedCount(): number {
-  const records = Object.values(useImports())
-  return useUploadStore(
-    (uploads) => records.filter(({ id, driveFileId }) => !driveFileId && !uploads[id]).length,
-  )
-}
-
 export function useImportRows({ vaultId, vaultKey }: VaultSession): ImportRow[] {
   const records = useImports()
   const progressById = useImportProgress()

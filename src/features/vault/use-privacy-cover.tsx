@@ -20,7 +20,7 @@ function Cover(): ReactElement {
   )
 }
 
-/** Hides the vault from the app switcher, and closes the menus that name its files when it locks. */
+/** Covers the vault while the app is inactive, and closes the menus that name its files when it locks. */
 export function usePrivacyCover(isEnabled: boolean): void {
   const { appLifecycle } = useServices()
   useEffect(() => {

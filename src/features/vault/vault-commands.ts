@@ -5,16 +5,15 @@ import { deleteFile, type DriveFile, resetVault } from '@/api/generated'
 import { invalidateTopic } from '@/api/query-client'
 import { confirmAction, promptText } from '@/components/ui/dialogs'
 import { showToast } from '@/components/ui/toast-store'
-import type { PickedFile } from '@/device/file-pickers'
 import type { DeviceServices } from '@/device/services'
 import { i18n } from '@/i18n/i18n'
 
-import { deleteDecryptedFiles } from './decrypted-files'
-import { importDriveFile, importPickedFile, removeImport, useImports } from './import-store'
+import { importDriveFile, removeImport, useImports } from './import-store'
+import { deleteDecryptedCopy } from './plaintext-files'
 import { disableBiometrics } from './vault-access'
 import { getVaultErrorMessage } from './vault-error'
 import type { VaultEntry } from './vault-model'
-import { lockVault, runWithSystemUi, useVaultSession } from './vault-session'
+import { lockVault } from './vault-session'
 
 /** The drive file whose move waits until the vault is unlocked. */
 export const useRequestedMove = create<{ file: DriveFile | null }>(() => ({ file: null }))
@@ -38,19 +37,6 @@ export async function confirmMove(file: DriveFile): Promise<void> {
   if (isConfirmed) await importDriveFile(file)
 }
 
-export async function addPickedFiles(
-  { files, pickers }: DeviceServices,
-  pickFiles: () => Promise<PickedFile[]>,
-): Promise<void> {
-  for (const file of await runWithSystemUi(pickFiles)) {
-    await importPickedFile(files, file).catch(() => {
-      const isLocked = !useVaultSession.getState().session
-      showToast({ message: i18n.t(isLocked ? 'vault:lockedWhilePicking' : 'uploads:pickFailed') })
-    })
-  }
-  await pickers.deleteCachedCopies()
-}
-
 export async function confirmDelete({ files }: DeviceServices, entry: VaultEntry): Promise<void> {
   const name = entry.kind === 'readable' ? entry.metadata.name : i18n.t('vault:unreadableFile')
   const isConfirmed = await confirmAction({
@@ -61,7 +47,7 @@ export async function confirmDelete({ files }: DeviceServices, entry: VaultEntry
   })
   if (!isConfirmed) return
   await deleteFile({ path: { id: entry.file.id } })
-  await deleteDecryptedFiles(files, entry.file.id)
+  await deleteDecryptedCopy(files, entry.file.id)
   await invalidateTopic('files')
 }
 

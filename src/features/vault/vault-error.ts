@@ -6,6 +6,7 @@ type VaultErrorCode =
   | 'newerFormat'
   | 'copyMismatch'
   | 'interrupted'
+  | 'sourceDeleted'
   | 'vaultGone'
   | 'pinChangeUnconfirmed'
 

@@ -54,6 +54,7 @@ export const fixtures = defineFixtures(
         createImport('Tax return.pdf', 'application/pdf', { stage: 'waitingForNetwork' }),
         createImport('Wedding.mov', 'video/quicktime', {
           stage: 'failed',
+          canRetry: true,
           message: 'Storage full',
         }),
       ],

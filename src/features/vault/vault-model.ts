@@ -21,7 +21,7 @@ export type VaultEntry = ReadableEntry | { kind: 'unreadable'; file: StoredFile;
 export type ImportStatus =
   | { stage: 'encrypting' | 'uploading'; fraction: number }
   | { stage: 'waitingForNetwork' | 'verifying' }
-  | { stage: 'failed'; message: string }
+  | { stage: 'failed'; message: string; canRetry: boolean }
 
 export interface ImportRow {
   kind: 'import'
@@ -50,14 +50,14 @@ export function createEntryDecryptor(vaultKey: string): (file: StoredFile) => Va
 }
 
 export function getImportStatus(
-  { errorMessage, encryptedFraction = 0 }: ImportProgress,
+  { errorMessage, isSourceDeleted, encryptedFraction = 0 }: ImportProgress,
   upload: QueuedUpload | undefined,
   isOnline: boolean,
 ): ImportStatus {
-  if (errorMessage) return { stage: 'failed', message: errorMessage }
+  if (errorMessage) return { stage: 'failed', message: errorMessage, canRetry: !isSourceDeleted }
   if (!upload) return { stage: 'encrypting', fraction: encryptedFraction }
   if (upload.state === 'failed') {
-    return { stage: 'failed', message: getUploadErrorMessage(upload.errorCode) }
+    return { stage: 'failed', message: getUploadErrorMessage(upload.errorCode), canRetry: true }
   }
   if (upload.state === 'done') return { stage: 'verifying' }
   if (!isOnline || upload.errorCode) return { stage: 'waitingForNetwork' }

@@ -9,7 +9,7 @@ import { defineFixtures, noop } from '@/lib/fixtures'
 import { PinView, type PinViewProps } from './PinView'
 
 interface SamplePinProps extends Pick<PinViewProps, 'step'> {
-  state?: 'wrong' | 'mismatch' | 'checking' | 'unencrypted'
+  state?: 'wrong' | 'mismatch' | 'checking' | 'waiting'
 }
 
 function SamplePin({ step, state }: SamplePinProps): ReactElement {
@@ -19,7 +19,7 @@ function SamplePin({ step, state }: SamplePinProps): ReactElement {
   const biometricAction = { icon: ScanFace, label: t('biometrics.unlock.face'), onPress: noop }
   return (
     <PinView
-      banner={state === 'unencrypted' && <Banner message={t('unencrypted', { count: 1 })} />}
+      banner={state === 'waiting' && <Banner message={t('reminders.waiting', { count: 1 })} />}
       biometricAction={isUnlock ? biometricAction : undefined}
       digitCount={state === 'checking' ? 6 : 2}
       errorMessage={state === 'wrong' || state === 'mismatch' ? errorMessages[state] : undefined}
@@ -38,7 +38,7 @@ export const fixtures = defineFixtures(
   {
     wrong: { step: 'unlock', state: 'wrong' },
     checking: { step: 'unlock', state: 'checking' },
-    unencrypted: { step: 'unlock', state: 'unencrypted' },
+    waiting: { step: 'unlock', state: 'waiting' },
     choose: { step: 'choose' },
     confirm: { step: 'confirm' },
     current: { step: 'current' },

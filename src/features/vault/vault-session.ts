@@ -1,4 +1,3 @@
-import { Platform } from 'react-native'
 import { create } from 'zustand'
 
 import type { AppLifecycle } from '@/device/app-lifecycle'
@@ -17,18 +16,21 @@ export interface VaultSession {
 /** Holds the keys while the vault is unlocked. It is never persisted. */
 export const useVaultSession = create<{ session: VaultSession | null }>(() => ({ session: null }))
 
-let lastActivityMs = 0
+const lockListeners = new Set<() => void>()
+/** Null while no timeout is running. */
+let lastActivityMs: number | null = null
 let inactivityTimer: ReturnType<typeof setTimeout> | undefined
-let openSystemUiCount = 0
 
 export function lockVault(): void {
   clearTimeout(inactivityTimer)
+  lastActivityMs = null
   useVaultSession.setState({ session: null })
+  lockListeners.forEach((listener) => listener())
 }
 
 /** Timers do not run in the background, so the clock decides whether the timeout has passed. */
 function lockIfInactive(): void {
-  if (Date.now() - lastActivityMs >= INACTIVITY_TIMEOUT_MS) lockVault()
+  if (lastActivityMs !== null && Date.now() - lastActivityMs >= INACTIVITY_TIMEOUT_MS) lockVault()
 }
 
 function restartInactivityTimer(): void {
@@ -55,33 +57,30 @@ export function requireVaultSession(): VaultSession {
   return session
 }
 
-/** Calls `listener` each time the vault locks. Returns a function that removes it. */
+/** Calls `listener` at each lock, also of a locked vault. Returns a function that removes it. */
 export function subscribeToLock(listener: () => void): () => void {
-  return useVaultSession.subscribe(({ session }, previous) => {
-    if (previous.session && !session) listener()
-  })
+  lockListeners.add(listener)
+  return () => void lockListeners.delete(listener)
 }
 
-/** Runs a picker or share sheet. The inactivity timeout still applies while it is open. */
+/**
+ * Runs a picker or share sheet. Android shows those as other apps, which locks the vault. The
+ * inactivity timeout restarts even then, so that another lock deletes the plaintext that they leave.
+ */
 export async function runWithSystemUi<Result>(openUi: () => Promise<Result>): Promise<Result> {
-  recordActivity()
-  openSystemUiCount += 1
   try {
     return await openUi()
   } finally {
-    openSystemUiCount -= 1
-    recordActivity()
+    lockIfInactive()
+    restartInactivityTimer()
   }
 }
 
 /** Locks the vault when the user leaves the app, and when the returned function is called. */
 export function startAutoLock(appLifecycle: AppLifecycle): () => void {
-  const unsubscribe = appLifecycle.subscribe((state) => {
-    // Android shows pickers and share sheets as other activities; iOS shows them inside the app.
-    const isBehindSystemUi = Platform.OS === 'android' && openSystemUiCount > 0
-    if (state === 'background' && !isBehindSystemUi) lockVault()
-    else lockIfInactive()
-  })
+  const unsubscribe = appLifecycle.subscribe((state) =>
+    state === 'background' ? lockVault() : lockIfInactive(),
+  )
   return () => {
     unsubscribe()
     lockVault()

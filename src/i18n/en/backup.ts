@@ -57,6 +57,7 @@ export const backup = {
   failedCount_other: '{{count, number}} items couldn’t be backed up.',
   review: 'Review',
   onThisPhone: 'On this phone',
+  maximumSize: 'Up to {{size}}',
   safeCount_one: '{{count, number}} item is safe in your drive',
   safeCount_other: '{{count, number}} items are safe in your drive',
   unprotectedCount_one: '{{count, number}} item you deleted from your drive is only on this phone.',
@@ -146,6 +147,8 @@ export const backup = {
       '{{count, number}} item stays: the backup lacks its edits, burst or location.',
     partialCount_other:
       '{{count, number}} items stay: the backup lacks their edits, bursts or location.',
+    cloudOnlyCount_one: '{{count, number}} item is only in iCloud and uses no space here.',
+    cloudOnlyCount_other: '{{count, number}} items are only in iCloud and use no space here.',
     action: 'Free up {{size}}',
     confirmTitle_one: 'Remove {{count, number}} item from this phone?',
     confirmTitle_other: 'Remove {{count, number}} items from this phone?',

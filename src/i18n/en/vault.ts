@@ -8,11 +8,14 @@ export const vault = {
   unreadableFile: 'Unreadable file',
   offline: 'The vault needs a connection to check your PIN.',
   showFiles: 'Go to Files',
-  lockedWhilePicking:
-    'The vault locked while you were choosing. Unlock it and add the files again.',
-  unencrypted_one: '{{count}} file isn’t encrypted yet. Unlock the vault to finish adding it.',
-  unencrypted_other:
-    '{{count}} files aren’t encrypted yet. Unlock the vault to finish adding them.',
+  reminders: {
+    waiting_one: 'Unlock to add {{count}} file. It won’t be added if you leave Dialpost.',
+    waiting_other: 'Unlock to add {{count}} files. They won’t be added if you leave Dialpost.',
+    notAdded_one: '{{count}} file wasn’t added before the vault locked. Unlock to see which.',
+    notAdded_other: '{{count}} files weren’t added before the vault locked. Unlock to see which.',
+    moving_one: 'Unlock to finish moving {{count}} file from your drive.',
+    moving_other: 'Unlock to finish moving {{count}} files from your drive.',
+  },
   setUp: {
     title: 'A vault for private files',
     message: 'Files and their names are encrypted on this phone before they’re uploaded.',
@@ -64,7 +67,7 @@ export const vault = {
     expired: 'Your PIN or biometrics changed. Enter your PIN.',
   },
   stages: {
-    encrypting: 'Encrypting',
+    encrypting: 'Encrypting · Keep Dialpost open',
     uploading: 'Uploading',
     waitingForNetwork: 'Encrypted · Waiting for a connection',
     verifying: 'Checking the vault’s copy',
@@ -95,6 +98,7 @@ export const vault = {
     newerFormat: 'Update Dialpost to open this.',
     copyMismatch: 'The encrypted copy didn’t match. Your original is unchanged.',
     interrupted: 'This was interrupted. Try again.',
+    sourceDeleted: 'Not added: the vault locked. Add it again.',
     vaultGone: 'The vault was reset on another device.',
     pinChangeUnconfirmed: 'Couldn’t confirm the change. Remember both PINs: either may apply.',
     vaultExists: 'You already set up a vault on another device.',

@@ -10,8 +10,11 @@ export const vault: Translation<'vault'> = {
   unreadableFile: '无法读取的文件',
   offline: '保险箱需要联网才能验证密码。',
   showFiles: '查看其他文件',
-  lockedWhilePicking: '选择文件时保险箱已锁定，请解锁后重新添加。',
-  unencrypted_other: '有 {{count}} 个文件尚未加密，解锁保险箱后继续添加。',
+  reminders: {
+    waiting_other: '解锁后即可添加 {{count}} 个文件。离开 Dialpost 将取消添加。',
+    notAdded_other: '保险箱锁定时，有 {{count}} 个文件还未添加。解锁后可查看。',
+    moving_other: '解锁后继续从云盘移入 {{count}} 个文件。',
+  },
   setUp: {
     title: '把私密文件放进保险箱',
     message: '文件和文件名会先加密，再上传。',
@@ -55,7 +58,7 @@ export const vault: Translation<'vault'> = {
     expired: '密码或生物识别信息已更改，请输入密码。',
   },
   stages: {
-    encrypting: '正在加密',
+    encrypting: '正在加密 · 请勿离开 Dialpost',
     uploading: '正在上传',
     waitingForNetwork: '已加密 · 等待网络连接',
     verifying: '正在校验保险箱中的副本',
@@ -81,6 +84,7 @@ export const vault: Translation<'vault'> = {
     newerFormat: '请更新 Dialpost 后再打开。',
     copyMismatch: '加密副本校验未通过，原文件未受影响。',
     interrupted: '操作已中断，请重试。',
+    sourceDeleted: '保险箱已锁定，未能添加。请重新添加。',
     vaultGone: '保险箱已在另一台设备上重置。',
     pinChangeUnconfirmed: '无法确认是否已修改。请记住新旧两个密码。',
     vaultExists: '你已在另一台设备上设置了保险箱。',

@@ -1,13 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import AsyncStorage from '@react-native-async-storage/async-storage'
 
 import { type FileSource, listTimeline } from '@/api/generated'
 
 import { useAddressBookState } from '../../../dev/stand-ins/address-book'
 import { usePhotoLibraryState } from '../../../dev/stand-ins/photo-library'
 import type { TestUser } from '../../support/test-server'
-import { launchSignedIn } from './app'
+import { closeApp, launchSignedIn, services } from './app'
+import { pressControl, waitUntilShown } from './screen'
 
 export const BACKUP_LOCATION = '/drive?segment=backup'
+
+export const PHOTOS = 'Photos and videos'
 
 beforeEach(() => {
   usePhotoLibraryState.setState(usePhotoLibraryState.getInitialState(), true)
@@ -15,7 +18,7 @@ beforeEach(() => {
 })
 
 export async function toggleSwitch(name: string) {
-  fireEvent.press(await screen.findByRole('switch', { name }))
+  await pressControl('switch', name)
 }
 
 /** Signs in on the Backup segment, and turns on the job with that title. */
@@ -26,7 +29,7 @@ export async function startJob(title: string, user?: TestUser) {
 }
 
 export async function waitUntilUpToDate() {
-  await screen.findByText('Backup is up to date')
+  await waitUntilShown('Backup is up to date')
 }
 
 export async function listBackedUpFiles({ client }: TestUser, source: FileSource = 'backup_photo') {
@@ -42,4 +45,27 @@ export function listPhonePhotos() {
     .getState()
     .photos.map(({ name }) => name)
     .sort()
+}
+
+export async function uninstallApp() {
+  await closeApp()
+  await AsyncStorage.clear()
+}
+
+/** Records the path of each upload request, and calls `onRequest` with it first. */
+export function recordUploads(onRequest?: (path: string) => void) {
+  const paths: string[] = []
+  const { network } = services
+  services.network = {
+    ...network,
+    fetch: (input, init) => {
+      const path = new URL(input instanceof Request ? input.url : input).pathname
+      if (path.includes('/parts/')) {
+        paths.push(path)
+        onRequest?.(path)
+      }
+      return network.fetch(input, init)
+    },
+  }
+  return paths
 }

@@ -2,33 +2,34 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { listFiles } from '@/api/generated'
 import type { AppLifecycleState } from '@/device/app-lifecycle'
+import { setUpVault } from '@/features/vault/vault-access'
 
 import { useDeviceState } from '../../../dev/stand-ins/device-state'
 import { type ChosenFile, setNextPickedFiles } from '../../../dev/stand-ins/file-pickers'
 import type { TestUser } from '../../support/test-server'
-import { launchSignedIn, pressButton } from './app'
+import { launchSignedIn, services } from './app'
+import { pressButton, waitUntilShown } from './screen'
 
 export const VAULT_LOCATION = '/drive?segment=vault'
 export const PIN = '135790'
+export const passport = { name: 'Passport.txt', mime: 'text/plain', content: 'number E12345678' }
 
 export async function enterPin(title: string, pin: string) {
-  await screen.findByText(title)
-  await screen.findByLabelText('0 of 6 digits entered')
+  await waitUntilShown(title)
+  await waitUntilShown(() => screen.queryByLabelText('0 of 6 digits entered'))
   for (const digit of pin) await pressButton(digit)
 }
 
 export async function unlockVault(pin = PIN) {
   await enterPin('Enter your vault PIN', pin)
-  await screen.findByRole('button', { name: 'Lock vault' })
+  await waitUntilShown(() => screen.queryByLabelText('Lock vault'))
 }
 
 /** Launches the app for a new user, whose vault is set up and unlocked. */
 export async function launchWithVault() {
   const user = await launchSignedIn({ location: VAULT_LOCATION })
-  await pressButton('I understand, choose a PIN')
-  await enterPin('Choose a vault PIN', PIN)
-  await enterPin('Enter the PIN again', PIN)
-  await screen.findByText('Your vault is empty')
+  await setUpVault(services, PIN)
+  await waitUntilShown('Your vault is empty')
   return user
 }
 
@@ -40,7 +41,7 @@ export async function pickIntoVault(file: ChosenFile) {
 
 export async function addToVault(file: ChosenFile) {
   await pickIntoVault(file)
-  await screen.findByRole('button', { name: `More for ${file.name}` })
+  await waitUntilShown(() => screen.queryByLabelText(`More for ${file.name}`))
 }
 
 export async function chooseVaultSetting(name: string | RegExp) {
@@ -58,4 +59,12 @@ export async function waitForVaultFileCount(user: TestUser, expectedCount: numbe
 
 export async function setLifecycleState(lifecycleState: AppLifecycleState) {
   await act(async () => useDeviceState.setState({ lifecycleState }))
+}
+
+export async function waitForExport() {
+  return waitFor(() => {
+    const [item] = useDeviceState.getState().sharedItems
+    if (item?.kind !== 'file') throw new Error('no file was shared')
+    return { name: item.name, content: Buffer.from(item.bytes).toString() }
+  })
 }
