@@ -33,6 +33,9 @@ function createProject(platform, testMatch) {
 const acceptanceTests = '<rootDir>/tests/acceptance/**/*.test.ts?(x)'
 
 module.exports = {
+  globalSetup: './tests/jest/global-setup.ts',
+  // The default leaves one core free, but an acceptance test often waits for its server or a timer.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   // A worker keeps about 200 MB of each acceptance file that it has run.
   workerIdleMemoryLimit: '1GB',

@@ -11,10 +11,9 @@ import { startRuntime, startSession } from '@/session/session-lifecycle'
 
 import { useDeviceState } from '../../../dev/stand-ins/device-state'
 import { createStandInServices } from '../../../dev/stand-ins/services'
-import { buildDevServer } from '../../support/server-process'
 import { TestServer, type TestUser } from '../../support/test-server'
 
-const BUILD_TIMEOUT_MS = 600_000
+const SETUP_TIMEOUT_MS = 600_000
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 }
 
 /** Each test file has a server and a database of its own. */
@@ -31,12 +30,11 @@ let unmountApp: (() => void) | undefined
 configure({ asyncUtilTimeout: 20_000 })
 
 beforeAll(async () => {
-  await buildDevServer()
   await server.start(serverSettings)
   // Routes load on first use; loading them here keeps compilation out of the tests' timeouts.
   const routes = getMockContext('./app')
   routes.keys().forEach(routes)
-}, BUILD_TIMEOUT_MS)
+}, SETUP_TIMEOUT_MS)
 
 afterAll(() => server.stop())
 
@@ -47,6 +45,8 @@ beforeEach(async () => {
   await AsyncStorage.clear()
   useDeviceState.setState(useDeviceState.getInitialState(), true)
   services = createStandInServices()
+  // The stand-in is one object for all tests, and a test may spy on it.
+  services.network = { ...services.network }
 })
 
 afterEach(closeApp)
@@ -80,6 +80,14 @@ export async function launchSignedIn(options: { user?: TestUser; location?: stri
   stopRuntime()
   await launchApp(options.location)
   return user
+}
+
+/** Answers the app's requests as a proxy does while the server is down. Returns a function that ends it. */
+export function startServerOutage() {
+  const fetchSpy = jest
+    .spyOn(services.network, 'fetch')
+    .mockImplementation(async () => new Response('Bad Gateway', { status: 502 }))
+  return () => fetchSpy.mockRestore()
 }
 
 export async function setNetwork(networkType: NetworkType) {
