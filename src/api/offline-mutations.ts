@@ -5,13 +5,14 @@ import { getBackoffDelayMs } from '@/lib/backoff'
 import { isTransientError } from './api-error'
 import type { EventTopic } from './generated'
 import * as sdk from './generated/sdk.gen'
+import { invalidateUnlessEventArrives } from './live-events'
 import {
   listPendingMutations,
   type PendingMutation,
   pendingMutations,
   type Sdk,
 } from './pending-mutations'
-import { invalidateTopic, queryClient } from './query-client'
+import { queryClient } from './query-client'
 import { hasTopic } from './query-topics'
 
 interface OfflineMutation<Operation extends keyof Sdk> {
@@ -67,7 +68,7 @@ export function startMutationQueue(onRefused: (error: unknown) => void): () => v
     failureCount = 0
     if (error) onRefused(error)
     void pendingMutations.removeRecord(String(mutation.sequenceNumber))
-    mutation.topics.forEach((topic) => void invalidateTopic(topic))
+    mutation.topics.forEach(invalidateUnlessEventArrives)
   }
 
   const unsubscribeFromQueue = pendingMutations.useRecords.subscribe(() => void sendNextMutation())

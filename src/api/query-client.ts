@@ -1,9 +1,20 @@
-import { type Query, QueryClient } from '@tanstack/react-query'
+import { type Query, QueryClient, type QueryKey } from '@tanstack/react-query'
 
 import { isTransientError } from './api-error'
 import type { EventTopic } from './generated'
 import { canRefetchQuery } from './pending-mutations'
 import { hasTopic } from './query-topics'
+
+let isRefetchDeferred = false
+
+/** While set, mounting, focus and reconnection do not refetch a query that has data. */
+export function setIsRefetchDeferred(isDeferred: boolean): void {
+  isRefetchDeferred = isDeferred
+}
+
+function shouldRefetchQuery(query: { queryKey: QueryKey }): boolean {
+  return !isRefetchDeferred && canRefetchQuery(query)
+}
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -13,9 +24,9 @@ export const queryClient = new QueryClient({
       // query-persistence.ts bounds the cache.
       gcTime: Infinity,
       retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
-      refetchOnMount: canRefetchQuery,
-      refetchOnReconnect: canRefetchQuery,
-      refetchOnWindowFocus: canRefetchQuery,
+      refetchOnMount: shouldRefetchQuery,
+      refetchOnReconnect: shouldRefetchQuery,
+      refetchOnWindowFocus: shouldRefetchQuery,
     },
     // A mutation that must wait for the network goes through `enqueueMutation`.
     mutations: { networkMode: 'always', gcTime: 0 },
@@ -32,4 +43,9 @@ export async function invalidateTopic(topic: EventTopic): Promise<void> {
     .filter((query) => query.state.data === undefined)
   await queryClient.invalidateQueries({ predicate })
   await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) })
+}
+
+export function refetchStaleQueries(): Promise<void> {
+  const filters = { type: 'active', stale: true, predicate: canRefetchQuery } as const
+  return queryClient.refetchQueries(filters, { cancelRefetch: false })
 }
