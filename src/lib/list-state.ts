@@ -42,3 +42,8 @@ export function getListState(query: ListQuery): ListState {
     },
   }
 }
+
+/** Rows from the device show even while the server's rows are unavailable. */
+export function markReadyIfRowsExist(state: ListState, rowCount: number): ListState {
+  return rowCount > 0 ? { ...state, status: 'ready' } : state
+}

@@ -8,6 +8,12 @@ export function foldText(text: string): string {
   return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase()
 }
 
+export function containsAllWords(text: string, query: string): boolean {
+  const foldedText = foldText(text)
+  const words = foldText(query).split(/\s+/)
+  return words.every((word) => foldedText.includes(word))
+}
+
 /** Splits `text` into runs that do and do not match a word of `query`, compared after folding. */
 export function splitByMatches(text: string, query: string): TextSegment[] {
   const terms = foldText(query).match(/[\p{L}\p{N}]+/gu) ?? []

@@ -4,6 +4,7 @@ import { AccountCacheWorker } from '@/features/accounts/AccountCacheWorker'
 import { AlertWorker } from '@/features/alerts/AlertWorker'
 import { BackupWorker } from '@/features/backup/BackupWorker'
 import { SignInNoticeWorker } from '@/features/devices/SignInNoticeWorker'
+import { InboxPrefetchWorker } from '@/features/inbox/InboxPrefetchWorker'
 import { NotesWorker } from '@/features/notes/NotesWorker'
 import { OutboxWorker } from '@/features/outbox/OutboxWorker'
 import { SupportWorker } from '@/features/support/SupportWorker'
@@ -18,6 +19,7 @@ export function BackgroundWorkers(): ReactElement {
     <>
       <SyncWorker />
       <AccountCacheWorker />
+      <InboxPrefetchWorker />
       <AlertWorker />
       <SignInNoticeWorker />
       <SupportWorker />

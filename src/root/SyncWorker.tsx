@@ -1,4 +1,4 @@
-import { useEffect } from 'react'
+import { useEffect, useLayoutEffect } from 'react'
 
 import { getErrorMessage } from '@/api/error-message'
 import { startLiveEvents } from '@/api/live-events'
@@ -8,6 +8,7 @@ import { showToast } from '@/components/ui/toast-store'
 import { i18n } from '@/i18n/i18n'
 import { useReportUnsentWork } from '@/session/unsent-work'
 import { useCurrentUser } from '@/session/use-current-user'
+import { countRecords } from '@/storage/record-store'
 
 function showRefusal(error: unknown): void {
   showToast({ message: i18n.t('app:changeRefused', { reason: getErrorMessage(error) }) })
@@ -17,9 +18,9 @@ function showRefusal(error: unknown): void {
 export function SyncWorker(): null {
   // An observed query is never evicted, so the user is always cached.
   useCurrentUser()
-  useEffect(() => startLiveEvents(), [])
+  // A layout effect runs before any query mounts, so the queries' refetches can be deferred.
+  useLayoutEffect(() => startLiveEvents(), [])
   useEffect(() => startMutationQueue(showRefusal), [])
-  const pendingCount = pendingMutations.useRecords((records) => Object.keys(records).length)
-  useReportUnsentWork('mutations', pendingCount)
+  useReportUnsentWork('mutations', pendingMutations.useRecords(countRecords))
   return null
 }

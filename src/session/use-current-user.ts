@@ -7,3 +7,7 @@ import { getMeOptions } from '@/api/generated/@tanstack/react-query.gen'
 export function useCurrentUser(): User | undefined {
   return useQuery(getMeOptions()).data
 }
+
+export function useIsAiBetaMember(): boolean {
+  return useCurrentUser()?.aiBeta === 'active'
+}

@@ -10,6 +10,10 @@ export interface RecordStore<Value> {
   removeRecord: (id: string) => Promise<void>
 }
 
+export function countRecords(records: object): number {
+  return Object.keys(records).length
+}
+
 /** Creates a collection of the signed-in user that is saved as one JSON entry per record. */
 export function createRecordStore<Value>(name: string): RecordStore<Value> {
   const prefix = `record/${name}/`

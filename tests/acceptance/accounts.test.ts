@@ -2,12 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { router } from 'expo-router'
 
-import { addAccount, listAccounts, removeAccount } from '@/api/generated'
+import { addAccount, listAccounts, removeAccount, searchMails } from '@/api/generated'
 import { suggestValues, toAccountConnection } from '@/features/accounts/connection-model'
 
 import type { TestUser } from '../support/test-server'
 import { launchSignedIn, server, setNetwork } from './support/app'
-import { runRowAction } from './support/mail'
+import { pressMailRow, runRowAction, waitForCachedBody } from './support/mail'
 import { pressButton, typeText, waitUntilGone, waitUntilShown } from './support/screen'
 
 const providerPassword = 'dialpost-dev'
@@ -118,6 +118,22 @@ it('has the new mail of an account that was not selected when the phone went off
   await pressButton(/^Switch to .*@dialpost\.example/)
 
   await waitUntilShown('Just arrived')
+})
+
+it('opens a mail offline in an account that was never selected', async () => {
+  const { user, accountId } = await launchWithTwoAccounts()
+  const id = await waitFor(async () => {
+    const { data } = await searchMails({ client: user.client, query: { accountId } })
+    return data.items.find(({ subject }) => subject === providerSubject)!.id
+  })
+  await waitForCachedBody(id)
+  await setNetwork('offline')
+  await pressButton(/^Switch to .*@post\.example/)
+
+  await pressMailRow(providerSubject)
+
+  await waitUntilShown(() => screen.queryByRole('heading', { name: providerSubject }))
+  await waitUntilShown(/which ones you would like printed/)
 })
 
 it('deletes the device’s copy of the mail of a removed account', async () => {

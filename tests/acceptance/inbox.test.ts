@@ -3,7 +3,7 @@ import { screen, waitFor, within } from '@testing-library/react-native'
 import { listPendingMutations } from '@/api/pending-mutations'
 
 import { useDeviceState } from '../../dev/stand-ins/device-state'
-import { launchSignedIn, restartApp, server, setNetwork } from './support/app'
+import { launchSignedIn, restartApp, server, setNetwork, startServerOutage } from './support/app'
 import {
   launchWithMails,
   pressMailRow,
@@ -138,6 +138,32 @@ describe('search', () => {
     await typeText('Search mail', 'invoice')
 
     await waitUntilShown('No results')
+  })
+})
+
+describe('while the server is down', () => {
+  it('searches the cached mail', async () => {
+    await launchWithMails({ subject: 'Plan' }, { subject: 'Budget' })
+    startServerOutage()
+
+    await typeText('Search mail', 'plan')
+
+    await waitUntilShown(/Searching only mail saved on this device/)
+    await waitUntilGone('Budget')
+    await waitForMailRow('Plan')
+  })
+
+  it('searches the server again once it answers', async () => {
+    await launchWithMails({ subject: 'Plan', text: `${'Figures follow. '.repeat(20)}Appendix` })
+    const endOutage = startServerOutage()
+    await typeText('Search mail', 'appen')
+    await waitUntilShown('No results')
+    endOutage()
+
+    await typeText('Search mail', 'appendix')
+
+    await waitUntilGone(/Searching only mail saved on this device/)
+    await waitForMailRow('Plan')
   })
 })
 

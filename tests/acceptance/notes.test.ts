@@ -6,10 +6,11 @@ import { getCachedNote } from '@/features/notes/note-queries'
 
 import { useDeviceState } from '../../dev/stand-ins/device-state'
 import { setNextPickedFiles } from '../../dev/stand-ins/file-pickers'
-import { launchSignedIn, restartApp, server, setNetwork } from './support/app'
+import { launchSignedIn, restartApp, server, setNetwork, startServerOutage } from './support/app'
 import { saveOnOtherDevice, waitForServerNotes } from './support/notes'
 import {
   pressButton,
+  pressControl,
   typeText,
   waitForFieldValue,
   waitUntilGone,
@@ -129,6 +130,31 @@ it.each(['wifi', 'offline'] as const)('searches the text of notes on %s', async 
 
   await waitUntilGone('Shopping')
   await screen.findByRole('button', { name: /^Lease/ })
+})
+
+it('searches the cached notes while the server is down', async () => {
+  const { user } = await launchWithNote()
+  await saveOnOtherDevice(user, { title: 'Lease', body: 'Ask the landlord' })
+  await waitUntilShown('Lease')
+  startServerOutage()
+
+  await typeText('Search notes', 'LANDLORD')
+
+  await waitUntilShown(/^Can’t reach Dialpost/)
+  await waitUntilGone('Shopping')
+  await waitUntilShown('Lease')
+})
+
+it('warns at sign-out about a deletion that the server lacks', async () => {
+  await launchWithNote()
+  await setNetwork('offline')
+  await pressButton(/^Shopping/)
+  await pressButton('Delete note')
+  await pressControl('tab', 'Me')
+
+  await pressButton('Sign out')
+
+  await waitUntilShown(/^1 item exists only on this device/)
 })
 
 it('shares a note as text', async () => {

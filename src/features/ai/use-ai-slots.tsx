@@ -2,7 +2,7 @@ import { useState } from 'react'
 
 import type { ComposerViewProps } from '@/features/composer/ComposerView'
 import type { ReaderViewProps } from '@/features/reader/ReaderView'
-import { useCurrentUser } from '@/session/use-current-user'
+import { useIsAiBetaMember } from '@/session/use-current-user'
 
 import type { WriteRequest } from './ai-model'
 import { AiReplyContainer } from './AiReplyContainer'
@@ -10,12 +10,8 @@ import { AiSummaryContainer } from './AiSummaryContainer'
 import { AiWriteContainer } from './AiWriteContainer'
 import { AiWriteButton } from './AiWriteView'
 
-function useIsAiMember(): boolean {
-  return useCurrentUser()?.aiBeta === 'active'
-}
-
 export function useReaderAiSlots(mailId: string): Pick<ReaderViewProps, 'panel' | 'replyAction'> {
-  const isMember = useIsAiMember()
+  const isMember = useIsAiBetaMember()
   if (!isMember) return {}
   return {
     panel: <AiSummaryContainer mailId={mailId} />,
@@ -26,7 +22,7 @@ export function useReaderAiSlots(mailId: string): Pick<ReaderViewProps, 'panel' 
 export function useComposerAiSlots(
   insertText: (text: string) => void,
 ): Pick<ComposerViewProps, 'panel' | 'toolbarButton'> {
-  const isMember = useIsAiMember()
+  const isMember = useIsAiBetaMember()
   const [isOpen, setIsOpen] = useState(false)
   // Held here, so that closing the panel does not lose the prompt.
   const [request, setRequest] = useState<WriteRequest>({ prompt: '', tone: 'friendly' })

@@ -9,7 +9,6 @@ import { EmptyState } from '@/components/ui/states'
 import { showToast } from '@/components/ui/toast-store'
 import { useServices } from '@/device/services'
 import { UploadStatusContainer } from '@/features/uploads/UploadStatusContainer'
-import { useDebouncedValue } from '@/lib/use-debounced-value'
 import { useScreenBackHandler } from '@/lib/use-screen-back-handler'
 import { useSelection } from '@/lib/use-selection'
 
@@ -44,8 +43,7 @@ export function FileBrowserContainer({
   )
   const location = { groupId: group?.id, parentId: folderId }
   const [searchText, setSearchText] = useState<string | null>(null)
-  const debouncedText = useDebouncedValue(searchText?.trim() ?? '')
-  const query = searchText ? debouncedText : ''
+  const query = searchText?.trim() ?? ''
   const listing = useFileListing(query ? { groupId: group?.id, q: query } : location)
   const selection = useSelection(listing.files, `${folderId}/${query}`)
   const commands = useFileCommands(location, rootName, selection.toggle)

@@ -4,11 +4,12 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
 
-import type { DriveFile, DriveFilePage } from '@/api/generated'
+import type { DriveFile } from '@/api/generated'
 import {
   emptyTrashMutation,
   listTrashInfiniteOptions,
 } from '@/api/generated/@tanstack/react-query.gen'
+import { cursorPagination, joinPages } from '@/api/pagination'
 import { invalidateTopic } from '@/api/query-client'
 import { confirmAction, showActionSheet } from '@/components/ui/dialogs'
 import { showToast } from '@/components/ui/toast-store'
@@ -18,7 +19,6 @@ import { getListState } from '@/lib/list-state'
 import { showDriveError } from './drive-commands'
 import { getFileLabel } from './drive-model'
 import { purgeFiles, restoreFiles } from './drive-mutations'
-import { joinPages } from './drive-queries'
 import { TrashView } from './TrashView'
 
 const t = i18n.getFixedT(null, 'drive')
@@ -56,8 +56,7 @@ function showTrashedFileMenu(file: DriveFile): void {
 export function TrashContainer({ groupId }: { groupId?: string }): ReactElement {
   const trash = useInfiniteQuery({
     ...listTrashInfiniteOptions({ query: { groupId } }),
-    initialPageParam: {},
-    getNextPageParam: (page: DriveFilePage) => page.nextCursor,
+    ...cursorPagination,
     select: joinPages,
   })
   // It is never queued offline: sent later, it would also delete files that the user has not seen.

@@ -44,7 +44,7 @@ function isListedIn(file: DriveFile, query: ListingQuery): boolean {
 }
 
 /** Shows `files` in the cached listing of their folder, and in no other folder. */
-function placeFiles(queryClient: QueryClient, files: DriveFile[]): void {
+function relistFiles(queryClient: QueryClient, files: DriveFile[]): void {
   const removeFiles = excludeFiles(files)
   updateListings(queryClient, 'listFiles', (items, query, pageIndex) => {
     if (query.q) return items
@@ -91,7 +91,7 @@ export function createFolder(name: string, location: FileLocation): void {
     options: { body: { ...location, id: folder.id, name } },
     topics: ['files'],
     updateCache: (queryClient) => {
-      placeFiles(queryClient, [folder])
+      relistFiles(queryClient, [folder])
       // The folder opens, empty, before the server knows it.
       const query = { ...location, parentId: folder.id, ...useDrivePreferences.getState().sorting }
       const emptyListing: Listing = { pages: [{ items: [] }], pageParams: [{}] }
@@ -114,7 +114,7 @@ export function renameFile({ id }: DriveFile, name: string): void {
 
 export function moveFiles(files: DriveFile[], parentId: string | undefined): void {
   const movedFiles = files.map((file) => ({ ...file, parentId }))
-  enqueueForFiles('moveFiles', files, (queryClient) => placeFiles(queryClient, movedFiles), {
+  enqueueForFiles('moveFiles', files, (queryClient) => relistFiles(queryClient, movedFiles), {
     parentId,
   })
 }
@@ -138,7 +138,7 @@ export function trashFiles(files: DriveFile[]): void {
 export function restoreFiles(files: DriveFile[]): void {
   enqueueForFiles('restoreFiles', files, (queryClient) => {
     updateListings(queryClient, 'listTrash', excludeFiles(files))
-    placeFiles(
+    relistFiles(
       queryClient,
       files.map((file) => ({ ...file, deletedAt: undefined })),
     )

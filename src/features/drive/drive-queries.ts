@@ -1,19 +1,15 @@
-import {
-  type InfiniteData,
-  keepPreviousData,
-  useInfiniteQuery,
-  useQuery,
-} from '@tanstack/react-query'
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { getErrorCode } from '@/api/api-error'
 import { getAuthorizedSource } from '@/api/client'
-import type { DriveFile, DriveFilePage, ListFilesData } from '@/api/generated'
+import type { DriveFile, ListFilesData } from '@/api/generated'
 import {
   getFileDetailsOptions,
   listFilesInfiniteOptions,
 } from '@/api/generated/@tanstack/react-query.gen'
+import { cursorPagination, joinPages } from '@/api/pagination'
 import type { ContentSource } from '@/device/file-storage'
 import { getListState, type ListState } from '@/lib/list-state'
 
@@ -30,16 +26,13 @@ interface FileListing {
   hasNextPage: boolean
 }
 
-export function joinPages({ pages }: InfiniteData<DriveFilePage>): DriveFile[] {
-  return pages.flatMap(({ items }) => items)
-}
+export { joinPages }
 
 export function useFileListing(query: ListingQuery): FileListing {
   const sorting = useDrivePreferences((preferences) => preferences.sorting)
   const listing = useInfiniteQuery({
     ...listFilesInfiniteOptions({ query: { ...query, ...sorting } }),
-    initialPageParam: {},
-    getNextPageParam: (page: DriveFilePage) => page.nextCursor,
+    ...cursorPagination,
     select: joinPages,
     // While a search loads, the rows of the previous text stay in place.
     placeholderData: query.q ? keepPreviousData : undefined,

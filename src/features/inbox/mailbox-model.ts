@@ -64,15 +64,6 @@ export function getMailboxName(t: TFunction<'mail'>, { role, folder }: Mailbox):
   return role === 'starred' ? t('starred') : getFolderName(t, { role, name: folder?.name ?? '' })
 }
 
-/** Rows from the device show even while the server's rows are unavailable. */
-export function replaceRows(list: MailList, mails: MailSummary[]): MailList {
-  return {
-    ...list,
-    mails,
-    state: mails.length > 0 ? { ...list.state, status: 'ready' } : list.state,
-  }
-}
-
 /** Names a row's account by its domain, or by its address if another account shares the domain. */
 export function getAccountTag(accountId: string, accounts: Account[]): string | undefined {
   const address = accounts.find(({ id }) => id === accountId)?.address

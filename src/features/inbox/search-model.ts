@@ -1,7 +1,7 @@
 import type { MailSummary } from '@/api/generated'
 import type { SearchParameters } from '@/features/mail/mail-list-query'
 import { compareNewestFirst } from '@/features/mail/mail-pages'
-import { foldText } from '@/lib/text-match'
+import { containsAllWords } from '@/lib/text-match'
 
 /** The API's limit on the length of `q`. */
 export const MAX_QUERY_LENGTH = 256
@@ -31,7 +31,6 @@ export function searchCachedMails(
   mails: MailSummary[],
   parameters: SearchParameters,
 ): MailSummary[] {
-  const terms = foldText(parameters.q ?? '').split(/\s+/)
   const passesFilters = (mail: MailSummary): boolean =>
     mail.accountId === (parameters.accountId ?? mail.accountId) &&
     !(parameters.unread && mail.read) &&
@@ -39,8 +38,8 @@ export function searchCachedMails(
     !(parameters.hasAttachments && !mail.hasAttachments)
   const hasTerms = ({ from, fromName, to, subject, snippet }: MailSummary): boolean => {
     const recipients = to.flatMap(({ name, address }) => [name, address])
-    const text = foldText([from, fromName, ...recipients, subject, snippet].join(' '))
-    return terms.every((term) => text.includes(term))
+    const text = [from, fromName, ...recipients, subject, snippet].join(' ')
+    return containsAllWords(text, parameters.q ?? '')
   }
   return mails.filter((mail) => passesFilters(mail) && hasTerms(mail)).sort(compareNewestFirst)
 }

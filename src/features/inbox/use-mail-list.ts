@@ -7,8 +7,8 @@ import {
 } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
-import { useIsOnline } from '@/api/connectivity'
 import type { MailPage } from '@/api/generated'
+import { useIsUnreachable } from '@/api/use-is-unreachable'
 import { listCachedMails } from '@/features/mail/mail-cache'
 import {
   fetchMailPage,
@@ -18,7 +18,7 @@ import {
   type MailSource,
 } from '@/features/mail/mail-list-query'
 import { listPagedMails } from '@/features/mail/mail-pages'
-import { getListState } from '@/lib/list-state'
+import { getListState, type ListState } from '@/lib/list-state'
 
 import type { MailList } from './mailbox-model'
 import { searchCachedMails } from './search-model'
@@ -43,7 +43,6 @@ function hasGapAfterFirstPage(data: MailListData | undefined): boolean {
 /** Loads the rows of `source`. It stays in the loading state while `source` is undefined. */
 export function useMailList(requestedSource: MailSource | undefined): MailList {
   const queryClient = useQueryClient()
-  const isOnline = useIsOnline()
   const source = requestedSource ?? { kind: 'folder', folderId: '' }
   const isSearch = source.kind === 'search'
   const query = useInfiniteQuery({
@@ -51,6 +50,7 @@ export function useMailList(requestedSource: MailSource | undefined): MailList {
     enabled: requestedSource !== undefined,
     placeholderData: isSearch ? keepPreviousData : undefined,
   })
+  const isUnreachable = useIsUnreachable(query)
 
   const { refetch } = query
   const hasGap = hasGapAfterFirstPage(query.data)
@@ -66,9 +66,10 @@ export function useMailList(requestedSource: MailSource | undefined): MailList {
   )
 
   const identity = { key: sourceJson, query: isSearch ? source.parameters.q : undefined }
-  if (isSearch && !isOnline) {
+  if (isSearch && isUnreachable) {
     const mails = searchCachedMails(listCachedMails(queryClient), source.parameters)
-    return { ...identity, mails, state: { status: 'ready' }, isOfflineSearch: true }
+    const state: ListState = { status: 'ready', isPaused: query.isPaused, onRefresh: refetch }
+    return { ...identity, mails, state, isOfflineSearch: true }
   }
   return { ...identity, mails: listPagedMails(query.data?.pages ?? []), state: getListState(query) }
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react'
 
 import type { MailSource } from '@/features/mail/mail-list-query'
-import { useDebouncedValue } from '@/lib/use-debounced-value'
 import { useScreenBackHandler } from '@/lib/use-screen-back-handler'
 
 import { type Search, toSearchParameters } from './search-model'
@@ -16,14 +15,14 @@ interface MailSearch {
 /** `accountId` limits the search to one account; undefined searches all. */
 export function useMailSearch(accountId: string | undefined): MailSearch {
   const [search, setSearch] = useState<Search>()
-  const text = useDebouncedValue(search?.text.trim() ?? '')
   useScreenBackHandler(search !== undefined, () => setSearch(undefined))
 
-  const hasCriteria = search !== undefined && (text !== '' || search.filters.length > 0)
+  const hasCriteria =
+    search !== undefined && (search.text.trim() !== '' || search.filters.length > 0)
   return {
     search,
     searchSource: hasCriteria
-      ? { kind: 'search', parameters: toSearchParameters({ ...search, text }, accountId) }
+      ? { kind: 'search', parameters: toSearchParameters(search, accountId) }
       : undefined,
     setSearch,
   }

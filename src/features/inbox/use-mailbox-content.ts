@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next'
 import type { Folder } from '@/api/generated'
 import { getFolderName } from '@/features/mail/mail-labels'
 import { useRowsWithLocalDrafts } from '@/features/outbox/draft-rows'
+import { markReadyIfRowsExist } from '@/lib/list-state'
 
 import { useAccountSelection } from './account-selection'
 import type { InboxToolbarProps } from './InboxToolbar'
 import type { InboxViewProps } from './InboxView'
-import { getAccountTag, replaceRows } from './mailbox-model'
+import { getAccountTag } from './mailbox-model'
 import { useMailList } from './use-mail-list'
-import { useMailPrefetch } from './use-mail-prefetch'
 import { useMailSearch } from './use-mail-search'
 import { useMailboxes } from './use-mailboxes'
 
@@ -24,18 +24,17 @@ export function useMailboxContent(folders: Folder[], checkProviders: () => void)
   const { search, searchSource, setSearch } = useMailSearch(account?.id)
   const listedMailbox = searchSource ? undefined : mailbox
   const source = searchSource ?? mailbox?.source
-  const serverList = useMailList(source)
-  const rows = useRowsWithLocalDrafts(serverList.mails, listedMailbox?.folder, folders)
-  const list = replaceRows(serverList, rows)
-  useMailPrefetch(listedMailbox?.role === 'inbox' ? rows : [], folders)
+  const list = useMailList(source)
+  const mails = useRowsWithLocalDrafts(list.mails, listedMailbox?.folder, folders)
+  const state = markReadyIfRowsExist(list.state, mails.length)
 
   // A covered list may measure zero height, which would make it page through the whole folder.
   const isFocused = useIsFocused()
-  const onEndReached = isFocused ? list.state.onEndReached : undefined
+  const onEndReached = isFocused ? state.onEndReached : undefined
 
   async function refreshMails(): Promise<void> {
     checkProviders()
-    await list.state.onRefresh?.()
+    await state.onRefresh?.()
   }
 
   return {
@@ -45,7 +44,7 @@ export function useMailboxContent(folders: Folder[], checkProviders: () => void)
     onSelectMailbox: selectMailbox,
     onChangeSearch: setSearch,
     list: source
-      ? { ...list, state: { ...list.state, onEndReached, onRefresh: refreshMails } }
+      ? { ...list, mails, state: { ...state, onEndReached, onRefresh: refreshMails } }
       : { mails: [], state: loadState },
     getMailTag: (mail) => {
       if (source?.kind === 'allInboxes') return getAccountTag(mail.accountId, accounts)

@@ -69,12 +69,9 @@ export function getMembershipTest(
   }
 }
 
-type MailListOptions = UseInfiniteQueryOptions<
-  MailPage,
-  Error,
-  InfiniteData<MailPage, string>,
-  QueryKey,
-  string
+type MailListOptions = Omit<
+  UseInfiniteQueryOptions<MailPage, Error, InfiniteData<MailPage, string>, QueryKey, string>,
+  'select'
 >
 
 /** The options of a list that holds at most `MAX_PAGE_COUNT` pages around the visible rows. */

@@ -57,11 +57,11 @@ function StoredNoteContainer(props: NoteContainerProps): ReactElement {
   const { noteId, hasBackButton, onClose, onReplace } = props
   const { note, state, isDeleted, hasUnsyncedText } = useOpenNote(noteId)
   const isRecording = useLocalRecordings(getUnfinishedRecordingId) === noteId
-  const followCopy = useEffectEvent(onReplace)
+  const openConflictCopy = useEffectEvent(onReplace)
   useEffect(
     () =>
       useLatestConflict.subscribe((conflict) => {
-        if (conflict.noteId === noteId && conflict.copyId) followCopy(conflict.copyId)
+        if (conflict.noteId === noteId && conflict.copyId) openConflictCopy(conflict.copyId)
       }),
     [noteId],
   )

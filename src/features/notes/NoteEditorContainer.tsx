@@ -4,7 +4,7 @@ import { getAuthorizedSource } from '@/api/client'
 import { useIsOnline } from '@/api/connectivity'
 import type { Note } from '@/api/generated'
 import { useAudioPlayback } from '@/features/viewer/use-audio-playback'
-import { useCurrentUser } from '@/session/use-current-user'
+import { useIsAiBetaMember } from '@/session/use-current-user'
 
 import { useLocalRecordings } from './local-recordings'
 import { deleteNoteWithUndo } from './note-deletions'
@@ -30,7 +30,7 @@ export function NoteEditorContainer({
   const { note } = viewProps
   const isOnline = useIsOnline()
   const isUploading = useLocalRecordings((recordings) => note.id in recordings)
-  const isBetaMember = useCurrentUser()?.aiBeta === 'active'
+  const isBetaMember = useIsAiBetaMember()
   const refusalMessage = useRefusalMessage(note.id)
   const commands = useNoteCommands(note)
 

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next'
 import { useIsOnline } from '@/api/connectivity'
 import { SplitView, useIsWide } from '@/components/ui/split-view'
 import { EmptyState } from '@/components/ui/states'
-import { useDebouncedValue } from '@/lib/use-debounced-value'
 
 import { getUnfinishedRecordingId, useLocalRecordings } from './local-recordings'
 import { deleteNoteWithUndo } from './note-deletions'
@@ -22,8 +21,8 @@ export function NotesTabContainer(): ReactElement {
   const isOnline = useIsOnline()
   const [selectedId, setSelectedId] = useState<string>()
   const [searchText, setSearchText] = useState('')
-  const query = useDebouncedValue(searchText.trim())
-  const { notes, state } = useNoteList(query)
+  const query = searchText.trim()
+  const { notes, state, isOfflineSearch } = useNoteList(query)
   const hasUnfinishedRecording = useLocalRecordings(getUnfinishedRecordingId) !== undefined
   const openNoteId = isWide ? selectedId : undefined
 
@@ -54,7 +53,7 @@ export function NotesTabContainer(): ReactElement {
         <NoteListView
           {...creation}
           hasUnfinishedRecording={hasUnfinishedRecording}
-          isOnline={isOnline}
+          isOnline={isOnline && !isOfflineSearch}
           notes={notes}
           onChangeSearchText={setSearchText}
           onDelete={deleteNote}

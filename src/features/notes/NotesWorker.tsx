@@ -2,26 +2,23 @@ import { useEffect } from 'react'
 
 import { useServices } from '@/device/services'
 import { useReportUnsentWork } from '@/session/unsent-work'
+import { countRecords } from '@/storage/record-store'
 
 import { useLocalRecordings } from './local-recordings'
 import { syncDeletion, useNoteDeletions } from './note-deletions'
 import { syncDraft, useNoteDrafts } from './note-drafts'
 import { syncImport, useNoteImports } from './note-imports'
-import { openRecorder } from './recorder'
+import { restoreRecorder } from './recorder'
 import { syncRecording } from './recording-sync'
 import { startSyncLoop } from './sync-loop'
 import { useNotePrefetch } from './use-note-prefetch'
-
-function countRecords(records: object): number {
-  return Object.keys(records).length
-}
 
 /** Takes this device's edits, recordings, imports and deletions to the server. */
 export function NotesWorker(): null {
   const { files, microphone } = useServices()
   useEffect(() => {
     const stopFunctions = [
-      openRecorder({ files, microphone }),
+      restoreRecorder({ files, microphone }),
       startSyncLoop(useNoteDrafts, syncDraft),
       startSyncLoop(useNoteDeletions, syncDeletion),
       startSyncLoop(useNoteImports, syncImport),
@@ -33,6 +30,8 @@ export function NotesWorker(): null {
   }, [files, microphone])
 
   useNotePrefetch()
-  useReportUnsentWork('notes', useNoteDrafts(countRecords) + useLocalRecordings(countRecords))
+  // The upload queue reports the imports.
+  const recordsByNoteId = { ...useNoteDrafts(), ...useLocalRecordings(), ...useNoteDeletions() }
+  useReportUnsentWork('notes', countRecords(recordsByNoteId))
   return null
 }

@@ -7,7 +7,7 @@ import { getTranscript, type Note, type Transcript } from '@/api/generated'
 import { promptText } from '@/components/ui/dialogs'
 import { PCM_BYTES_PER_MS } from '@/device/microphone'
 import { useServices } from '@/device/services'
-import { useCurrentUser } from '@/session/use-current-user'
+import { useIsAiBetaMember } from '@/session/use-current-user'
 
 import { useLocalRecordings } from './local-recordings'
 import { editNote } from './note-drafts'
@@ -47,7 +47,7 @@ export function RecorderContainer({ note, onBack, onClose }: RecorderContainerPr
   const { t } = useTranslation(['notes', 'common'])
   const services = useServices()
   const { pauseReason, sizeBytes, levels } = useRecorder()
-  const isBetaMember = useCurrentUser()?.aiBeta === 'active'
+  const isBetaMember = useIsAiBetaMember()
   const isOnline = useIsOnline()
   const transcript = useLiveTranscript(note.id)
   const refusalMessage = useRefusalMessage(note.id)

@@ -1,12 +1,10 @@
 import type { TFunction } from 'i18next'
 
 import type { Note, NoteListItem, Segment, Speaker } from '@/api/generated'
-import { foldText } from '@/lib/text-match'
 import type { ColorName } from '@/theme/tokens'
 
 export const MAX_TITLE_LENGTH = 200
 export const MAX_BODY_LENGTH = 200_000
-const SNIPPET_LENGTH = 200
 
 const speakerColors: ColorName[] = [
   'accentMail',
@@ -27,9 +25,6 @@ export interface NoteSummary extends Omit<NoteListItem, 'createdAt'> {
   localStatus?: LocalStatus
 }
 
-/** The fields of a row that this device knows better than the server. */
-export type SummaryOverride = Pick<NoteSummary, 'id' | 'updatedAt'> & Partial<NoteSummary>
-
 export function createBlankNote(id: string, title = ''): Note {
   const time = new Date().toISOString()
   const content = { title, body: '', speakers: [], segments: [] }
@@ -38,35 +33,6 @@ export function createBlankNote(id: string, title = ''): Note {
 
 export function isOnServer({ revision, recording }: Note): boolean {
   return revision > 0 || recording !== undefined
-}
-
-export function createSnippet(body: string): string {
-  return body.trim().slice(0, SNIPPET_LENGTH).replace(/\s+/g, ' ')
-}
-
-/** Applies `overrides` in order, adds the notes that the server lacks, and sorts by latest change. */
-export function mergeSummaries(items: NoteSummary[], overrides: SummaryOverride[]): NoteSummary[] {
-  const summaries = new Map(items.map((item) => [item.id, item]))
-  for (const override of overrides) {
-    summaries.set(override.id, {
-      title: '',
-      snippet: '',
-      ...summaries.get(override.id),
-      ...override,
-    })
-  }
-  return [...summaries.values()].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))
-}
-
-export function containsAllWords(text: string, query: string): boolean {
-  const foldedText = foldText(text)
-  const words = foldText(query).split(/\s+/)
-  return words.every((word) => foldedText.includes(word))
-}
-
-export function getSearchableText({ title, body, summary, speakers, segments }: Note): string {
-  const spokenTexts = [...speakers.map(({ name }) => name), ...segments.map(({ text }) => text)]
-  return [title, body, summary, ...spokenTexts].join('\n')
 }
 
 /** A speaker that is not listed yet is numbered by its ID. */

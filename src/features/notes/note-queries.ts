@@ -1,32 +1,32 @@
-import {
-  type InfiniteData,
-  keepPreviousData,
-  type QueryKey,
-  useInfiniteQuery,
-} from '@tanstack/react-query'
+import { keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query'
 
-import type { Note, NoteListItem, NotePage } from '@/api/generated'
+import type { Note, NoteListItem } from '@/api/generated'
 import {
   getNoteQueryKey,
   listNotesInfiniteOptions,
 } from '@/api/generated/@tanstack/react-query.gen'
+import { cursorPagination, joinPages } from '@/api/pagination'
 import { queryClient } from '@/api/query-client'
+import { useIsUnreachable } from '@/api/use-is-unreachable'
 import { getListState, type ListState } from '@/lib/list-state'
 
-/** Lists the notes that match `searchText`, or all of them if it is empty. */
-export function useNoteItems(searchText = ''): {
+interface NoteItems {
   items: NoteListItem[] | undefined
   state: ListState
-} {
+  isUnreachable: boolean
+}
+
+/** Lists the notes that match `searchText`, or all of them if it is empty. */
+export function useNoteItems(searchText = ''): NoteItems {
   const query = useInfiniteQuery({
     ...listNotesInfiniteOptions({ query: { q: searchText || undefined } }),
-    initialPageParam: {},
-    getNextPageParam: (page: NotePage) => page.nextCursor,
-    select: ({ pages }: InfiniteData<NotePage>) => pages.flatMap((page) => page.items),
+    ...cursorPagination,
+    select: joinPages,
     // While a search loads, the rows of the previous text stay in place.
     placeholderData: searchText ? keepPreviousData : undefined,
   })
-  return { items: query.data, state: getListState(query) }
+  const isUnreachable = useIsUnreachable(query)
+  return { items: query.data, state: getListState(query), isUnreachable }
 }
 
 export function getNoteKey(id: string): QueryKey {

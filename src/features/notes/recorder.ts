@@ -106,7 +106,7 @@ export async function resumeRecording(services: RecorderServices): Promise<void>
 }
 
 /** Starts a recording unless one is unfinished, and returns the ID of the note that holds it. */
-export function beginRecording(services: RecorderServices, title: string): string {
+export function startLocalRecording(services: RecorderServices, title: string): string {
   const unfinishedId = getUnfinishedRecordingId()
   if (unfinishedId) return unfinishedId
   const id = randomUUID()
@@ -126,7 +126,7 @@ export async function finishRecording(options: { generateMinutes: boolean }): Pr
 }
 
 /** Restores an unfinished recording as paused. Returns a function that releases the microphone. */
-export function openRecorder(services: RecorderServices): () => void {
+export function restoreRecorder(services: RecorderServices): () => void {
   const path = getUnfinishedPath()
   if (path) void loadRecordedSize(services, path)
   return () => {

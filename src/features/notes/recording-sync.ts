@@ -107,8 +107,9 @@ export async function syncRecording(upload: RecordingUpload): Promise<void> {
     const errorCode = getErrorCode(error)
     // The server has less than it confirmed, as after a restore, so it is asked again.
     if (errorCode === 'audioIncomplete') {
-      await updateLocalRecording(upload.id, { receivedBytes: undefined })
-    } else if (errorCode === 'notFound') await moveRemainingAudio(upload)
-    else throw error
+      return updateLocalRecording(upload.id, { receivedBytes: undefined })
+    }
+    if (errorCode === 'notFound') return moveRemainingAudio(upload)
+    throw error
   }
 }

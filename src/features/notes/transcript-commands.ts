@@ -73,7 +73,8 @@ async function confirmMerge(noteId: string, speaker: Speaker, target: Speaker): 
 
 /** Offers renaming, and merging once the transcript is final. */
 export function showSpeakerMenu({ id, speakers, recording }: Note, speaker: Speaker): void {
-  const targets = recording?.status === 'ready' ? speakers.filter((s) => s.id !== speaker.id) : []
+  const otherSpeakers = speakers.filter((other) => other.id !== speaker.id)
+  const targets = recording?.status === 'ready' ? otherSpeakers : []
   const renameSpeaker = (): void => void promptSpeakerName(id, speaker)
   if (targets.length === 0) return renameSpeaker()
   showActionSheet({
@@ -120,7 +121,8 @@ async function promptSegmentText(noteId: string, segment: Segment): Promise<void
 }
 
 export function showSegmentMenu({ id, speakers }: Note, segment: Segment): void {
-  const moveTo = (speaker: Speaker): void => enqueueCorrection(id, segment, { speaker: speaker.id })
+  const assignSpeaker = (speaker: Speaker): void =>
+    enqueueCorrection(id, segment, { speaker: speaker.id })
   showActionSheet({
     actions: [
       {
@@ -133,12 +135,12 @@ export function showSegmentMenu({ id, speakers }: Note, segment: Segment): void 
         .map((speaker) => ({
           icon: UserRound,
           label: t('segments.saidBy', { name: getSpeakerLabel(t, speaker) }),
-          onPress: () => moveTo(speaker),
+          onPress: () => assignSpeaker(speaker),
         })),
       {
         icon: UserRoundPlus,
         label: t('segments.saidByOther'),
-        onPress: () => moveTo(createSpeaker(speakers)),
+        onPress: () => assignSpeaker(createSpeaker(speakers)),
       },
     ],
   })

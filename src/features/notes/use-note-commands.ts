@@ -2,11 +2,10 @@ import Mail from 'lucide-react-native/icons/mail'
 import TextIcon from 'lucide-react-native/icons/text-align-start'
 import { useTranslation } from 'react-i18next'
 
-import { getErrorMessage } from '@/api/error-message'
+import { showErrorToast } from '@/api/error-message'
 import { type Note, requestMinutes, retryRecording, stopRecording } from '@/api/generated'
 import { invalidateTopic } from '@/api/query-client'
 import { confirmAction, showActionSheet } from '@/components/ui/dialogs'
-import { showToast } from '@/components/ui/toast-store'
 import { useServices } from '@/device/services'
 import { openComposer } from '@/features/composer/open-composer'
 import { useFormatters } from '@/lib/use-formatters'
@@ -22,12 +21,12 @@ export interface NoteCommands {
   onStopElsewhere: () => void
 }
 
-async function reportOutcome(request: Promise<unknown>): Promise<void> {
+async function submitChange(request: Promise<unknown>): Promise<void> {
   try {
     await request
     await invalidateTopic('notes')
   } catch (error) {
-    showToast({ message: getErrorMessage(error, 'notes') })
+    showErrorToast(error, 'notes')
   }
 }
 
@@ -45,7 +44,7 @@ export function useNoteCommands(note: Note): NoteCommands {
         {
           icon: TextIcon,
           label: t('shareAsText'),
-          onPress: () => void reportOutcome(shareSheet.shareText({ text, title })),
+          onPress: () => void shareSheet.shareText({ text, title }).catch(showErrorToast),
         },
         {
           icon: Mail,
@@ -62,14 +61,16 @@ export function useNoteCommands(note: Note): NoteCommands {
       message: t('stopElsewhere.message'),
       confirmLabel: t('stopElsewhere.confirm'),
     })
-    const stop = { totalBytes: 0, generateMinutes: false }
-    if (isConfirmed) await reportOutcome(stopRecording({ path: { id }, body: stop }))
+    if (!isConfirmed) return
+    await submitChange(
+      stopRecording({ path: { id }, body: { totalBytes: 0, generateMinutes: false } }),
+    )
   }
 
   return {
     onShare: title || body || segments.length > 0 ? showShareMenu : undefined,
-    onRetry: () => void reportOutcome(retryRecording({ path: { id } })),
-    onRequestMinutes: () => void reportOutcome(requestMinutes({ path: { id } })),
+    onRetry: () => void submitChange(retryRecording({ path: { id } })),
+    onRequestMinutes: () => void submitChange(requestMinutes({ path: { id } })),
     onStopElsewhere: () => void confirmStop(),
   }
 }

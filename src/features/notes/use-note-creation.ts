@@ -11,7 +11,7 @@ import { useFormatters } from '@/lib/use-formatters'
 import { type ImportKind, startImport } from './note-imports'
 import { createBlankNote } from './note-model'
 import { setCachedNote } from './note-queries'
-import { beginRecording } from './recorder'
+import { startLocalRecording } from './recorder'
 
 export interface NoteCreation {
   onWrite: () => void
@@ -54,7 +54,7 @@ export function useNoteCreation(onCreated: (noteId: string) => void): NoteCreati
       setCachedNote(note)
       onCreated(note.id)
     },
-    onRecord: () => onCreated(beginRecording(services, createTitle('recordingTitle'))),
+    onRecord: () => onCreated(startLocalRecording(services, createTitle('recordingTitle'))),
     onScanImage: () =>
       showActionSheet({
         title: t('scanImage'),

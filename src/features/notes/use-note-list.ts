@@ -1,21 +1,20 @@
 import { useShallow } from 'zustand/react/shallow'
 
-import { useIsOnline } from '@/api/connectivity'
 import { useUploadStore } from '@/features/uploads/upload-queue'
-import type { ListState } from '@/lib/list-state'
+import { type ListState, markReadyIfRowsExist } from '@/lib/list-state'
+import { containsAllWords } from '@/lib/text-match'
 
 import { useLocalRecordings } from './local-recordings'
 import { useNoteDeletions } from './note-deletions'
 import { useNoteDrafts } from './note-drafts'
 import { getImportFailure, useNoteImports } from './note-imports'
 import {
-  containsAllWords,
   createSnippet,
   getSearchableText,
   mergeSummaries,
-  type NoteSummary,
   type SummaryOverride,
-} from './note-model'
+} from './note-list-model'
+import type { NoteSummary } from './note-model'
 import { getCachedNote, useNoteItems } from './note-queries'
 import { useRecorder } from './recorder'
 
@@ -54,18 +53,27 @@ function matchesLocally({ id, title, snippet }: NoteSummary, searchText: string)
   return containsAllWords(texts.join('\n'), searchText)
 }
 
-/** Returns the server's notes under this device's changes. Offline, it searches the cached ones. */
-export function useNoteList(searchText: string): { notes: NoteSummary[]; state: ListState } {
-  const isOnline = useIsOnline()
-  const { items = [], state } = useNoteItems(isOnline ? searchText : '')
+interface NoteList {
+  notes: NoteSummary[]
+  state: ListState
+  /** The server is unreachable, so the search covers only the cached notes. */
+  isOfflineSearch: boolean
+}
+
+/** Returns the server's notes that match `searchText`, under this device's changes. */
+export function useNoteList(searchText: string): NoteList {
+  const allItems = useNoteItems()
+  const matchingItems = useNoteItems(searchText)
+  const isOfflineSearch = searchText !== '' && matchingItems.isUnreachable
+  const { items = [], state } = isOfflineSearch ? allItems : matchingItems
   const overrides = useLocalOverrides()
   const deletions = useNoteDeletions()
 
-  const serverMatchIds = new Set(isOnline ? items.map(({ id }) => id) : [])
+  const serverMatchIds = new Set(isOfflineSearch ? [] : items.map(({ id }) => id))
   const isMatch = (note: NoteSummary): boolean =>
     searchText === '' || serverMatchIds.has(note.id) || matchesLocally(note, searchText)
   const notes = mergeSummaries(items, overrides).filter(
     (note) => !deletions[note.id]?.isDeleted && isMatch(note),
   )
-  return { notes, state: notes.length > 0 ? { ...state, status: 'ready' } : state }
+  return { notes, state: markReadyIfRowsExist(state, notes.length), isOfflineSearch }
 }

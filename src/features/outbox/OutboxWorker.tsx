@@ -2,6 +2,7 @@ import { useEffect } from 'react'
 
 import { useServices } from '@/device/services'
 import { useReportUnsentWork } from '@/session/unsent-work'
+import { countRecords } from '@/storage/record-store'
 
 import { localDrafts } from './local-drafts'
 import { startOutboxScheduler } from './outbox-scheduler'
@@ -19,7 +20,7 @@ export function OutboxWorker(): null {
     [appLifecycle],
   )
 
-  const sendCount = queuedSends.useRecords((records) => Object.keys(records).length)
+  const sendCount = queuedSends.useRecords(countRecords)
   const draftCount = localDrafts.useRecords(
     (records) =>
       Object.values(records).filter(({ state }) => state !== 'synced' && state !== 'deleted')

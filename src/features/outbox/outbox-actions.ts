@@ -10,7 +10,7 @@ import { i18n } from '@/i18n/i18n'
 import type { OutboxItem } from './outbox-model'
 import { discardQueuedSend, getQueuedSend, recallQueuedSend, retryQueuedSend } from './queued-sends'
 
-async function callServer(request: Promise<unknown>): Promise<void> {
+async function submitChange(request: Promise<unknown>): Promise<void> {
   await request.catch((error: unknown) => showErrorToast(error, 'outbox'))
   await invalidateTopic('outbox')
 }
@@ -32,7 +32,7 @@ export async function editQueuedSend(id: string): Promise<void> {
 
 export function editItem({ id, location }: OutboxItem): Promise<void> {
   if (location === 'device') return editQueuedSend(id)
-  return callServer(recallSend({ path: { id } }).then(({ data }) => openDraft(data.draftId)))
+  return submitChange(recallSend({ path: { id } }).then(({ data }) => openDraft(data.draftId)))
 }
 
 export async function retryItem({ id, location, status }: OutboxItem): Promise<void> {
@@ -44,7 +44,7 @@ export async function retryItem({ id, location, status }: OutboxItem): Promise<v
       confirmLabel: i18n.t('outbox:sendAgain'),
     }))
   if (!isConfirmed) return
-  await (location === 'device' ? retryQueuedSend(id) : callServer(retrySend({ path: { id } })))
+  await (location === 'device' ? retryQueuedSend(id) : submitChange(retrySend({ path: { id } })))
 }
 
 export async function discardItem({ id, location, mayBeDelivered }: OutboxItem): Promise<void> {
@@ -55,7 +55,7 @@ export async function discardItem({ id, location, mayBeDelivered }: OutboxItem):
     isDestructive: true,
   })
   if (!isConfirmed) return
-  if (location === 'server') return callServer(discardSend({ path: { id } }))
+  if (location === 'server') return submitChange(discardSend({ path: { id } }))
   // The send may have left while the dialog was open.
   if (getQueuedSend(id)?.isSubmitted === mayBeDelivered) await discardQueuedSend(id)
   else showTooLateToast()

@@ -87,6 +87,6 @@ export async function retryQueuedSend(id: string): Promise<void> {
 
 /** Ends every undo period, because the system may suspend an app that leaves the foreground. */
 export async function releaseQueuedSends(): Promise<void> {
-  const held = listQueuedSends().filter(({ releaseTimeMs }) => releaseTimeMs > Date.now())
-  await Promise.all(held.map(({ id }) => updateQueuedSend(id, { releaseTimeMs: 0 })))
+  const undoableSends = listQueuedSends().filter(({ releaseTimeMs }) => releaseTimeMs > Date.now())
+  await Promise.all(undoableSends.map(({ id }) => updateQueuedSend(id, { releaseTimeMs: 0 })))
 }

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow'
 import { useIsOnline } from '@/api/connectivity'
 import { listOutboxOptions } from '@/api/generated/@tanstack/react-query.gen'
 import { useUploadStore } from '@/features/uploads/upload-queue'
-import { getListState, type ListState } from '@/lib/list-state'
+import { getListState, type ListState, markReadyIfRowsExist } from '@/lib/list-state'
 
 import { getUploadState } from './attachment-uploads'
 import { mergeItems, type OutboxItem, toDeviceItem, toServerItem } from './outbox-model'
@@ -24,6 +24,5 @@ export function useOutbox(): { items: OutboxItem[]; listState: ListState } {
     sends.map((send, index) => toDeviceItem(send, uploadStates[index] ?? 'done', isOnline)),
     query.data?.items.map(toServerItem) ?? [],
   )
-  const listState = getListState(query)
-  return { items, listState: items.length > 0 ? { ...listState, status: 'ready' } : listState }
+  return { items, listState: markReadyIfRowsExist(getListState(query), items.length) }
 }

@@ -1,10 +1,11 @@
-import { type InfiniteData, useInfiniteQuery } from '@tanstack/react-query'
+import { useInfiniteQuery } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { ShareLink, ShareLinkPage } from '@/api/generated'
+import type { ShareLink } from '@/api/generated'
 import { listShareLinksInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen'
+import { cursorPagination, joinPages } from '@/api/pagination'
 import { getListState } from '@/lib/list-state'
 
 import { LinkSheetContainer } from './LinkSheetContainer'
@@ -15,9 +16,8 @@ export function LinksContainer(): ReactElement {
   const [openLink, setOpenLink] = useState<ShareLink>()
   const query = useInfiniteQuery({
     ...listShareLinksInfiniteOptions(),
-    initialPageParam: {},
-    getNextPageParam: (page: ShareLinkPage) => page.nextCursor,
-    select: ({ pages }: InfiniteData<ShareLinkPage>) => pages.flatMap((page) => page.items),
+    ...cursorPagination,
+    select: joinPages,
   })
   return (
     <>

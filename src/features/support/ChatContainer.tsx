@@ -1,18 +1,15 @@
-import { type InfiniteData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { router, useIsFocused } from 'expo-router'
 import { type ReactElement, useEffect } from 'react'
 
 import { useIsOnline } from '@/api/connectivity'
-import {
-  type ListSupportMessagesResponse,
-  markSupportMessagesRead,
-  type SupportMessage,
-} from '@/api/generated'
+import { markSupportMessagesRead } from '@/api/generated'
 import {
   getSupportUnreadCountOptions,
   getSupportUnreadCountQueryKey,
   listSupportMessagesInfiniteOptions,
 } from '@/api/generated/@tanstack/react-query.gen'
+import { cursorPagination, joinPages } from '@/api/pagination'
 import { queryClient } from '@/api/query-client'
 import { getListState } from '@/lib/list-state'
 
@@ -26,10 +23,6 @@ import {
   useChatDraft,
   useUnsentMessages,
 } from './unsent-messages'
-
-function selectMessages({ pages }: InfiniteData<ListSupportMessagesResponse>): SupportMessage[] {
-  return pages.flatMap((page) => page.items)
-}
 
 /** Marks the answers as read while `isHistoryVisible`. After a failure, the next refetch tries again. */
 function useReadReceipt(isHistoryVisible: boolean): void {
@@ -50,9 +43,8 @@ export function ChatContainer(): ReactElement {
   const unsentMessages = useUnsentMessages()
   const query = useInfiniteQuery({
     ...listSupportMessagesInfiniteOptions(),
-    initialPageParam: {},
-    getNextPageParam: (page: ListSupportMessagesResponse) => page.nextCursor,
-    select: selectMessages,
+    ...cursorPagination,
+    select: joinPages,
     staleTime: 0,
   })
   const history = query.data

@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
 import { searchMails } from '@/api/generated'
+import { getMailQueryKey } from '@/api/generated/@tanstack/react-query.gen'
+import { queryClient } from '@/api/query-client'
 
 import type { TestUser } from '../../support/test-server'
 import { launchSignedIn, server } from './app'
@@ -40,4 +42,9 @@ export async function waitForServerMails({ client }: TestUser, expected: object[
   await waitFor(async () =>
     expect((await searchMails({ client })).data.items).toMatchObject(expected),
   )
+}
+
+export async function waitForCachedBody(id: string) {
+  const queryKey = getMailQueryKey({ path: { id } })
+  await waitFor(() => expect(queryClient.getQueryData(queryKey)).toBeDefined())
 }
