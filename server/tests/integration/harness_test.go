@@ -5,6 +5,9 @@ package integration
 import (
 	"fmt"
 	"io"
+	"maps"
+	"os/exec"
+	"strings"
 	"testing"
 	"time"
 
@@ -40,7 +43,24 @@ func startInstance(t *testing.T, deployment *localservice.Deployment) *localserv
 	t.Helper()
 	instance, err := deployment.StartInstance(t.Context())
 	require.NoError(t, err)
+	t.Cleanup(instance.Kill)
 	return instance
+}
+
+// resetDeployment gives a subtest an empty database, and restores the settings when it ends. It spares
+// the subtests of one test the start of a deployment each.
+func resetDeployment(t *testing.T, deployment *localservice.Deployment) {
+	t.Helper()
+	settings := maps.Clone(deployment.Settings)
+	t.Cleanup(func() { deployment.Settings = settings })
+	require.NoError(t, deployment.CreateDatabase(t.Context()))
+}
+
+func runCommand(t *testing.T, deployment *localservice.Deployment, arguments ...string) (string, error) {
+	command := exec.CommandContext(t.Context(), deployment.GetBinaryPath(), arguments...)
+	command.Dir, command.Env = deployment.Directory, deployment.GetEnvironment()
+	output, err := command.CombinedOutput()
+	return string(output), err
 }
 
 func signIn(t *testing.T, instance *localservice.Instance) *apiclient.Client {
@@ -135,4 +155,13 @@ func readInbox(t *testing.T, client *apiclient.Client) map[string]string {
 		contentBySubject[mail.Subject] = string(download(t, client, "/attachments/"+mail.Attachments[0].ID.String()))
 	}
 	return contentBySubject
+}
+
+func countRelayedCopies(deployment *localservice.Deployment, subject string) (count int) {
+	for _, mail := range deployment.StandIns.Relay.ListMails() {
+		if strings.Contains(mail.Raw, "Subject: "+subject+"\r\n") {
+			count++
+		}
+	}
+	return count
 }
