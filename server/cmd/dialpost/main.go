@@ -27,7 +27,9 @@ const usage = `usage: dialpost COMMAND
   account list-detached PHONE
                           list the accounts that lost a number
   account restore ID PHONE
-                          give a detached account its owner's current number`
+                          give a detached account its owner's current number
+  keys check              list the stored data that needs a key other than the current one
+  keys reencrypt          encrypt that data with the current key, then check`
 
 // command runs against an instance whose migrations have been applied.
 type command func(ctx context.Context, instance *app.App, arguments []string) error
@@ -37,6 +39,7 @@ var commands = map[string]command{
 	"migrate":  reportMigration,
 	"account":  manageAccount,
 	"operator": manageOperator,
+	"keys":     manageKeys,
 }
 
 func main() {

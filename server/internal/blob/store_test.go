@@ -12,8 +12,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/internal/blob"
-	"dialpost.example/server/internal/encryption"
-	"dialpost.example/server/internal/testenv"
 )
 
 func TestPutRoundTripsContentAtPartBoundaries(t *testing.T) {
@@ -65,10 +63,8 @@ func TestObjectIsEncryptedInTheAgeFormat(t *testing.T) {
 func TestBlobOpensAfterKeyRotation(t *testing.T) {
 	f := newFixture(t)
 	id := f.putReferenced([]byte("written under key 1"))
-	var rotated encryption.Keyring
-	require.NoError(t, rotated.UnmarshalText([]byte(testenv.EncryptionKeys+",2:"+strings.Repeat("A", 43)+"=")))
 
-	f.store = blob.NewStore(f.DB, &rotated, f.Clock, f.config)
+	f.setKeys(rotatedKeys)
 
 	f.requireContent([]byte("written under key 1"), id)
 }

@@ -50,6 +50,7 @@ type Config struct {
 	DatabaseMaxConnections int                `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
 	RedisURL               string             `env:"REDIS_URL,notEmpty"`
 	Keyring                encryption.Keyring `env:"ENCRYPTION_KEYS,notEmpty"`
+	CurrentKeyVersion      uint8              `env:"ENCRYPTION_KEY_VERSION"`
 
 	Auth     auth.Config
 	Blob     blob.Config
@@ -69,6 +70,9 @@ func Load(environment map[string]string) (Config, error) {
 	}
 	config.HomeDomain = strings.ToLower(config.HomeDomain)
 	config.PublicURL = strings.TrimSuffix(config.PublicURL, "/")
+	if keyErr := config.Keyring.SetCurrentVersion(config.CurrentKeyVersion); keyErr != nil {
+		err = errors.Join(err, fmt.Errorf("ENCRYPTION_KEY_VERSION is invalid: %w", keyErr))
+	}
 	return config, errors.Join(err, config.validate())
 }
 

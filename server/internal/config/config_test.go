@@ -43,6 +43,7 @@ func TestLoadNamesTheBadVariable(t *testing.T) {
 		"DATABASE_URL":                "",
 		"REDIS_URL":                   "127.0.0.1:6379",
 		"ENCRYPTION_KEYS":             "1:short",
+		"ENCRYPTION_KEY_VERSION":      "2",
 		"SESSION_SECRET":              "short",
 		"STORAGE_QUOTA_BYTES":         "20 GB",
 		"SMS_GATEWAY_URL":             "",
@@ -54,4 +55,19 @@ func TestLoadNamesTheBadVariable(t *testing.T) {
 
 		assert.ErrorContains(t, err, variable)
 	}
+}
+
+const twoKeys = "1:AAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAA=,2:AQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQE="
+
+func TestSeveralKeysNeedACurrentVersion(t *testing.T) {
+	_, err := loadWith(map[string]string{"ENCRYPTION_KEYS": twoKeys})
+
+	assert.ErrorContains(t, err, "ENCRYPTION_KEY_VERSION")
+}
+
+func TestAddedKeyIsNotUsedUntilItIsCurrent(t *testing.T) {
+	settings, err := loadWith(map[string]string{"ENCRYPTION_KEYS": twoKeys, "ENCRYPTION_KEY_VERSION": "1"})
+
+	assert.NoError(t, err)
+	assert.EqualValues(t, 1, settings.Keyring.GetCurrentVersion())
 }

@@ -19,14 +19,14 @@ const (
 	headerSize = 2
 )
 
-// Keyring encrypts with its highest key version and decrypts with any of its versions.
+// Keyring encrypts with its current key version and decrypts with any of its versions.
 type Keyring struct {
 	ciphers        map[byte]cipher.AEAD
 	currentVersion byte
 }
 
 // UnmarshalText parses comma-separated "version:key" entries, where version is 1 to 255 and key is
-// 32 bytes in base64.
+// 32 bytes in base64. The highest version becomes the current one.
 func (k *Keyring) UnmarshalText(text []byte) error {
 	k.ciphers = map[byte]cipher.AEAD{}
 	for index, entry := range strings.Split(string(text), ",") {
@@ -60,6 +60,34 @@ func (k *Keyring) addKey(entry string) error {
 	return err
 }
 
+// SetCurrentVersion selects the key that Encrypt uses. A version of 0 selects the only key. With several
+// keys the choice must be explicit, because a new key may not have reached every instance yet.
+func (k *Keyring) SetCurrentVersion(version byte) error {
+	switch {
+	case version == 0 && len(k.ciphers) > 1:
+		return errors.New("a keyring of several keys needs a current version")
+	case version == 0:
+		return nil
+	case k.ciphers[version] == nil:
+		return fmt.Errorf("keyring has no key of version %d", version)
+	}
+	k.currentVersion = version
+	return nil
+}
+
+// GetCurrentVersion returns the version of the key that Encrypt uses.
+func (k *Keyring) GetCurrentVersion() byte {
+	return k.currentVersion
+}
+
+// ReadKeyVersion returns the version of the key that ciphertext needs.
+func ReadKeyVersion(ciphertext []byte) (byte, error) {
+	if len(ciphertext) < headerSize || ciphertext[0] != marker {
+		return 0, errors.New("value has no ciphertext header")
+	}
+	return ciphertext[1], nil
+}
+
 // Encrypt returns the ciphertext of plaintext under the current key.
 func (k *Keyring) Encrypt(plaintext []byte) []byte {
 	header := []byte{marker, k.currentVersion}
@@ -68,10 +96,10 @@ func (k *Keyring) Encrypt(plaintext []byte) []byte {
 
 // Decrypt reverses Encrypt. It fails when the key version is unknown or the ciphertext was altered.
 func (k *Keyring) Decrypt(ciphertext []byte) ([]byte, error) {
-	if len(ciphertext) < headerSize || ciphertext[0] != marker {
-		return nil, errors.New("value has no ciphertext header")
+	version, err := ReadKeyVersion(ciphertext)
+	if err != nil {
+		return nil, err
 	}
-	version := ciphertext[1]
 	aead := k.ciphers[version]
 	if aead == nil {
 		return nil, fmt.Errorf("keyring has no key of version %d", version)
