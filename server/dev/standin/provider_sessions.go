@@ -30,6 +30,21 @@ func (s *providerIMAPSession) Login(address, password string) error {
 	return nil
 }
 
+// Idle polls, because imapmemserver's own does not announce a change that was made just before IDLE began.
+func (s *providerIMAPSession) Idle(writer *imapserver.UpdateWriter, stop <-chan struct{}) error {
+	const pollInterval = 10 * time.Millisecond
+	for {
+		if err := s.Poll(writer, true); err != nil {
+			return err
+		}
+		select {
+		case <-stop:
+			return nil
+		case <-time.After(pollInterval):
+		}
+	}
+}
+
 // providerSMTPSession delivers to addresses at ProviderDomain, and discards mail to others.
 type providerSMTPSession struct {
 	provider        *Provider
