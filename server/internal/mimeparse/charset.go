@@ -32,6 +32,9 @@ var encodingsByLabel = map[string]encoding.Encoding{
 // decodeText converts content to UTF-8 without NUL. charset is the label that content declares, and
 // fallbackCharset is a label from elsewhere in the mail; either may be empty or wrong.
 func decodeText(content []byte, charset, fallbackCharset string) string {
+	if len(content) == 0 {
+		return ""
+	}
 	if strings.HasSuffix(strings.ToLower(charset), "utf-7") {
 		if decoded, err := utf7.UTF7DecodeBytes(content); err == nil {
 			content = decoded

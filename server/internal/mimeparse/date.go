@@ -22,6 +22,10 @@ var nonstandardDateLayouts = []string{
 func parseDate(field string) time.Time {
 	field, _, _ = strings.Cut(field, "(")
 	field = namedZoneOffsets.Replace(cleanLine(field))
+	// mail.ParseDate tries dozens of layouts before this one, which nearly all mail uses.
+	if date, err := time.Parse("Mon, 2 Jan 2006 15:04:05 -0700", field); err == nil {
+		return date
+	}
 	if date, err := mail.ParseDate(field); err == nil {
 		return date
 	}

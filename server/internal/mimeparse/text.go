@@ -3,6 +3,7 @@ package mimeparse
 import (
 	"strings"
 	"unicode"
+	"unicode/utf8"
 
 	"golang.org/x/text/unicode/norm"
 
@@ -35,7 +36,7 @@ func BuildSnippet(text string) string {
 		if !strings.HasPrefix(line, ">") && strings.Trim(line, "-=_*~ ") != "" {
 			snippet.WriteString(line + " ")
 		}
-		if snippet.Len() > 4*maxSnippetLength {
+		if utf8.RuneCountInString(snippet.String()) > maxSnippetLength {
 			break
 		}
 	}
