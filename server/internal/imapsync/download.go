@@ -19,7 +19,7 @@ const (
 	// A batch is stored early once it holds maxBatchBytes.
 	maxBatchBytes = 8 << 20
 	// concurrentBatchCount batches are parsed and stored while the next one downloads.
-	concurrentBatchCount = 3
+	concurrentBatchCount = 4
 	// downloadTimeSlice is how long one cycle keeps starting batches.
 	downloadTimeSlice = 2 * time.Second
 	// maxAlertAge keeps old mail silent when it is moved into the Inbox.
@@ -102,13 +102,16 @@ func (s *session) downloadSlice(ctx context.Context, target *folder) error {
 
 // addMessage links message to the mail that was moved or sent to its folder, or else adds it to the batch.
 func (d *download) addMessage(ctx context.Context, message fetchedMessage) error {
+	if message.flags.isDeleted {
+		return nil
+	}
 	keys := computeKeys(d.searchKey, message.content)
 	if rowID, isFound := d.unlinkedRows.take(keys); isFound {
 		return d.runTransaction(ctx, func(tx *gorm.DB) error {
 			return tx.Model(&messageRow{ID: rowID}).Updates(&messageRow{UID: &message.uid, Keys: keys}).Error
 		})
 	}
-	mailID := uuid.New()
+	mailID := uuid.Must(uuid.NewV7())
 	d.batch = append(d.batch, mail.Incoming{
 		ID: mailID, Raw: message.content, FolderID: d.target.FolderID, ReceivedAt: message.receivedAt,
 		Read: message.flags.isRead, Starred: message.flags.isStarred,

@@ -6,6 +6,7 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/emersion/go-imap/v2"
 	"github.com/stretchr/testify/assert"
 
 	"dialpost.example/server/internal/mail"
@@ -92,15 +93,14 @@ func TestDamagedFolderDoesNotStopTheImport(t *testing.T) {
 	assert.Equal(t, []string{"a"}, f.describeFolder("Work"))
 }
 
-func TestPartlyRefusedFlagFetchDoesNotStopTheImport(t *testing.T) {
-	f := newFixture(t)
-	f.remote.addMessages("INBOX", "a", "damaged")
-	const partialResponse = "* 1 FETCH (UID 1 FLAGS ())\r\nTAG NO Some messages could not be fetched"
+func TestPartlyRefusedFlagFetchAppliesTheOtherFlags(t *testing.T) {
+	f := newSyncedFixture(t, "a", "damaged")
+	const partialResponse = "* 1 FETCH (UID 1 FLAGS (\\Seen))\r\nTAG NO Some messages could not be fetched"
 	f.proxy.setScript(script{answerCommand: answerMatching(`FETCH 1:2 \(UID FLAGS\)`, partialResponse)})
 
-	f.importAccount()
+	f.remote.addFlag("INBOX", "a", imap.FlagSeen)
 
-	assert.Equal(t, []string{"a"}, f.describeFolder("Inbox"))
+	f.waitForLocal("Inbox", "a read", "damaged")
 }
 
 func newFixtureWithRefusedStore(t *testing.T) *fixture {

@@ -197,6 +197,16 @@ func TestRemoteFlagsReachTheApp(t *testing.T) {
 	f.waitForLocal("Inbox", "a read", "b starred")
 }
 
+func TestImportSkipsMailMarkedAsDeleted(t *testing.T) {
+	f := newFixture(t)
+	f.remote.addMessages("INBOX", "a", "b")
+	f.remote.addFlag("INBOX", "a", imap.FlagDeleted)
+
+	f.importAccount()
+
+	assert.Equal(t, []string{"b"}, f.describeFolder("Inbox"))
+}
+
 func TestRemoteDeletionReachesTheApp(t *testing.T) {
 	f := newSyncedFixture(t, "a", "b")
 

@@ -97,9 +97,9 @@ func (s *session) scanAllMessages(ctx context.Context, target *folder, selected 
 	if target.FirstNewUID == 0 {
 		// UIDNEXT would do, but NetEase omits it.
 		target.FirstNewUID = slices.Max(append(remoteUIDs, 0)) + 1
-		if err := s.runTransaction(ctx, func(tx *gorm.DB) error { return tx.Save(&target.folderRow).Error }); err != nil {
-			return err
-		}
+		// Nothing of the folder is stored yet, and each message's flags arrive with its content.
+		target.queueMessages(remoteUIDs, s.Clock.Now())
+		return s.runTransaction(ctx, func(tx *gorm.DB) error { return tx.Save(&target.folderRow).Error })
 	}
 	for uids := range slices.Chunk(remoteUIDs, scanBatchSize) {
 		flagsByUID, err := s.fetchFlags(target, imap.UIDRange{Start: uids[0], Stop: uids[len(uids)-1]}, 0)
