@@ -73,8 +73,8 @@ func findLinkedMailIDs(db *gorm.DB, start Mail) ([]uuid.UUID, error) {
 			tokens = append(tokens, buildConversationTokens(body.Headers, searchKey)...)
 		}
 		frontierIDs = nil
-		err := db.Model(&tokenRow{}).Where("tokens && ? AND mail_id NOT IN ?", tokens, foundIDs).
-			Order("received_at DESC").Limit(maxConversationLength-len(foundIDs)).Pluck("mail_id", &frontierIDs).Error
+		err := db.Table("find_mails_by_tokens('{}', ?)", tokens).Where("id NOT IN ?", foundIDs).
+			Order("received_at DESC").Limit(maxConversationLength-len(foundIDs)).Pluck("id", &frontierIDs).Error
 		if err != nil {
 			return nil, err
 		}

@@ -15,7 +15,11 @@ import (
 	"dialpost.example/server/internal/search"
 )
 
-const maxSuggestionCount = 10
+const (
+	maxSuggestionCount = 10
+	// maxRowsPerInsert keeps a statement below PostgreSQL's 65,535 parameters.
+	maxRowsPerInsert = 1000
+)
 
 // correspondent is someone whom an account has written to or received mail from.
 type correspondent struct {

@@ -18,9 +18,6 @@ import (
 	"dialpost.example/server/internal/search"
 )
 
-// maxRowsPerInsert keeps a statement below PostgreSQL's 65,535 parameters.
-const maxRowsPerInsert = 1000
-
 // Incoming is a raw message and where it goes.
 type Incoming struct {
 	// ID is assigned when it is zero. A mail whose ID is already stored is skipped.
@@ -57,7 +54,7 @@ func (s *Service) Deliver(ctx context.Context, account Account, id uuid.UUID, ra
 }
 
 // Ingest parses, stores and indexes a batch of one account's mail, all or nothing, and returns the IDs in the
-// order of batch. inTransaction, if not nil, runs last in the same transaction. It does not authorise.
+// order of batch. inTransaction, if not nil, runs after the inserts, in their transaction. It does not authorise.
 func (s *Service) Ingest(
 	ctx context.Context, accountID uuid.UUID, batch []Incoming, inTransaction func(tx *gorm.DB, mailIDs []uuid.UUID) error,
 ) ([]uuid.UUID, error) {
@@ -74,19 +71,22 @@ func (s *Service) Ingest(
 		return nil, err
 	}
 	alertIDs := listAlertIDs(records)
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = database.RunBulkTransaction(s.DB.WithContext(ctx), func(tx database.BulkTx) error {
 		if err := insertRecords(tx, target, records); err != nil {
 			return err
 		}
 		if len(alertIDs) > 0 && s.OnReceive != nil {
-			if err := s.OnReceive(tx, alertIDs); err != nil {
+			if err := s.OnReceive(tx.DB, alertIDs); err != nil {
 				return err
 			}
 		}
-		if inTransaction == nil {
-			return nil
+		if inTransaction != nil {
+			if err := inTransaction(tx.DB, mailIDs); err != nil {
+				return err
+			}
 		}
-		return inTransaction(tx, mailIDs)
+		// Concurrent batches share these rows, so their locks are taken last.
+		return recordCorrespondents(tx.DB, target, records)
 	})
 	if err != nil {
 		return nil, fmt.Errorf("store %d mails of account %s: %w", len(records), accountID, err)
@@ -175,7 +175,7 @@ func (s *Service) storeBlobs(ctx context.Context, records []record) error {
 	return nil
 }
 
-func insertRecords(tx *gorm.DB, target ingestTarget, records []record) error {
+func insertRecords(tx database.BulkTx, target ingestTarget, records []record) error {
 	var mails []Mail
 	var bodies []Body
 	var attachments []Attachment
@@ -188,16 +188,20 @@ func insertRecords(tx *gorm.DB, target ingestTarget, records []record) error {
 		quotaBytes += current.QuotaBytes
 	}
 	if quotaBytes > 0 {
-		if err := quota.Reserve(tx, target.account.UserID, quota.Mail, quotaBytes); err != nil {
+		if err := quota.Reserve(tx.DB, target.account.UserID, quota.Mail, quotaBytes); err != nil {
 			return err
 		}
 	}
-	for _, rows := range []any{mails, bodies, attachments, tokenRows} {
-		if err := tx.CreateInBatches(rows, maxRowsPerInsert).Error; err != nil {
-			return err
-		}
+	if err := database.CopyRows(tx, mails); err != nil {
+		return err
 	}
-	return recordCorrespondents(tx, target, records)
+	if err := database.CopyRows(tx, bodies); err != nil {
+		return err
+	}
+	if err := database.CopyRows(tx, attachments); err != nil {
+		return err
+	}
+	return database.CopyRows(tx, tokenRows)
 }
 
 func listAlertIDs(records []record) []uuid.UUID {

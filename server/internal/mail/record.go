@@ -85,7 +85,9 @@ func buildTokens(detail Detail, searchKey []byte) search.Tokens {
 		indexer.AddPrefixes(file.Name)
 	}
 	indexer.AddText(detail.Body.Text)
-	return append(indexer.Tokens(), buildConversationTokens(headers, searchKey)...)
+	indexer.AddTokens(buildConversationTokens(headers, searchKey)...)
+	indexer.AddTokens(buildPeriodToken(detail.ReceivedAt, searchKey))
+	return indexer.Tokens()
 }
 
 func indexAddress(indexer *search.Indexer, address Address) {

@@ -42,11 +42,8 @@ func (s *Service) SearchMails(
 	if err != nil {
 		return database.Page[Mail]{}, err
 	}
-	// OFFSET 0 makes the planner sort the hits first, and then read only the mails that the page needs.
-	hits := db.Table(`(
-		SELECT mail_id AS id, received_at FROM mail_tokens WHERE tokens @> ? ORDER BY received_at DESC, id DESC OFFSET 0
-	) AS hits JOIN mails USING (id, received_at)`, query.Tokens(searchKey)).Where("user_id = ?", userID)
-	page, err := findMailPage(applyFilters(hits, request), pageRequest)
+	finder := hitFinder{db: db, userID: userID, searchKey: searchKey, tokens: query.Tokens(searchKey), request: request}
+	page, err := finder.findPage(pageRequest)
 	if err != nil {
 		return page, err
 	}

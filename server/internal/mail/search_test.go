@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -45,6 +46,35 @@ func TestSearchPagesNewestFirst(t *testing.T) {
 	}
 
 	assert.Equal(t, []string{"4", "3", "2", "1", "0"}, searchSubjects(t, fixture, "invoice"))
+}
+
+func TestSearchPagesAcrossYears(t *testing.T) {
+	t.Parallel()
+	fixture := mailtest.New(t)
+	var batch []mail.Incoming
+	var expected []string
+	for _, ageDays := range []int{0, 1, 13, 14, 15, 27, 28, 29, 42, 400, 401, 402, 4000} {
+		expected = append(expected, fmt.Sprint(ageDays))
+		batch = append(batch, mail.Incoming{
+			Raw:        mailtest.Message{Subject: fmt.Sprint(ageDays), HTML: "invoice"}.Encode(),
+			FolderID:   fixture.GetFolderID(fixture.Home, mail.RoleInbox),
+			ReceivedAt: fixture.Clock.Now().AddDate(0, 0, -ageDays),
+		})
+	}
+	_, err := fixture.Mails.Ingest(t.Context(), fixture.Home.ID, batch, nil)
+	require.NoError(t, err)
+
+	assert.Equal(t, expected, searchSubjects(t, fixture, "invoice"))
+}
+
+func TestSearchFindsOldMailWhenRecentMailHasNoHit(t *testing.T) {
+	t.Parallel()
+	fixture := mailtest.New(t)
+	fixture.Deliver(mailtest.Message{Subject: "Invoice"})
+	fixture.Clock.Advance(365 * 24 * time.Hour)
+	fixture.Deliver(mailtest.Message{Subject: "Other"})
+
+	assert.Equal(t, []string{"Invoice"}, searchSubjects(t, fixture, "invoice"))
 }
 
 func TestSearchFilters(t *testing.T) {

@@ -1,22 +1,21 @@
 package search
 
-import (
-	"maps"
-	"slices"
-)
+import "slices"
 
-// maxTokenCount bounds one document's tokens. A novel has about half as many distinct words.
+// maxTokenCount distinct tokens end the indexing of a document's text. A novel has about half as many words.
 const maxTokenCount = 60_000
 
 // Indexer collects the distinct tokens of one document.
 type Indexer struct {
-	key    []byte
-	hashes map[int64]struct{}
+	key []byte
+	// tokens may hold duplicates until removeDuplicates runs.
+	tokens Tokens
+	isFull bool
 }
 
 // NewIndexer returns an empty Indexer that hashes with a user's search key.
 func NewIndexer(key []byte) *Indexer {
-	return &Indexer{key: key, hashes: make(map[int64]struct{}, 256)}
+	return &Indexer{key: key, tokens: make(Tokens, 0, 64)}
 }
 
 // AddText makes text findable by its whole words, and by any substring in a script without spaces.
@@ -34,9 +33,21 @@ func (ix *Indexer) AddPrefixes(text string) {
 	})
 }
 
-// Tokens returns the collected tokens in ascending order.
+// AddTokens adds tokens that do not stand for words.
+func (ix *Indexer) AddTokens(tokens ...int64) {
+	ix.tokens = append(ix.tokens, tokens...)
+}
+
+// Tokens returns the collected tokens in ascending order, which spares PostgreSQL a sort.
 func (ix *Indexer) Tokens() Tokens {
-	return slices.Sorted(maps.Keys(ix.hashes))
+	ix.removeDuplicates()
+	return slices.Clip(ix.tokens)
+}
+
+func (ix *Indexer) removeDuplicates() {
+	slices.Sort(ix.tokens)
+	ix.tokens = slices.Compact(ix.tokens)
+	ix.isFull = len(ix.tokens) >= maxTokenCount
 }
 
 func (ix *Indexer) addTerms(text string, addWord func(string)) {
@@ -86,7 +97,10 @@ func (ix *Indexer) addUnspacedRun(run string) {
 }
 
 func (ix *Indexer) addToken(token string) {
-	if token != "" && len(ix.hashes) < maxTokenCount {
-		ix.hashes[hashToken(ix.key, token)] = struct{}{}
+	if token == "" || ix.isFull {
+		return
+	}
+	if ix.tokens = append(ix.tokens, hashToken(ix.key, token)); len(ix.tokens) >= 2*maxTokenCount {
+		ix.removeDuplicates()
 	}
 }

@@ -4,6 +4,8 @@ import (
 	"slices"
 	"strings"
 	"unicode/utf8"
+
+	"dialpost.example/server/internal/textformat"
 )
 
 // The number of characters that an excerpt keeps before the match, and in all.
@@ -62,28 +64,32 @@ func (q Query) Matches(text string) bool {
 
 // Excerpt returns one line of text that starts shortly before a term of the query, or false if text has none.
 func (q Query) Excerpt(text string) (string, bool) {
+	// Folding takes most of the time, and most text already has the term in its folded form.
+	if index := q.findMatch(text); index >= 0 {
+		return cutExcerpt(text, index), true
+	}
 	lineOffset := 0
 	for line := range strings.Lines(text) {
 		folded := foldText(line)
 		if index := q.findMatch(folded); index >= 0 {
 			// Folding nearly always keeps the character count, so the position carries over to the original.
-			return cutExcerpt(text[lineOffset:], utf8.RuneCountInString(folded[:index])), true
+			return cutExcerpt(text, lineOffset+len(textformat.Truncate(line, utf8.RuneCountInString(folded[:index])))), true
 		}
 		lineOffset += len(line)
 	}
 	return "", false
 }
 
-// findMatch returns the byte index of a term in folded, or -1. A word matches only at the start of a word.
-func (q Query) findMatch(folded string) int {
+// findMatch returns the byte index of a term in text, or -1. A word matches only at the start of a word.
+func (q Query) findMatch(text string) int {
 	for _, current := range q.terms {
 		for offset := 0; ; {
-			index := strings.Index(folded[offset:], current.text)
+			index := strings.Index(text[offset:], current.text)
 			if index < 0 {
 				break
 			}
 			index += offset
-			previous, _ := utf8.DecodeLastRuneInString(folded[:index])
+			previous, _ := utf8.DecodeLastRuneInString(text[:index])
 			if current.isUnspaced || isDigit(current.text[0]) || classifyCharacter(previous) != classWord {
 				return index
 			}
@@ -93,15 +99,18 @@ func (q Query) findMatch(folded string) int {
 	return -1
 }
 
-func cutExcerpt(text string, matchPosition int) string {
-	characters := []rune(text[:min(len(text), (matchPosition+excerptLength)*utf8.UTFMax)])
-	matchPosition = min(matchPosition, len(characters))
-	start := max(0, matchPosition-excerptLeadLength)
-	prefix := ""
-	if start > 0 {
-		prefix = "…"
-		start += slices.Index(characters[start:matchPosition], ' ') + 1
+// cutExcerpt starts on the line of the byte at matchIndex, and at the start of a word where there is one.
+func cutExcerpt(text string, matchIndex int) string {
+	lineStart := strings.LastIndexByte(text[:matchIndex], '\n') + 1
+	start := matchIndex
+	for range excerptLeadLength {
+		_, byteCount := utf8.DecodeLastRuneInString(text[lineStart:start])
+		start -= byteCount
 	}
-	end := min(len(characters), start+excerptLength)
-	return prefix + strings.Join(strings.Fields(string(characters[start:end])), " ")
+	prefix := ""
+	if start > lineStart {
+		prefix = "…"
+		start += strings.IndexByte(text[start:matchIndex], ' ') + 1
+	}
+	return prefix + strings.Join(strings.Fields(textformat.Truncate(text[start:], excerptLength)), " ")
 }

@@ -2,6 +2,7 @@ package search_test
 
 import (
 	"slices"
+	"strconv"
 	"strings"
 	"testing"
 	"unicode/utf8"
@@ -100,4 +101,20 @@ func FuzzTextFindsItself(f *testing.F) {
 		assert.True(t, isFound(indexer, text))
 		assert.True(t, utf8.ValidString(excerpt))
 	})
+}
+
+func TestFullIndexerKeepsTheFirstWords(t *testing.T) {
+	indexer := search.NewIndexer(key)
+	for number := range 200_000 {
+		indexer.AddText(strconv.Itoa(number))
+	}
+
+	assert.True(t, isFound(indexer, "59999"))
+	assert.False(t, isFound(indexer, "199999"))
+}
+
+func TestExcerptFindsAFullWidthMatch(t *testing.T) {
+	actual, _ := search.ParseQuery("预算 q1").Excerpt("你好\n请在本周五下班之前确认并回复所附的Ｑ１报告")
+
+	assert.Equal(t, "…在本周五下班之前确认并回复所附的Ｑ１报告", actual)
 }
