@@ -6,6 +6,7 @@ import { useDeviceState } from '../../dev/stand-ins/device-state'
 import { setNextPickedFiles } from '../../dev/stand-ins/file-pickers'
 import { closeApp, launchSignedIn, restartApp, server, setNetwork } from './support/app'
 import { listServerMails, typeBody, waitForSubjects, writeMail } from './support/composer'
+import { sendWithoutDelay } from './support/outbox'
 import { fireWhenShown, pressButton, typeText, waitUntilShown } from './support/screen'
 import { waitForSharedItem } from './support/share-sheet'
 
@@ -29,7 +30,7 @@ it('sends a mail with an attachment to a phone number', async () => {
   await pressButton('Take a photo')
   await waitUntilShown('预算表.csv')
 
-  await pressButton('Send')
+  await sendWithoutDelay()
 
   await waitForSubjects(recipient, 'inbox', ['Budget'])
   const [{ id = '' } = {}] = await listServerMails(recipient, 'inbox')
@@ -52,7 +53,7 @@ it('replies to the Reply-To address with the original quoted', async () => {
   await pressButton('Reply')
   await typeBody('Yes')
 
-  await pressButton('Send')
+  await sendWithoutDelay()
 
   await waitForSubjects(user, 'sent', ['Re: Plan'])
   const { items } = await server.callControl('/relay')
@@ -74,7 +75,7 @@ it('signs a new mail with the name and signature of the account', async () => {
     location: `/compose?to=${recipient.homeAddress}&subject=Notes&body=Hello`,
   })
 
-  await pressButton('Send')
+  await sendWithoutDelay()
 
   await waitForSubjects(recipient, 'inbox', ['Notes'])
   expect(await listServerMails(recipient, 'inbox')).toMatchObject([
@@ -91,7 +92,7 @@ it('signs an open mail with the signature that the user sets from its From row',
   await typeText('Signature', 'Jo Lee')
   await pressButton('Save')
 
-  await pressButton('Send')
+  await sendWithoutDelay()
 
   await waitFor(async () =>
     expect(await listServerMails(user, 'sent')).toMatchObject([{ snippet: 'Hello Jo Lee' }]),
@@ -176,7 +177,7 @@ it('sends text that the editor reports without a focus event', async () => {
   const nativeEvent = { value: '<html><p>Friday works</p></html>' }
 
   fireEvent(screen.getByLabelText('Message'), 'changeHtml', { nativeEvent })
-  await pressButton('Send')
+  await sendWithoutDelay()
 
   await waitFor(async () =>
     expect(await listServerMails(user, 'sent')).toMatchObject([{ snippet: 'Friday works' }]),
@@ -210,4 +211,16 @@ it('keeps what was typed just before the session was revoked', async () => {
   await closeApp()
   const user = await launchSignedIn({ user: await server.createUser({ phone }) })
   await waitForSubjects(user, 'drafts', ['Unsaved'])
+})
+
+it('no longer offers to discard a draft that is opened again', async () => {
+  await launchSignedIn()
+  await writeMail({ subject: 'Train notes' })
+  await pressButton('Close')
+  await pressButton('Drafts')
+
+  await pressButton(/Train notes/)
+
+  await typeText('Subject', 'Train notes, edited')
+  expect(screen.queryByText('Discard')).toBeNull()
 })

@@ -58,7 +58,7 @@ export function AttachmentRow({ attachment, onRetry, onRemove }: AttachmentRowPr
           />
         )}
       </View>
-      <Text color="textTertiary" variant="mono">
+      <Text color="textTertiary" maxFontSizeMultiplier={1.2} variant="mono">
         {formatSize(sizeBytes)}
       </Text>
       <View style={styles.actions}>

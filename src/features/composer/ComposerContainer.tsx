@@ -2,18 +2,17 @@ import { router } from 'expo-router'
 import { useQuery } from '@tanstack/react-query'
 import AtSign from 'lucide-react-native/icons/at-sign'
 import Signature from 'lucide-react-native/icons/signature'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useEffect, useState } from 'react'
 
 import type { Account, Composition } from '@/api/generated'
 import { getMailOptions } from '@/api/generated/@tanstack/react-query.gen'
-import { confirmAction, showActionSheet } from '@/components/ui/dialogs'
-import { showToast } from '@/components/ui/toast-store'
+import { showActionSheet } from '@/components/ui/dialogs'
 import { useComposerAiSlots } from '@/features/ai/use-ai-slots'
 import { DriveFilePicker } from '@/features/drive/DriveFilePicker'
-import { discardDraft } from '@/features/outbox/local-drafts'
 import { i18n } from '@/i18n/i18n'
 
 import { ComposerView } from './ComposerView'
+import { hideSavedToast, showSavedToast } from './saved-toast'
 import { attachFiles, useAttachmentControls } from './use-attachment-controls'
 import { type Draft, useDraft } from './use-draft'
 import { useRecipientControls } from './use-recipient-controls'
@@ -44,24 +43,10 @@ function showSenderSheet({ sender, changeSender }: Draft, accounts: Account[]): 
   })
 }
 
-async function confirmDiscard(draft: Draft): Promise<void> {
-  const isConfirmed = await confirmAction({
-    title: i18n.t('composer:discardTitle'),
-    message: i18n.t('outbox:discardDialog.unsent'),
-    confirmLabel: i18n.t('outbox:discard'),
-    isDestructive: true,
-  })
-  if (isConfirmed) await discardDraft(draft.id, draft.getSnapshot())
-}
-
 function closeComposer(draft: Draft): void {
   const isEdited = draft.saveChanges()
   router.back()
-  if (!isEdited) return
-  showToast({
-    message: i18n.t('composer:saved'),
-    action: { label: i18n.t('outbox:discard'), onPress: () => void confirmDiscard(draft) },
-  })
+  if (isEdited) showSavedToast(draft)
 }
 
 export function ComposerContainer({
@@ -75,6 +60,7 @@ export function ComposerContainer({
   const attachments = useAttachmentControls(draft, () => setIsDrivePickerOpen(true))
   const sendActions = useSendActions(draft)
   const aiSlots = useComposerAiSlots(draft.insertText)
+  useEffect(hideSavedToast, [])
   const originalId = initial.original?.mailId ?? ''
   const { data: original } = useQuery({
     ...getMailOptions({ path: { id: originalId } }),

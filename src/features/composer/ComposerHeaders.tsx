@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import type { Composition } from '@/api/generated'
-import { Button } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
 import { PressableScale } from '@/components/ui/pressable-scale'
 import { Text } from '@/components/ui/text'
@@ -42,13 +41,11 @@ export function ComposerHeaders({
   const { t } = useTranslation('composer')
   const [isExpanded, setIsExpanded] = useState(composition.cc.length + composition.bcc.length > 0)
   const expandButton = (
-    <Button
-      color="textTertiary"
-      label={t('showCopyFields')}
-      onPress={() => setIsExpanded(true)}
-      size="small"
-      variant="plain"
-    />
+    <PressableScale onPress={() => setIsExpanded(true)} style={styles.expandButton}>
+      <Text color="textTertiary" maxFontSizeMultiplier={1.2} variant="secondary" weight="medium">
+        {t('showCopyFields')}
+      </Text>
+    </PressableScale>
   )
   return (
     <>
@@ -98,6 +95,11 @@ export function ComposerHeaders({
 }
 
 const styles = StyleSheet.create({
+  expandButton: {
+    justifyContent: 'center',
+    minHeight: minTouchSize,
+    paddingHorizontal: spacing.md,
+  },
   sender: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs, minHeight: minTouchSize },
   senderAddress: { flexShrink: 1 },
   subject: { minHeight: minTouchSize },

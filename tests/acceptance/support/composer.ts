@@ -1,14 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
 import { type FolderRole, listAccounts, listFolderMails, listFolders } from '@/api/generated'
+import { fireWhenShown, pressButton, typeText } from './screen'
 
 import type { TestUser } from '../../support/test-server'
-import { pressButton, typeText } from './screen'
 
 export async function typeBody(text: string) {
-  const editor = await screen.findByLabelText('Message')
-  fireEvent(editor, 'focus')
-  fireEvent(editor, 'changeHtml', { nativeEvent: { value: `<html><p>${text}</p></html>` } })
+  const queryEditor = () => screen.queryByLabelText('Message')
+  await fireWhenShown(queryEditor, 'focus')
+  await fireWhenShown(queryEditor, 'changeHtml', {
+    nativeEvent: { value: `<html><p>${text}</p></html>` },
+  })
 }
 
 /** Opens the composer from the Inbox and fills it in. */
