@@ -26,7 +26,7 @@ async function causeLockout({ client }: TestUser) {
 
 async function enableBiometricsAndLock() {
   await chooseVaultSetting(/Unlock with your face/)
-  await waitUntilShown('You can now unlock without typing your PIN')
+  await waitUntilShown('You can now unlock without a PIN')
   await pressButton('Lock vault')
 }
 

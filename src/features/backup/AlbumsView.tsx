@@ -64,14 +64,19 @@ export function AlbumsView(props: AlbumsViewProps): ReactElement {
   const { albums } = props
   const { t } = useTranslation('backup')
   return (
-    <Screen isScrollable={Array.isArray(albums)} onBack={props.onBack} title={t('albums.title')}>
+    <Screen
+      hasReadableWidth
+      isScrollable={Array.isArray(albums)}
+      onBack={props.onBack}
+      title={t('albums.title')}
+    >
       {Array.isArray(albums) ? (
         <AlbumChoice {...props} albums={albums} />
       ) : (
         <Card isFilling>
           {albums === 'loading' && <SkeletonRows leading="none" lineCount={1} />}
           {albums === 'error' && (
-            <ErrorState message={t('reasons.unknown')} onRetry={props.onRetry} />
+            <ErrorState message={t('albums.loadFailed')} onRetry={props.onRetry} />
           )}
           {albums === 'denied' && (
             <PermissionState

@@ -67,6 +67,7 @@ export function FailuresView({
           <Button label={t('failures.retryAll')} onPress={() => onRetry(failures)} />
         )
       }
+      hasReadableWidth
       onBack={onBack}
       title={t('failures.title')}
     >

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
@@ -53,22 +53,24 @@ function Outcome({
   const hasRemoved = removedCount > 0
   return (
     <>
-      <Card isPadded style={styles.card}>
+      <Card style={styles.outcome}>
         <IconTile
           color={hasRemoved ? 'accentDrive' : 'textSecondary'}
           icon={hasRemoved ? CircleCheck : ShieldCheck}
-          size={44}
+          size={64}
         />
-        <Text role="heading" variant="title">
-          {hasRemoved
-            ? t('freeUp.removedTitle', { size: formatSize(freedBytes) })
-            : t('freeUp.nothingRemovedTitle')}
-        </Text>
-        {hasRemoved && (
-          <Text color="textSecondary" variant="secondary">
-            {t('freeUp.removedCount', { count: removedCount })}
+        <View style={styles.outcomeTexts}>
+          <Text align="center" role="heading" variant={hasRemoved ? 'largeTitle' : 'title'}>
+            {hasRemoved
+              ? t('freeUp.removedTitle', { size: formatSize(freedBytes) })
+              : t('freeUp.nothingRemovedTitle')}
           </Text>
-        )}
+          {hasRemoved && (
+            <Text align="center" color="textSecondary" variant="secondary">
+              {t('freeUp.removedCount', { count: removedCount })}
+            </Text>
+          )}
+        </View>
       </Card>
       {interruption && <Banner message={t(`freeUp.interruptions.${interruption}`)} />}
       {keptCount > 0 && <Banner message={t('freeUp.keptCount', { count: keptCount })} />}
@@ -96,4 +98,15 @@ export function FreeUpProgressView(props: FreeUpProgressViewProps): ReactElement
   )
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.md } })
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  outcome: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: spacing.lg,
+    justifyContent: 'center',
+    minHeight: 260,
+    padding: spacing.xxl,
+  },
+  outcomeTexts: { gap: spacing.xs },
+})

@@ -36,7 +36,7 @@ function useRemainingItemsNote({ partialCount, cloudOnlyCount }: FreeUpViewProps
     partialCount > 0 && t('freeUp.partialCount', { count: partialCount }),
     cloudOnlyCount > 0 && t('freeUp.cloudOnlyCount', { count: cloudOnlyCount }),
   ]
-  return sentences.filter(Boolean).join(' ')
+  return sentences.filter(Boolean).join('\n')
 }
 
 function Summary(props: FreeUpViewProps): ReactElement {
@@ -52,7 +52,7 @@ function Summary(props: FreeUpViewProps): ReactElement {
       <Text>{t('freeUp.summary', { count: assets.length })}</Text>
       {isApplePhotos && <Banner message={t('freeUp.iCloud')} />}
       <Text color="textTertiary" variant="caption">
-        {notes.filter(Boolean).join(' ')}
+        {notes.filter(Boolean).join('\n')}
       </Text>
     </View>
   )

@@ -34,8 +34,11 @@ function useSubtitle({ kind, job, isEnabled, backedUpCount, heldCount }: JobRowP
   if (job.state === 'failed') return t(`reasons.${job.reason ?? 'unknown'}`)
   if (job.state === 'paused') return t('pausedCount', { count: countWaiting(job) })
   if (job.state === 'running') return t('waitingCount', { count: countWaiting(job) })
-  if (backedUpCount === 0 || !job.lastRunAt) return t(`jobHints.${kind}`)
-  return `${t(`backedUp.${kind}`, { count: backedUpCount })} · ${formatListTime(job.lastRunAt)}`
+  const isUnused = kind === 'messenger' && backedUpCount === 0
+  if (isUnused || !job.lastRunAt) return t(`jobHints.${kind}`)
+  const outcome =
+    backedUpCount > 0 ? t(`backedUp.${kind}`, { count: backedUpCount }) : t('nothingNew')
+  return `${outcome} · ${formatListTime(job.lastRunAt)}`
 }
 
 export function JobRow(props: JobRowProps): ReactElement {

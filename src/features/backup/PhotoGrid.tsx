@@ -1,16 +1,20 @@
 import { type ReactElement, type ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useTranslation } from 'react-i18next'
+import { useWindowDimensions, View } from 'react-native'
 
+import { Card } from '@/components/ui/card'
 import { PagedList } from '@/components/ui/paged-list'
 import { Text } from '@/components/ui/text'
 import type { ListState } from '@/lib/list-state'
 import { useFormatters } from '@/lib/use-formatters'
-import { spacing } from '@/theme/tokens'
+import { radius, spacing } from '@/theme/tokens'
+import { createThemedStyles } from '@/theme/use-theme'
 
 import { arrangeByDay, type DayRow } from './backup-model'
 
 const MIN_COLUMN_COUNT = 3
 const TILE_WIDTH = 130
+const SKELETON_ROW_COUNT = 4
 
 interface PhotoGridProps<Item> {
   /** Newest first. */
@@ -23,10 +27,33 @@ interface PhotoGridProps<Item> {
   empty: ReactNode
 }
 
+function SkeletonGrid({ columnCount }: { columnCount: number }): ReactElement {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  return (
+    <Card isFilling>
+      <View
+        accessible
+        aria-busy
+        aria-label={t('loading')}
+        role="progressbar"
+        style={styles.skeleton}
+      >
+        {Array.from({ length: columnCount * SKELETON_ROW_COUNT }, (_, index) => (
+          <View key={index} style={[styles.tile, { width: `${100 / columnCount}%` }]}>
+            <View style={styles.skeletonTile} />
+          </View>
+        ))}
+      </View>
+    </Card>
+  )
+}
+
 /** Square tiles under one heading per day. */
 export function PhotoGrid<Item extends { id: string }>(props: PhotoGridProps<Item>): ReactElement {
   const { items, getTime, renderTile, introduction } = props
   const { formatDay } = useFormatters()
+  const styles = useStyles()
   const columnCount = Math.max(
     MIN_COLUMN_COUNT,
     Math.round(useWindowDimensions().width / TILE_WIDTH),
@@ -52,6 +79,7 @@ export function PhotoGrid<Item extends { id: string }>(props: PhotoGridProps<Ite
     )
   }
 
+  if (props.state.status === 'loading') return <SkeletonGrid columnCount={columnCount} />
   return (
     <PagedList<DayRow<Item> | ReactElement>
       empty={props.empty}
@@ -60,15 +88,16 @@ export function PhotoGrid<Item extends { id: string }>(props: PhotoGridProps<Ite
       items={introduction && rows.length > 0 ? [introduction, ...rows] : rows}
       renderItem={(row) => ('items' in row ? renderRow(row) : row)}
       separatorInset={null}
-      skeleton={{ leading: 'tile', lineCount: 1 }}
       state={props.state}
     />
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   row: { paddingHorizontal: spacing.md },
   heading: { paddingBottom: 6, paddingHorizontal: spacing.xs, paddingTop: spacing.lg },
   tiles: { flexDirection: 'row' },
   tile: { padding: 2 },
-})
+  skeleton: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.md },
+  skeletonTile: { aspectRatio: 1, backgroundColor: colors.fill, borderRadius: radius.lg },
+}))

@@ -49,7 +49,7 @@ export function SnapshotsView({ files, restoringId, ...props }: SnapshotsViewPro
   }
 
   return (
-    <Screen onBack={props.onBack} title={t('snapshots.title')}>
+    <Screen hasReadableWidth onBack={props.onBack} title={t('snapshots.title')}>
       {files.length > 0 && <Banner message={t('snapshots.explanation')} tone="info" />}
       <PagedList
         empty={

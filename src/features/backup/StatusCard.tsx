@@ -43,7 +43,9 @@ export function StatusCard({
   const lastRun = job.lastRunAt
     ? t('status.lastRun', { time: formatDateTime(job.lastRunAt) })
     : t('status.firstRun')
-  const detail = job.reason ? t(`reasons.${job.reason}`) : lastRun
+  const reason = job.reason && t(`reasons.${job.reason}`)
+  // A pause holds every job, but a failure only one.
+  const detail = state === 'failed' ? `${t(`jobs.${kind}`)} · ${reason}` : (reason ?? lastRun)
   const isUnderWay = state === 'running' || state === 'paused'
   return (
     <Card isPadded style={styles.card}>

@@ -54,7 +54,7 @@ function Tile({
       <FileThumbnail file={file} source={props.getThumbnail(file)} variant="tile" />
       {isSelecting && (
         <View style={styles.mark}>
-          <SelectionMark isSelected={isSelected} />
+          {isSelected ? <SelectionMark isSelected /> : <View style={styles.ring} />}
         </View>
       )}
     </Pressable>
@@ -102,11 +102,14 @@ export function TimelineView(props: TimelineViewProps): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   pressed: { opacity: 0.6 },
-  mark: {
-    backgroundColor: colors.surface,
+  mark: { position: 'absolute', right: 6, top: 6 },
+  // It lies on a photo, so it is white in both themes.
+  ring: {
+    backgroundColor: colors.scrim,
+    borderColor: 'white',
     borderRadius: radius.full,
-    position: 'absolute',
-    right: 6,
-    top: 6,
+    borderWidth: 1.5,
+    height: 24,
+    width: 24,
   },
 }))

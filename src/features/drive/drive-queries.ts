@@ -26,8 +26,6 @@ interface FileListing {
   hasNextPage: boolean
 }
 
-export { joinPages }
-
 export function useFileListing(query: ListingQuery): FileListing {
   const sorting = useDrivePreferences((preferences) => preferences.sorting)
   const listing = useInfiniteQuery({

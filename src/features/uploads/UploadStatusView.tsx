@@ -128,11 +128,13 @@ const styles = StyleSheet.create({
   texts: {
     alignItems: 'center',
     flex: 1,
+    alignContent: 'center',
+    columnGap: spacing.sm,
     flexDirection: 'row',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
     minHeight: minTouchSize,
   },
-  title: { flex: 1 },
+  title: { flexBasis: 100, flexGrow: 1 },
   bar: { marginTop: -spacing.xs, paddingBottom: spacing.md, paddingHorizontal: spacing.lg },
   dismiss: { marginRight: -spacing.sm },
 })

@@ -3,13 +3,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { DriveFilePage } from '@/api/generated'
 import { listFilesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen'
+import { cursorPagination, joinPages } from '@/api/pagination'
 import { showActionSheet } from '@/components/ui/dialogs'
 import { SplitView, useIsWide } from '@/components/ui/split-view'
 import { EmptyState } from '@/components/ui/states'
 import { useServices } from '@/device/services'
-import { joinPages } from '@/features/drive/drive-queries'
 import { getPickActions, type PickSource, usePickFiles } from '@/features/uploads/use-pick-files'
 import { getListState, type ListState } from '@/lib/list-state'
 import { useScreenBackHandler } from '@/lib/use-screen-back-handler'
@@ -36,8 +35,7 @@ function useEntries({ vaultKey }: VaultSession): { entries: VaultEntry[]; listSt
   const decryptEntry = useMemo(() => createEntryDecryptor(vaultKey), [vaultKey])
   const listing = useInfiniteQuery({
     ...listFilesInfiniteOptions({ query: { area: 'vault', sort: 'date', order: 'desc' } }),
-    initialPageParam: {},
-    getNextPageParam: (page: DriveFilePage) => page.nextCursor,
+    ...cursorPagination,
     select: joinPages,
     meta: { persist: false },
   })

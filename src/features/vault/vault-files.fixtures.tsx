@@ -57,6 +57,11 @@ export const fixtures = defineFixtures(
           canRetry: true,
           message: 'Storage full',
         }),
+        createImport('Scan.pdf', 'application/pdf', {
+          stage: 'failed',
+          canRetry: false,
+          message: strings.errors.sourceDeleted,
+        }),
       ],
     },
     empty: { ...props, entries: [] },

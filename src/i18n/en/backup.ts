@@ -33,8 +33,8 @@ export const backup = {
   jobs: { photos: 'Photos and videos', contacts: 'Contacts', messenger: 'Messenger files' },
   jobHints: {
     photos: 'Originals, in full quality',
-    contacts: 'A dated copy after every change',
-    messenger: 'Share files from a chat to Dialpost',
+    contacts: 'A copy after every change',
+    messenger: 'Share to Dialpost from a chat',
   },
   backedUp: {
     photos_one: '{{count, number}} item backed up',
@@ -44,6 +44,7 @@ export const backup = {
     messenger_one: '{{count, number}} file backed up',
     messenger_other: '{{count, number}} files backed up',
   },
+  nothingNew: 'Nothing new',
   waitingCount: '{{count, number}} waiting',
   pausedCount: 'Paused · {{count, number}} waiting',
   turnOff: 'Turn off',
@@ -92,6 +93,7 @@ export const backup = {
     allHint: 'Includes new albums',
     heading: 'Albums',
     empty: 'This phone has no albums.',
+    loadFailed: 'Couldn’t read this phone’s albums.',
     needsFullAccess: 'Albums need access to all photos',
     noneChosen: 'No album is chosen, so no photos are backed up.',
   },

@@ -25,7 +25,8 @@ export const vault = {
   },
   empty: {
     title: 'Your vault is empty',
-    message: 'Add files from this phone, or choose “Move to vault” on a file in your drive.',
+    message:
+      'Add files from this phone, which keeps the originals, or choose “Move to vault” on a file in your drive.',
   },
   pin: {
     titles: {
@@ -61,7 +62,7 @@ export const vault = {
     prompt: 'Unlock your vault',
     on: 'On',
     off: 'Off',
-    enabled: 'You can now unlock without typing your PIN',
+    enabled: 'You can now unlock without a PIN',
     disabled: 'The vault now opens only with your PIN',
     failed: 'That didn’t work. Your PIN still opens the vault.',
     expired: 'Your PIN or biometrics changed. Enter your PIN.',

@@ -32,13 +32,14 @@ export const backup: Translation<'backup'> = {
   jobHints: {
     photos: '保留原图和原视频',
     contacts: '每次变更后保存一份副本',
-    messenger: '把聊天中的文件分享到 Dialpost',
+    messenger: '从聊天中分享到 Dialpost',
   },
   backedUp: {
     photos_other: '已备份 {{count, number}} 项',
     contacts_other: '已备份 {{count, number}} 位联系人',
     messenger_other: '已备份 {{count, number}} 个文件',
   },
+  nothingNew: '没有新内容',
   waitingCount: '{{count, number}} 项待备份',
   pausedCount: '已暂停 · {{count, number}} 项待备份',
   turnOff: '关闭',
@@ -75,6 +76,7 @@ export const backup: Translation<'backup'> = {
     allHint: '包括以后新建的相册',
     heading: '相册',
     empty: '这部手机上没有相册。',
+    loadFailed: '无法读取这部手机的相册。',
     needsFullAccess: '选择相册需要访问全部照片',
     noneChosen: '未选择相册，不会备份任何照片。',
   },

@@ -17,11 +17,14 @@ export const vault: Translation<'vault'> = {
   },
   setUp: {
     title: '把私密文件放进保险箱',
-    message: '文件和文件名会先加密，再上传。',
-    warning: '忘记密码，文件就无法找回。任何人都无法恢复，Dialpost 也不例外。',
+    message: '文件和名称先加密再上传。',
+    warning: '忘记密码，文件就无法找回，Dialpost 也无法恢复。',
     start: '我已了解，设置密码',
   },
-  empty: { title: '保险箱是空的', message: '从手机添加文件，或在云盘文件上选择“移入保险箱”。' },
+  empty: {
+    title: '保险箱是空的',
+    message: '从手机添加文件（原件仍留在手机上），或在云盘文件上选择“移入保险箱”。',
+  },
   pin: {
     titles: {
       unlock: '输入保险箱密码',
@@ -46,7 +49,7 @@ export const vault: Translation<'vault'> = {
     change: '修改密码',
     changed: '密码已修改',
   },
-  lockout: { title: '保险箱已锁定 15 分钟', message: '密码连续输错五次，请稍后再试。' },
+  lockout: { title: '保险箱已锁定 15 分钟', message: '输错五次密码，请稍后再试。' },
   biometrics: {
     unlock: { face: '用面容解锁', fingerprint: '用指纹解锁' },
     prompt: '解锁保险箱',

@@ -93,5 +93,3 @@ export function startServerOutage() {
 export async function setNetwork(networkType: NetworkType) {
   await act(async () => useDeviceState.setState({ networkType }))
 }
-
-export { pressButton, typeText } from './screen'

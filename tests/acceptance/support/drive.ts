@@ -58,5 +58,3 @@ export async function chooseFileAction(fileName: string, actionName: string) {
   await pressButton(`More for ${fileName}`)
   await pressButton(actionName)
 }
-
-export { pressTopButton, waitUntilGone } from './screen'
