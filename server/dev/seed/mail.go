@@ -15,15 +15,19 @@ import (
 )
 
 func (s *seeder) addMail(ctx context.Context) error {
-	if _, err := s.nameHomeAccount(ctx, s.friend, "Lin Wei"); err != nil {
+	if err := s.fillHomeAccount(ctx, s.friend, "Lin Wei", friendMails); err != nil {
 		return err
 	}
-	account, err := s.nameHomeAccount(ctx, s.owner, "Yu Lan")
+	return s.fillHomeAccount(ctx, s.owner, "Yu Lan", ownerMails)
+}
+
+func (s *seeder) fillHomeAccount(ctx context.Context, owner user.User, name string, samples []sampleMail) error {
+	account, err := s.nameHomeAccount(ctx, owner, name)
 	if err != nil {
 		return err
 	}
 	var batch []mail.Incoming
-	for _, sample := range sampleMails {
+	for _, sample := range samples {
 		folder, err := s.app.Mails.GetFolderByRole(ctx, account.ID, cmp.Or(sample.role, mail.RoleInbox))
 		if err != nil {
 			return err

@@ -21,21 +21,21 @@ func generateMailFile(name string) ([]byte, error) {
 	case ".png":
 		err = png.Encode(&content, drawHills(float64(crc32.ChecksumIEEE([]byte(name))%100)))
 	case ".pdf":
-		err = layOutTitlePage(strings.TrimSuffix(name, extension)).Output(&content)
+		err = layOutDocument(strings.TrimSuffix(name, extension)).Output(&content)
 	default:
 		content.WriteString("项目,预算,实际\n差旅,12000,12960\n设计,30000,28400\n推广,45000,41200\n")
 	}
 	return content.Bytes(), err
 }
 
-func layOutTitlePage(title string) *fpdf.Fpdf {
+func layOutDocument(title string) *fpdf.Fpdf {
 	document := fpdf.New("P", "mm", "A4", "")
 	document.SetMargins(25, 30, 25)
 	document.AddPage()
 	document.SetFont("Helvetica", "B", 24)
 	document.MultiCell(0, 14, title, "B", "L", false)
 	document.SetFont("Helvetica", "", 12)
-	document.MultiCell(0, 7, "\nThis is a sample document. Everyone and everything in it is fictional.", "", "L", false)
+	document.MultiCell(0, 7, "\n"+documentTexts[title], "", "L", false)
 	return document
 }
 

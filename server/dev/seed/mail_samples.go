@@ -10,6 +10,7 @@ import (
 const day = 24 * time.Hour
 
 const (
+	yuLan    = "Yu Lan <13800138000@dialpost.example>"
 	linWei   = "Lin Wei <13900139000@dialpost.example>"
 	mayaChen = "Maya Chen <maya@northlight.example>"
 	chenJing = "陈静 <chenjing@northlight.example>"
@@ -23,7 +24,7 @@ var (
 	ticketsHTML string
 )
 
-// sampleMail is a mail to the owner, or from the owner if it is in Sent.
+// sampleMail is a mail to the account, or from the account if it is in Sent.
 type sampleMail struct {
 	age  time.Duration
 	role mail.Role
@@ -37,7 +38,19 @@ type sampleMail struct {
 	files, inlineImages []string
 }
 
-var sampleMails = []sampleMail{
+var friendMails = []sampleMail{
+	{
+		age: 3 * time.Hour, contact: yuLan, subject: "Tables and lights", isUnread: true,
+		text: "Hi Wei,\n\nThe supplier can deliver twelve tables in the last week of the month if we order by Friday. " +
+			"The lights take a week longer. Could you check the quotes in our group and tell me which one you prefer?\n\nLan",
+	},
+	{
+		age: 2 * day, contact: chenJing, subject: "消防检查的时间",
+		text: "林伟你好，\n\n消防检查约在下周三上午十点，请提前准备好平面图。\n\n陈静",
+	},
+}
+
+var ownerMails = []sampleMail{
 	{
 		age: 17 * time.Minute, contact: linWei, cc: mayaChen, subject: "Q1 launch plan, final draft", isUnread: true,
 		text: "Hi both,\n\nI moved the review to Thursday at 14:00 so that design can join. The plan is attached. " +
