@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 
+import { i18n } from '@/i18n/i18n'
 import type { FixtureSet } from '@/lib/fixtures'
 
 export interface Fixture extends Pick<FixtureSet, 'tab'> {
@@ -9,6 +10,9 @@ export interface Fixture extends Pick<FixtureSet, 'tab'> {
   stateName: string
   element: ReactElement
 }
+
+// Fixtures translate their props when their modules load, before the app frame sets the language.
+void i18n.changeLanguage(navigator.language.startsWith('zh') ? 'zh' : 'en')
 
 const modules = require.context('../../src', true, /\.fixtures\.tsx?$/)
 

@@ -4,6 +4,8 @@ import { type ComponentType, createElement, type ReactElement } from 'react'
 
 import type { TabName } from '@/components/common/tab-bar'
 
+import type { ListState } from './list-state'
+
 interface FixtureOptions {
   /** Renders the tab bar under the view, with this tab selected. */
   tab?: TabName
@@ -28,6 +30,8 @@ export function defineFixtures<Props extends object>(
 export function noop(): void {
   // Fixtures are static, so their callbacks have no effect.
 }
+
+export const failedListState: ListState = { status: 'error', onRefresh: () => Promise.resolve() }
 
 export function getPastTime(age: Duration): string {
   return sub(Date.now(), age).toISOString()

@@ -1,3 +1,4 @@
+import { i18n } from '@/i18n/i18n'
 import { defineFixtures, noop } from '@/lib/fixtures'
 
 import { DeleteAccountView, type DeleteAccountViewProps } from './DeleteAccountView'
@@ -13,5 +14,5 @@ const props: DeleteAccountViewProps = {
 export const fixtures = defineFixtures(DeleteAccountView, {
   form: props,
   deleting: { ...props, isDeleting: true },
-  failed: { ...props, errorMessage: 'Can’t reach Dialpost. Check your connection.' },
+  failed: { ...props, errorMessage: i18n.t('app:errors.unreachable') },
 })

@@ -1,4 +1,4 @@
-import { defineFixtures, noop } from '@/lib/fixtures'
+import { defineFixtures, failedListState, noop } from '@/lib/fixtures'
 
 import { AccountsView, type AccountsViewProps } from './AccountsView'
 import { sampleAccounts, unreachableAccount } from './sample-accounts'
@@ -15,5 +15,5 @@ const props: AccountsViewProps = {
 export const fixtures = defineFixtures(AccountsView, {
   list: props,
   loading: { ...props, state: { status: 'loading' } },
-  error: { ...props, state: { status: 'error' } },
+  error: { ...props, state: failedListState },
 })

@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns/addDays'
 
 import type { Bill, BillList, Perk } from '@/api/generated'
-import { bills as strings } from '@/i18n/en/bills'
-import { defineFixtures, getPastTime, noop } from '@/lib/fixtures'
+import { i18n } from '@/i18n/i18n'
+import { defineFixtures, failedListState, getPastTime, noop } from '@/lib/fixtures'
 
 import { BillsView, type BillsViewProps } from './BillsView'
 
@@ -97,8 +97,8 @@ export const fixtures = defineFixtures(
     offline: { ...notLoaded, billState: { status: 'offline' }, isOffline: true },
     error: {
       ...notLoaded,
-      billState: { status: 'error' },
-      errorMessage: strings.errors.carrierUnavailable,
+      billState: failedListState,
+      errorMessage: i18n.t('bills:errors.carrierUnavailable'),
     },
   },
   { tab: 'bills' },

@@ -1,5 +1,5 @@
 import type { Session } from '@/api/generated'
-import { defineFixtures, getPastTime, noop } from '@/lib/fixtures'
+import { defineFixtures, failedListState, getPastTime, noop } from '@/lib/fixtures'
 
 import { DevicesView, type DevicesViewProps } from './DevicesView'
 
@@ -33,6 +33,6 @@ export const fixtures = defineFixtures(DevicesView, {
   revoking: { ...props, revokingId: 'iPad Air' },
   cached: { ...props, state: { status: 'ready', isPaused: true } },
   loading: { ...props, state: { status: 'loading' } },
-  error: { ...props, state: { status: 'error' } },
+  error: { ...props, state: failedListState },
   offline: { ...props, state: { status: 'offline' } },
 })

@@ -1,16 +1,17 @@
+import { i18n } from '@/i18n/i18n'
 import { defineFixtures, noop } from '@/lib/fixtures'
 
 import { PickerView, type PickerViewProps } from './PickerView'
 import { getSampleThumbnail, sampleFiles, sampleFolders } from './sample-files'
 
 const moveProps: PickerViewProps = {
-  title: 'Move to',
-  emptyTitle: 'No folders here',
+  title: i18n.t('drive:picker.moveTitle'),
+  emptyTitle: i18n.t('drive:picker.noFolders'),
   files: sampleFolders,
   listState: { status: 'ready' },
-  breadcrumbs: [{ name: 'My drive' }],
-  confirmAction: { label: 'Move here', disabled: false, onPress: noop },
-  secondaryAction: { label: 'New folder', onPress: noop },
+  breadcrumbs: [{ name: i18n.t('drive:myDrive') }],
+  confirmAction: { label: i18n.t('drive:picker.moveHere'), disabled: false, onPress: noop },
+  secondaryAction: { label: i18n.t('drive:newFolder'), onPress: noop },
   getThumbnail: getSampleThumbnail,
   onPress: noop,
   onOpenBreadcrumb: noop,
@@ -22,14 +23,18 @@ export const fixtures = defineFixtures(PickerView, {
   noFolders: {
     ...moveProps,
     files: [],
-    breadcrumbs: [{ name: 'My drive' }, { folderId: 'contracts', name: 'Contracts' }],
+    breadcrumbs: [{ name: i18n.t('drive:myDrive') }, { folderId: 'contracts', name: 'Contracts' }],
   },
   attach: {
     ...moveProps,
-    title: 'Attach from drive',
+    title: i18n.t('drive:picker.attachTitle'),
     files: [...sampleFolders, ...sampleFiles],
     selectedIds: new Set(['Launch plan.pdf']),
-    confirmAction: { label: 'Attach 1 file', disabled: false, onPress: noop },
+    confirmAction: {
+      label: i18n.t('drive:picker.attachCount', { count: 1 }),
+      disabled: false,
+      onPress: noop,
+    },
     secondaryAction: undefined,
   },
 })

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react'
 
 import { Card } from '@/components/ui/card'
 import { Screen } from '@/components/ui/screen'
+import { i18n } from '@/i18n/i18n'
 import { defineFixtures } from '@/lib/fixtures'
 
 import { StorageUsageView } from './StorageUsageView'
@@ -10,7 +11,7 @@ const GB = 1024 ** 3
 
 function UsageCard(props: ComponentProps<typeof StorageUsageView>): ReactElement {
   return (
-    <Screen title="Me">
+    <Screen title={i18n.t('tabs.me')} isScrollable>
       <Card isPadded>
         <StorageUsageView {...props} />
       </Card>

@@ -5,6 +5,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control'
 import type { QueuedUpload } from '@/features/uploads/upload-queue'
 import { sampleUploads, uploadProps } from '@/features/uploads/uploads.fixtures'
 import { UploadStatusView } from '@/features/uploads/UploadStatusView'
+import { i18n } from '@/i18n/i18n'
 import { defineFixtures, noop } from '@/lib/fixtures'
 
 import { FileBrowserView, type FileBrowserViewProps } from './FileBrowserView'
@@ -32,7 +33,7 @@ function renderUploads(uploads: QueuedUpload[], isOnline = true): ReactElement {
 export const browserProps: FileBrowserViewProps = {
   files: [...sampleFolders, ...sampleFiles],
   listState: { status: 'ready' },
-  breadcrumbs: [{ name: 'My drive' }],
+  breadcrumbs: [{ name: i18n.t('drive:myDrive') }],
   layout: 'list',
   sorting: { sort: 'date', order: 'desc' },
   query: '',
@@ -61,7 +62,7 @@ export const browserProps: FileBrowserViewProps = {
 const withoutFiles = { ...browserProps, files: [] }
 const selectedIds = new Set(['West Lake.heic', 'Launch plan.pdf'])
 const breadcrumbs = [
-  { name: 'My drive' },
+  { name: i18n.t('drive:myDrive') },
   { folderId: 'contracts', name: 'Contracts' },
   { folderId: 'renewals', name: '续约合同及补充协议' },
 ]

@@ -1,4 +1,4 @@
-import { defineFixtures, noop } from '@/lib/fixtures'
+import { defineFixtures, failedListState, noop } from '@/lib/fixtures'
 
 import { GroupUnavailableView } from './GroupUnavailableView'
 
@@ -6,5 +6,5 @@ const props = { onBack: noop, onShowGroups: noop }
 
 export const fixtures = defineFixtures(GroupUnavailableView, {
   removed: { ...props, state: { status: 'ready' } },
-  error: { ...props, state: { status: 'error' } },
+  error: { ...props, state: failedListState },
 })

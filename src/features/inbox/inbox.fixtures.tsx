@@ -5,6 +5,7 @@ import {
   sampleFolders,
   sampleSummaries,
 } from '@/features/mail/sample-mails'
+import { i18n } from '@/i18n/i18n'
 import { defineFixtures, getPastTime, noop } from '@/lib/fixtures'
 
 import { InboxView, type InboxViewProps } from './InboxView'
@@ -137,7 +138,7 @@ export const fixtures = defineFixtures(
     emptySpam: { ...inboxProps, mailbox: findMailbox('spam'), list: createList([]) },
     allInboxes: {
       ...inboxProps,
-      accountLabel: 'All inboxes',
+      accountLabel: i18n.t('inbox:allInboxes'),
       mailboxes: combinedMailboxes,
       mailbox: combinedMailboxes[0],
       getMailTag: ({ read }) => (read ? 'dialpost.example' : 'harbour.example'),

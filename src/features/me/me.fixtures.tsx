@@ -1,5 +1,6 @@
 import type { User } from '@/api/generated'
 import { StorageUsageView } from '@/features/drive/StorageUsageView'
+import { i18n } from '@/i18n/i18n'
 import { defineFixtures, getPastTime, noop } from '@/lib/fixtures'
 
 import { MeView, type MeViewProps } from './MeView'
@@ -55,7 +56,11 @@ export const fixtures = defineFixtures(
       displayName: '欧阳兰（海港设计事务所 品牌与市场部 华东区）',
       user: { ...user, aiBeta: 'active' },
     },
-    notices: { ...props, unreadAnswerCount: 2, signInNotice: 'New sign-in on iPad Air' },
+    notices: {
+      ...props,
+      unreadAnswerCount: 2,
+      signInNotice: i18n.t('devices:newSignIn', { count: 1, name: 'iPad Air' }),
+    },
     loading: { ...props, user: undefined, accountCount: undefined, deviceCount: undefined },
   },
   { tab: 'me' },

@@ -1,4 +1,4 @@
-import { notes } from '@/i18n/en/notes'
+import { i18n } from '@/i18n/i18n'
 import { defineFixtures, noop } from '@/lib/fixtures'
 
 import { ImportView, type ImportViewProps } from './ImportView'
@@ -14,14 +14,24 @@ const props: ImportViewProps = {
   onRetry: noop,
 }
 
-const { errors } = notes
-
 export const fixtures = defineFixtures(ImportView, {
   uploadingAudio: { ...props, kind: 'audio', title: 'Interview', uploadedFraction: 0.4 },
   scanning: props,
   offline: { ...props, uploadedFraction: 0, isOnline: false },
-  noTextFound: { ...props, failure: { message: errors.noTextFound, canRetry: false } },
-  unsupportedImage: { ...props, failure: { message: errors.unsupportedImage, canRetry: false } },
-  imageTooLarge: { ...props, failure: { message: errors.imageTooLarge, canRetry: false } },
-  scanUnavailable: { ...props, failure: { message: errors.scanUnavailable, canRetry: true } },
+  noTextFound: {
+    ...props,
+    failure: { message: i18n.t('notes:errors.noTextFound'), canRetry: false },
+  },
+  unsupportedImage: {
+    ...props,
+    failure: { message: i18n.t('notes:errors.unsupportedImage'), canRetry: false },
+  },
+  imageTooLarge: {
+    ...props,
+    failure: { message: i18n.t('notes:errors.imageTooLarge'), canRetry: false },
+  },
+  scanUnavailable: {
+    ...props,
+    failure: { message: i18n.t('notes:errors.scanUnavailable'), canRetry: true },
+  },
 })

@@ -1,3 +1,4 @@
+import { i18n } from '@/i18n/i18n'
 import { defineFixtures, noop } from '@/lib/fixtures'
 
 import { LEVEL_COUNT } from './audio-level'
@@ -42,7 +43,11 @@ export const fixtures = defineFixtures(RecorderView, {
   microphoneLost: { ...props, pauseReason: 'unavailable' },
   appClosed: { ...props, pauseReason: 'appClosed' },
   offline: { ...props, transcript: undefined, isOnline: false },
-  storageFull: { ...props, transcript: undefined, refusalMessage: 'Storage full.' },
+  storageFull: {
+    ...props,
+    transcript: undefined,
+    refusalMessage: i18n.t('notes:errors.storageFull'),
+  },
   engineDown: {
     ...props,
     transcript: {

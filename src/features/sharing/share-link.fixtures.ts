@@ -1,3 +1,4 @@
+import { i18n } from '@/i18n/i18n'
 import { defineFixtures, noop } from '@/lib/fixtures'
 
 import { LinkSheetView } from './LinkSheetView'
@@ -15,5 +16,5 @@ const props = {
 export const fixtures = defineFixtures(LinkSheetView, {
   ready: { ...props, link: sampleLink },
   loading: props,
-  error: { ...props, errorMessage: 'Can’t reach Dialpost. Check your connection.' },
+  error: { ...props, errorMessage: i18n.t('app:errors.unreachable') },
 })

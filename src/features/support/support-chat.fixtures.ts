@@ -1,3 +1,4 @@
+import { i18n } from '@/i18n/i18n'
 import { defineFixtures, getPastTime, noop } from '@/lib/fixtures'
 
 import { type ChatMessage, MAX_TEXT_LENGTH } from './chat-model'
@@ -57,7 +58,7 @@ export const fixtures = defineFixtures(ChatView, {
       {
         ...unsentMessage,
         status: 'failed',
-        errorMessage: 'Can’t reach Dialpost. Check your connection.',
+        errorMessage: i18n.t('app:errors.unreachable'),
       },
       ...messages,
     ],

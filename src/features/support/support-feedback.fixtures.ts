@@ -1,3 +1,4 @@
+import { i18n } from '@/i18n/i18n'
 import { defineFixtures, noop } from '@/lib/fixtures'
 
 import { FeedbackView, type FeedbackViewProps } from './FeedbackView'
@@ -24,5 +25,11 @@ export const fixtures = defineFixtures(FeedbackView, {
   empty: props,
   screenshot: { ...props, screenshot },
   sending: { ...props, screenshot, isSending: true },
-  failed: { ...props, screenshot, errorMessage: 'The screenshot wasn’t uploaded. Storage full' },
+  failed: {
+    ...props,
+    screenshot,
+    errorMessage: i18n.t('support:feedback.uploadFailed', {
+      reason: i18n.t('notes:errors.storageFull'),
+    }),
+  },
 })
