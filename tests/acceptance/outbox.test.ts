@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 
 import { launchSignedIn, restartApp, server, setNetwork } from './support/app'
 import { listServerMails, waitForSubjects, writeMail } from './support/composer'
+import { sendWithoutDelay } from './support/outbox'
 import { pressButton, waitForFieldValue, waitUntilShown } from './support/screen'
 
 afterEach(() => jest.restoreAllMocks())
@@ -39,7 +40,7 @@ it('delivers one copy when the answer to a send is lost', async () => {
   })
   await writeMail({ to: recipient.phone })
 
-  await pressButton('Send')
+  await sendWithoutDelay()
 
   await waitFor(() => expect(sendRequestCount).toBe(2))
   await restartApp('/outbox')
@@ -60,16 +61,26 @@ it('turns an undone send back into a draft', async () => {
   await waitUntilShown('Everything is sent')
 })
 
-it('shows a refusal by the relay, and reopens the mail for the refused recipient', async () => {
-  await launchSignedIn()
-  await writeMail({ to: 'unknown@harbour.example, maya@harbour.example' })
-  await pressButton('Send')
+describe('when the relay refuses one recipient', () => {
+  beforeEach(async () => {
+    await launchSignedIn()
+    await writeMail({ to: 'unknown@harbour.example, maya@harbour.example' })
+    await sendWithoutDelay()
+    await waitUntilShown('1 outgoing mail needs your attention.')
+  })
 
-  await waitUntilShown('1 mail needs your attention.')
-  await pressButton('View')
-  await waitUntilShown('This address doesn’t exist.')
-  await pressButton('Edit')
+  it('shows the reason in the outbox', async () => {
+    await pressButton('View')
 
-  await screen.findByRole('button', { name: 'unknown@harbour.example' })
-  expect(screen.queryByRole('button', { name: 'maya@harbour.example' })).toBeNull()
+    await waitUntilShown('This address doesn’t exist.')
+  })
+
+  it('reopens the mail for that recipient alone', async () => {
+    await pressButton('View')
+
+    await pressButton('Edit')
+
+    await screen.findByRole('button', { name: 'unknown@harbour.example' })
+    expect(screen.queryByRole('button', { name: 'maya@harbour.example' })).toBeNull()
+  })
 })

@@ -2,14 +2,14 @@ export const accountData = {
   export: {
     title: 'Export your data',
     introduction: 'Each export is one ZIP file. When it has downloaded, you choose where it goes.',
-    mail: { title: 'Mail', contents: 'Your Dialpost mailbox, as one mbox file per folder' },
+    mail: { title: 'Mail', contents: 'All your accounts, as one mbox file per folder' },
     files: { title: 'Files', contents: 'Your drive, in its folders' },
     notes: { title: 'Notes', contents: 'Text files, with transcripts and minutes' },
     action: 'Export',
     actionLabel: 'Export {{name}}',
     progress: 'Downloading, {{size}} so far',
     omissions:
-      'Not included: mail from accounts that you added, group files and the drive’s Trash. Export vault files from the vault.',
+      'Not included: group files and the drive’s Trash. Export vault files from the vault.',
     offline: 'Offline. Connect to export your data.',
     failed: 'The export didn’t finish. Check your connection and the free space on this phone.',
     stop: { title: 'Stop the export?', message: 'It hasn’t finished downloading.', action: 'Stop' },

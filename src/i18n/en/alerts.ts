@@ -4,7 +4,7 @@ export const alerts = {
   push: 'Push notifications',
   pushHint: 'Show the sender and subject',
   sms: 'SMS alerts',
-  smsHint: 'Send a text to {{phone}}',
+  smsHint: 'Sent to {{phone}}',
   limits:
     'You get at most one text every 10 minutes for each account, and 20 a day. A text never shows what the mail says, and spam never sets off an alert.',
   permissionDenied: 'Notifications are turned off for Dialpost on this phone.',

@@ -20,7 +20,7 @@ export const bills = {
   invoices: {
     download: 'Download invoice',
     share: 'Share the invoice for {{month}}',
-    details: '{{amount}} · Issued {{date}}',
+    details: '{{amount}} · {{date}}',
     notIssued: 'The invoice for this month hasn’t been issued yet.',
     emptyTitle: 'No invoices yet',
     emptyMessage: 'Each invoice appears here when your carrier issues it.',

@@ -50,12 +50,13 @@ export const groups = {
     named: 'Remove {{phone}}',
     title: 'Remove {{phone}}?',
     message:
-      'They lose access at once, and the invitation link is reset. Their files stay in the group.',
+      'They lose access at once, and the invitation link is reset. Their files stay in the group and use your storage. If you don’t have room, the files go back to them.',
   },
   leave: {
     action: 'Leave group',
     title: 'Leave “{{name}}”?',
-    message: 'You lose access to its files. The files that you uploaded stay in the group.',
+    message:
+      'You lose access to its files. The files that you uploaded stay in the group, or move to your drive if the owner has no room for them.',
     confirm: 'Leave',
   },
   delete: {

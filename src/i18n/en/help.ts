@@ -42,7 +42,7 @@ The AI tools get your text only after you tap one of them. Pictures that a mail 
     exportAndDelete: {
       title: 'Export your data or delete your account',
       body: `Me → Export your data downloads your mail, files or notes as a ZIP file. Mail comes as mbox files, which most mail programs can import.
-An export leaves out mail from accounts that you added, group files and the drive’s Trash. Export vault files from the vault.
+An export leaves out group files and the drive’s Trash. Export vault files from the vault.
 To close your account, open Me → Delete account and type your number. Your mail, files, vault, backups and notes are deleted for good, and nobody can restore them.`,
     },
     addAccount: {

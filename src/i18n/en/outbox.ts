@@ -16,8 +16,8 @@ export const outbox = {
     offlineWaiting_other: 'Offline. {{count}} mails wait in the outbox.',
     waiting_one: '{{count}} mail waits in the outbox.',
     waiting_other: '{{count}} mails wait in the outbox.',
-    failed_one: '{{count}} mail needs your attention.',
-    failed_other: '{{count}} mails need your attention.',
+    failed_one: '{{count}} outgoing mail needs your attention.',
+    failed_other: '{{count}} outgoing mails need your attention.',
   },
   statuses: {
     offline: 'Waiting for a connection',

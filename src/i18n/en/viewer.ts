@@ -8,7 +8,7 @@ export const viewer = {
   noPreview: 'There’s no preview for this file.',
   previewFailed: 'This file couldn’t be shown here.',
   emptyFile: 'This file is empty.',
-  position: '{{number}} of {{total}}',
+  position: 'File {{number}} of {{total}}',
   previous: 'Previous file',
   next: 'Next file',
   play: 'Play',

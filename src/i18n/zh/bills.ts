@@ -22,7 +22,7 @@ export const bills: Translation<'bills'> = {
   invoices: {
     download: '下载发票',
     share: '分享{{month}}的发票',
-    details: '{{amount}} · {{date}}开具',
+    details: '{{amount}} · {{date}}',
     notIssued: '该月发票尚未开具。',
     emptyTitle: '还没有发票',
     emptyMessage: '运营商开具后，发票会显示在这里。',

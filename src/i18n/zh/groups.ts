@@ -50,12 +50,13 @@ export const groups: Translation<'groups'> = {
   remove: {
     named: '移除 {{phone}}',
     title: '移除 {{phone}}？',
-    message: '对方将立即无法访问，邀请链接也会重置。其上传的文件会留在群里。',
+    message:
+      '对方将立即无法访问，邀请链接也会重置。其上传的文件会留在群里并占用你的空间；空间不足时，文件会退回对方的云盘。',
   },
   leave: {
     action: '退出共享群',
     title: '退出“{{name}}”？',
-    message: '退出后无法再访问群文件。你上传的文件会留在群里。',
+    message: '退出后无法再访问群文件。你上传的文件会留在群里；群主空间不足时，会移到你的云盘。',
     confirm: '退出',
   },
   delete: {

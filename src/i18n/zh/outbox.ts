@@ -13,7 +13,7 @@ export const outbox: Translation<'outbox'> = {
     offline: '当前没有网络，显示的是已保存的邮件。',
     offlineWaiting_other: '当前没有网络，发件箱中有 {{count}} 封邮件待发送。',
     waiting_other: '发件箱中有 {{count}} 封邮件待发送。',
-    failed_other: '有 {{count}} 封邮件需要处理。',
+    failed_other: '发件箱中有 {{count}} 封邮件需要处理。',
   },
   statuses: {
     offline: '等待网络连接',

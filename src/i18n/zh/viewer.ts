@@ -10,7 +10,7 @@ export const viewer: Translation<'viewer'> = {
   noPreview: '此文件无法预览。',
   previewFailed: '无法在这里显示此文件。',
   emptyFile: '这是一个空文件。',
-  position: '{{number}} / {{total}}',
+  position: '第 {{number}} 个文件，共 {{total}} 个',
   previous: '上一个文件',
   next: '下一个文件',
   play: '播放',
