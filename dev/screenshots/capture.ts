@@ -31,7 +31,9 @@ async function enlargeText(page: Page): Promise<void> {
     const scalableNodes = nodes.filter((node) => !node.closest('[aria-hidden]'))
     for (const node of scalableNodes.filter(({ dataset }) => !dataset.isEnlarged)) {
       const { fontSize, lineHeight } = getComputedStyle(node)
-      const scale = node.closest('h1, [role=tab], [role=toolbar]') ? 1.3 : 1.8
+      const scale = node.closest('h1, [role=tab], [role=toolbar], [role=timer], [aria-live]')
+        ? 1.3
+        : 1.8
       node.style.fontSize = `${parseFloat(fontSize) * scale}px`
       node.style.lineHeight = `${parseFloat(lineHeight) * scale}px`
       node.dataset.isEnlarged = 'true'

@@ -67,6 +67,9 @@ export const minTouchSize = 44
 
 export const maxFontScale = 2
 
+/** For titles, which start large, and for controls and banners, which often do not scroll. */
+export const reducedMaxFontScale = 1.5
+
 export const spring = { stiffness: 600, damping: 40, mass: 1 } as const
 
 export const floatingShadow = '0 4px 16px rgba(0, 0, 0, 0.18)'
@@ -96,3 +99,7 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>
 
 export type TextVariant = keyof typeof typography
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return variant === 'largeTitle' || variant === 'title' ? reducedMaxFontScale : maxFontScale
+}

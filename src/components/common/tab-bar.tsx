@@ -76,8 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     flex: 1,
     gap: 3,
-    justifyContent: 'center',
     maxWidth: 120,
-    minHeight: 54,
+    minHeight: 46,
   },
 }))

@@ -12,14 +12,22 @@ import { Text } from './text'
 interface AvatarProps {
   /** Its first letter is shown; a name without letters, such as a number, shows a silhouette. */
   name?: string
+  /** Up to two characters, shown instead of the first letter of `name`. */
+  monogram?: string
   icon?: LucideIcon
   size?: number
   isEmphasized?: boolean
 }
 
-export function Avatar({ name = '', icon, size = 40, isEmphasized }: AvatarProps): ReactElement {
+export function Avatar({
+  name = '',
+  monogram,
+  icon,
+  size = 40,
+  isEmphasized,
+}: AvatarProps): ReactElement {
   const styles = useStyles()
-  const initial = /^[^@]*?(\p{L})/u.exec(name)?.[1]?.toUpperCase()
+  const initial = monogram ?? /^[^@]*?(\p{L})/u.exec(name)?.[1]?.toUpperCase()
   const color = isEmphasized ? 'onPrimary' : 'textSecondary'
   return (
     <View

@@ -6,7 +6,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { type ColorName, getTint, minTouchSize, radius, spacing } from '@/theme/tokens'
+import {
+  type ColorName,
+  getTint,
+  minTouchSize,
+  radius,
+  reducedMaxFontScale,
+  spacing,
+} from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
 import type { Action } from './action'
@@ -35,15 +42,18 @@ export function Banner({ message, tone = 'warning', icon, action }: BannerProps)
   const { color, icon: toneIcon } = tones[tone]
   return (
     <View style={[styles.banner, { backgroundColor: getTint(colors[color]) }]}>
-      <Icon color={color} icon={icon ?? toneIcon} size={17} />
-      <Text
-        aria-live="polite"
-        role={tone === 'error' ? 'alert' : undefined}
-        style={styles.message}
-        variant="secondary"
-      >
-        {message}
-      </Text>
+      <View style={styles.content}>
+        <Icon color={color} icon={icon ?? toneIcon} size={17} />
+        <Text
+          aria-live="polite"
+          maxFontSizeMultiplier={reducedMaxFontScale}
+          role={tone === 'error' ? 'alert' : undefined}
+          style={styles.message}
+          variant="secondary"
+        >
+          {message}
+        </Text>
+      </View>
       {/* The accent colours fall below 4.5:1 on their own tint, so the label stays neutral. */}
       {action && (
         <Button
@@ -62,11 +72,21 @@ const styles = StyleSheet.create({
   banner: {
     alignItems: 'center',
     borderRadius: radius.lg,
+    columnGap: spacing.sm,
     flexDirection: 'row',
-    gap: spacing.sm,
-    minHeight: minTouchSize,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     paddingHorizontal: spacing.md,
   },
-  message: { flex: 1, paddingVertical: 10 },
-  action: { maxWidth: '40%' },
+  // An action that does not fit beside this basis wraps below the message.
+  content: {
+    alignItems: 'center',
+    flexBasis: '56%',
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: spacing.sm,
+    minHeight: minTouchSize,
+  },
+  message: { flex: 1, minWidth: 0, paddingVertical: 10 },
+  action: { marginVertical: spacing.xs },
 })

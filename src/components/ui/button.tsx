@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 
-import { type ColorName, radius, spacing } from '@/theme/tokens'
+import { type ColorName, radius, reducedMaxFontScale, spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
 import type { Action } from './action'
@@ -43,7 +43,9 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme()
-  const { background, foreground } = variantColors[variant]
+  // A faded accent colour would leave its label unreadable in the dark theme.
+  const isNeutral = disabled && variant !== 'plain'
+  const { background, foreground } = variantColors[isNeutral ? 'secondary' : variant]
   const contentColor = color ?? foreground
   const isSmall = size === 'small'
   return (
@@ -66,6 +68,7 @@ export function Button({
       <Text
         align="center"
         color={contentColor}
+        maxFontSizeMultiplier={reducedMaxFontScale}
         style={styles.label}
         variant={isSmall ? 'secondary' : 'label'}
         weight="medium"
@@ -97,6 +100,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   plain: { paddingHorizontal: spacing.xs },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: 0.5 },
   label: { flexShrink: 1 },
 })

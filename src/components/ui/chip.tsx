@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native'
-import type { ReactElement, ReactNode } from 'react'
+import { Children, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 
-import { type ColorName, getTint, radius, spacing } from '@/theme/tokens'
+import { type ColorName, getTint, radius, reducedMaxFontScale, spacing } from '@/theme/tokens'
 import { createThemedStyles } from '@/theme/use-theme'
 
 import { Icon } from './icon'
@@ -11,6 +11,8 @@ import { Text } from './text'
 
 const HIT_SLOP = 6
 const MAX_COUNT = 999
+/** How much of the next chip stays visible after the selected one. */
+const NEXT_CHIP_WIDTH = 48
 
 interface ChipProps {
   label: string
@@ -54,6 +56,7 @@ export function Chip(props: ChipProps): ReactElement {
         {icon && <Icon color={color} icon={icon} size={15} />}
         <Text
           color={color}
+          maxFontSizeMultiplier={reducedMaxFontScale}
           numberOfLines={1}
           style={styles.label}
           variant="secondary"
@@ -62,7 +65,7 @@ export function Chip(props: ChipProps): ReactElement {
           {label}
         </Text>
         {count > 0 && (
-          <Text color={color} variant="mono">
+          <Text color={color} maxFontSizeMultiplier={reducedMaxFontScale} variant="mono">
             {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
           </Text>
         )}
@@ -71,18 +74,40 @@ export function Chip(props: ChipProps): ReactElement {
   )
 }
 
+interface ChipRowProps {
+  /** The index of the chip to keep in view. */
+  selectedIndex?: number
+  children: ReactNode
+}
+
 /** Scrolls its chips horizontally, to the edges of a container with 16 points of padding. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+export function ChipRow({ selectedIndex = 0, children }: ChipRowProps): ReactElement {
   const styles = useStyles()
+  const scrollView = useRef<ScrollView>(null)
+  const [rowWidth, setRowWidth] = useState(Infinity)
+  const [rightEdges, setRightEdges] = useState<Record<number, number>>({})
+  const offset = Math.max(0, (rightEdges[selectedIndex] ?? 0) + NEXT_CHIP_WIDTH - rowWidth)
+  useEffect(() => scrollView.current?.scrollTo({ x: offset }), [offset])
+
   return (
     <ScrollView
       contentContainerStyle={styles.rowContent}
       horizontal
       keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
+      ref={scrollView}
       showsHorizontalScrollIndicator={false}
       style={styles.row}
     >
-      {children}
+      {Children.map(children, (chip, index) => (
+        <View
+          onLayout={({ nativeEvent: { layout } }) =>
+            setRightEdges((edges) => ({ ...edges, [index]: layout.x + layout.width }))
+          }
+        >
+          {chip}
+        </View>
+      ))}
     </ScrollView>
   )
 }

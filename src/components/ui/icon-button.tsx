@@ -9,7 +9,7 @@ import { Icon } from './icon'
 import { PressableScale } from './pressable-scale'
 
 interface IconButtonProps extends IconAction {
-  variant?: 'plain' | 'filled'
+  variant?: 'plain' | 'filled' | 'primary'
   color?: ColorName
   size?: number
   hasBadge?: boolean
@@ -23,8 +23,8 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
-  color,
-  size = variant === 'filled' ? 20 : 22,
+  color = variant === 'primary' ? 'onPrimary' : undefined,
+  size = variant === 'plain' ? 22 : 20,
   hasBadge,
   isIconFilled,
   isSelected,
@@ -37,7 +37,12 @@ export function IconButton({
       aria-selected={isSelected}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.button, variant === 'filled' && styles.filled, isSelected && styles.selected]}
+      style={[
+        styles.button,
+        variant !== 'plain' && styles.filled,
+        variant === 'primary' && styles.primary,
+        isSelected && styles.selected,
+      ]}
     >
       <Icon color={disabled ? 'disabled' : color} icon={icon} isFilled={isIconFilled} size={size} />
       {hasBadge && <View style={styles.badge} />}
@@ -54,6 +59,7 @@ const useStyles = createThemedStyles((colors) => ({
     width: minTouchSize,
   },
   filled: { backgroundColor: colors.fill, height: 48, width: 48 },
+  primary: { backgroundColor: colors.textPrimary },
   selected: { backgroundColor: colors.fill },
   badge: {
     backgroundColor: colors.danger,

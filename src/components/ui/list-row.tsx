@@ -17,6 +17,7 @@ export interface RowContentProps {
   /** A search query whose matches are highlighted in the title. */
   query?: string
   subtitle?: string
+  subtitleLineCount?: number
   subtitleColor?: ColorName
   icon?: LucideIcon
   leading?: ReactNode
@@ -31,6 +32,7 @@ export function RowContent({
   titleLineCount = 2,
   query,
   subtitle,
+  subtitleLineCount,
   subtitleColor = 'textTertiary',
   icon,
   leading,
@@ -53,7 +55,7 @@ export function RowContent({
           weight={subtitle ? 'medium' : 'regular'}
         />
         {!!subtitle && (
-          <Text color={subtitleColor} variant="caption">
+          <Text color={subtitleColor} numberOfLines={subtitleLineCount} variant="caption">
             {subtitle}
           </Text>
         )}
@@ -117,8 +119,9 @@ export function ListRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { alignItems: 'center', flexDirection: 'row' },
-  main: { flex: 1 },
+  row: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  // A trailing control that does not fit beside this basis wraps below the text.
+  main: { flexBasis: '58%', flexGrow: 1 },
   pressed: { backgroundColor: colors.inset },
   disabled: { opacity: 0.4 },
   content: {
@@ -130,12 +133,12 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '40%' },
   trailing: {
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.xs,
-    maxWidth: '50%',
     paddingRight: spacing.md,
+    paddingVertical: spacing.xs,
   },
 }))

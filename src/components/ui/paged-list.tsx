@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native'
 
 import type { ListState } from '@/lib/list-state'
+import { spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
 import { Banner } from './banner'
@@ -114,6 +115,6 @@ function Rows<Item>({
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1 },
+  empty: { flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE - spacing.xxl },
   footer: { height: FLOATING_BUTTON_CLEARANCE, justifyContent: 'center' },
 })

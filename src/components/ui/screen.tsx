@@ -22,8 +22,10 @@ interface ScreenProps extends ScreenHeaderProps {
   /** Controls fixed above the keyboard or the bottom safe area. */
   footer?: ReactNode
   floatingButton?: ReactNode
-  /** Scrolls the children in a column of readable width. Leave it unset around a list. */
+  /** Scrolls the children. Leave it unset around a list. */
   isScrollable?: boolean
+  /** Centres the screen in a column in a wide window, as a scrollable screen does by default. */
+  hasReadableWidth?: boolean
   children: ReactNode
 }
 
@@ -32,19 +34,22 @@ export function Screen({
   footer,
   floatingButton,
   isScrollable = false,
+  hasReadableWidth,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const safeAreaStyle = {
-    paddingBottom: insets.bottom,
+    // A footer has its own padding.
+    paddingBottom: footer ? insets.bottom : Math.max(insets.bottom, spacing.sm),
     paddingLeft: insets.left,
     paddingRight: insets.right,
     paddingTop: insets.top,
   }
-  // In a wide window, a back button and a toolbar stay at the edge.
-  const isHeaderInColumn = isScrollable && !toolbar && !headerProps.onBack
+  // A tab with a toolbar keeps the full width, so that the toolbar does not move between sections.
+  const isTabWithToolbar = !!toolbar && !headerProps.onBack
+  const columnStyle = (hasReadableWidth ?? (isScrollable && !isTabWithToolbar)) && styles.column
   const floatingSlot = !!floatingButton && <View style={styles.floating}>{floatingButton}</View>
 
   return (
@@ -55,17 +60,17 @@ export function Screen({
       style={styles.screen}
     >
       <View style={[styles.screen, safeAreaStyle]}>
-        <View style={isHeaderInColumn && styles.column}>
+        <View style={columnStyle}>
           <ScreenHeader {...headerProps} hasToolbar={!!toolbar} />
+          {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
         </View>
-        {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
         <View style={styles.body}>
           {isScrollable ? (
             <KeyboardAwareScrollView
               bottomOffset={FOCUSED_FIELD_OFFSET}
               contentContainerStyle={[
                 styles.content,
-                styles.column,
+                columnStyle,
                 styles.scrollContent,
                 !!floatingButton && styles.floatingClearance,
               ]}
@@ -74,13 +79,13 @@ export function Screen({
               {children}
             </KeyboardAwareScrollView>
           ) : (
-            <View style={[styles.body, styles.content]}>{children}</View>
+            <View style={[styles.body, styles.content, columnStyle]}>{children}</View>
           )}
           {floatingSlot}
         </View>
         {!!footer && (
           <KeyboardStickyView enabled={isScrollable} offset={{ opened: insets.bottom }}>
-            <View style={[styles.footer, isScrollable && styles.column]}>{footer}</View>
+            <View style={[styles.footer, columnStyle]}>{footer}</View>
           </KeyboardStickyView>
         )}
       </View>
@@ -94,7 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
   body: { flex: 1 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.sm },
   column: { alignSelf: 'center', maxWidth: 680, width: '100%' },
-  scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
+  scrollContent: { flexGrow: 1, paddingBottom: spacing.sm },
   floatingClearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   floating: {
     bottom: spacing.md,

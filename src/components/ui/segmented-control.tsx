@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { radius, spacing } from '@/theme/tokens'
+import { radius } from '@/theme/tokens'
 import { createThemedStyles } from '@/theme/use-theme'
 
 import { PressableScale } from './pressable-scale'
@@ -33,6 +33,7 @@ export function SegmentedControl<Value extends string>({
             style={[styles.segment, isSelected && styles.selected]}
           >
             <Text
+              adjustsFontSizeToFit
               color={isSelected ? 'textPrimary' : 'textSecondary'}
               maxFontSizeMultiplier={1.3}
               numberOfLines={1}
@@ -61,7 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     justifyContent: 'center',
     minHeight: 32,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
   },
   selected: { backgroundColor: colors.raised, boxShadow: '0 1px 2px rgba(0, 0, 0, 0.12)' },
 }))

@@ -42,7 +42,6 @@ export function SelectionBar({ actions, disabled }: SelectionBarProps): ReactEle
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    marginBottom: -spacing.sm,
     marginHorizontal: -spacing.sm,
     paddingVertical: spacing.xs,
   },

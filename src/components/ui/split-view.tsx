@@ -7,7 +7,8 @@ import { createThemedStyles } from '@/theme/use-theme'
 
 import { Card } from './card'
 
-const MIN_WIDE_WIDTH = 768
+// The narrowest iPad in portrait, so that rotating it keeps the open item.
+const MIN_WIDE_WIDTH = 744
 
 export const LIST_PANE_WIDTH = 360
 
@@ -53,5 +54,5 @@ const useStyles = createThemedStyles((colors) => ({
   split: { backgroundColor: colors.chrome, flex: 1, flexDirection: 'row' },
   listPane: { width: LIST_PANE_WIDTH },
   pane: { flex: 1 },
-  placeholder: { marginHorizontal: spacing.sm },
+  placeholder: { marginBottom: spacing.sm, marginHorizontal: spacing.sm },
 }))

@@ -101,7 +101,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.lg,
     justifyContent: 'center',
-    padding: spacing.xxl,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxl,
   },
   texts: { gap: spacing.xs, maxWidth: 300, width: '100%' },
 })

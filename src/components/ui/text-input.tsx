@@ -5,7 +5,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native'
 
-import { maxFontScale, type TextVariant, typography } from '@/theme/tokens'
+import { getMaxFontScale, type TextVariant, typography } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -21,7 +21,7 @@ export function TextInput({ variant = 'body', style, ...props }: TextInputProps)
   return (
     <NativeTextInput
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       placeholderTextColor={colors.textTertiary}
       {...props}
       style={[

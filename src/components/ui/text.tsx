@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import {
   type ColorName,
   fontFamilies,
-  maxFontScale,
+  getMaxFontScale,
   type TextVariant,
   typography,
 } from '@/theme/tokens'
@@ -31,7 +31,7 @@ export function Text({
   const font = isMonospace ? 'mono' : weight
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}
       style={[
         typography[variant],

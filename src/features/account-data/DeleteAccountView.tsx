@@ -74,17 +74,8 @@ export function DeleteAccountView(props: DeleteAccountViewProps): ReactElement {
   const { t } = useTranslation('accountData')
   const { control, handleSubmit, formState } = useForm({ defaultValues: { phone: '' } })
   const submitForm = handleSubmit(({ phone }) => onDelete(phone))
-  const deleteButton = (
-    <Button
-      disabled={!formState.isDirty}
-      isLoading={isDeleting}
-      label={t('deletion.action')}
-      onPress={() => void submitForm()}
-      variant="danger"
-    />
-  )
   return (
-    <Screen footer={deleteButton} isScrollable onBack={onBack} title={t('deletion.title')}>
+    <Screen isScrollable onBack={onBack} title={t('deletion.title')}>
       <LossCard {...props} />
       <Card isPadded>
         <FormTextField
@@ -100,6 +91,13 @@ export function DeleteAccountView(props: DeleteAccountViewProps): ReactElement {
               parsePhoneNumber(text) === user.phone || t('deletion.phoneMismatch'),
           }}
         />
+        <Button
+          disabled={!formState.isDirty}
+          isLoading={isDeleting}
+          label={t('deletion.action')}
+          onPress={() => void submitForm()}
+          variant="danger"
+        />
       </Card>
     </Screen>
   )
@@ -108,5 +106,5 @@ export function DeleteAccountView(props: DeleteAccountViewProps): ReactElement {
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
   loss: { flexDirection: 'row', gap: spacing.md },
-  lossText: { flex: 1 },
+  lossText: { flex: 1, minWidth: 0 },
 })

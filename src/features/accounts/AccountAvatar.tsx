@@ -9,17 +9,29 @@ import { getAccountName } from './account-model'
 
 interface AccountAvatarProps {
   account: Account
+  /** The accounts shown beside it without their addresses. */
+  siblings?: Account[]
   isSelected?: boolean
   size?: number
 }
 
-export function AccountAvatar({ account, isSelected, size }: AccountAvatarProps): ReactElement {
+export function AccountAvatar({
+  account,
+  siblings = [],
+  isSelected,
+  size,
+}: AccountAvatarProps): ReactElement {
   const { t } = useTranslation('accounts')
+  const name = getAccountName(t, account)
+  const isAmbiguous = siblings.some(
+    (sibling) => sibling.id !== account.id && getAccountName(t, sibling) === name,
+  )
   return (
     <Avatar
       icon={account.kind === 'home' ? Smartphone : undefined}
       isEmphasized={isSelected}
-      name={getAccountName(t, account)}
+      monogram={isAmbiguous ? name.charAt(0) + account.address.charAt(0) : undefined}
+      name={name}
       size={size}
     />
   )

@@ -28,7 +28,7 @@ export function AccountRow({
   const showsUnreadCount = account.unreadCount > 0 && !isSelected && !needsPassword
   const statusProps: Partial<RowContentProps> =
     account.status === 'ok'
-      ? { title: getAccountName(t, account), subtitle: account.address }
+      ? { title: getAccountName(t, account), subtitle: account.address, subtitleLineCount: 1 }
       : {
           subtitle: t(`status.${account.status}`),
           subtitleColor: needsPassword ? 'danger' : 'accentNotes',

@@ -46,6 +46,7 @@ export function AccountSwitcher({
           <AccountAvatar
             account={account}
             isSelected={account.id === selectedId}
+            siblings={accounts}
             size={AVATAR_SIZE}
           />
           {account.id !== selectedId && <AccountBadge account={account} />}

@@ -13,6 +13,7 @@ import { useFormatters } from '@/lib/use-formatters'
 
 import { BillOverview, type MonthSelection } from './BillOverview'
 import { type BillsSegment, billsSegments } from './bills-model'
+import { BillSkeleton } from './BillSkeleton'
 import { type InvoiceControls, InvoiceList } from './InvoiceList'
 import { PerkList, type PerkListProps } from './PerkList'
 
@@ -44,13 +45,13 @@ export function BillsView(props: BillsViewProps): ReactElement {
 
 function BillContent(props: BillsViewProps): ReactElement {
   const { segment, billList, billState, errorMessage } = props
+  if (!billList && segment === 'bills' && billState.status === 'loading') return <BillSkeleton />
   if (!billList) {
     return (
       <Card isFilling>
         <PendingState
           errorMessage={errorMessage}
           onRetry={billState.onRefresh}
-          skeleton={{ leading: segment === 'bills' ? 'none' : 'tile' }}
           status={billState.status}
         />
       </Card>

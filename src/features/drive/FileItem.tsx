@@ -143,7 +143,7 @@ const useStyles = createThemedStyles((colors) => ({
   rowMenu: { position: 'absolute', right: spacing.xs },
   tile: { borderRadius: radius.card, padding: spacing.sm },
   tileName: { marginTop: 6 },
-  tileSize: { marginRight: spacing.lg },
+  tileSize: { marginRight: 20 },
   tileMark: {
     backgroundColor: colors.surface,
     borderRadius: radius.full,

@@ -76,6 +76,7 @@ export function TrashView(props: TrashViewProps): ReactElement {
           />
         )
       }
+      hasReadableWidth
       onBack={props.onBack}
       title={t('trash.title')}
     >

@@ -46,7 +46,10 @@ export function InboxToolbar({
         placeholder={t('searchPlaceholder')}
         value={text}
       />
-      <ChipRow key={search ? 'filters' : 'folders'}>
+      <ChipRow
+        key={search ? 'filters' : 'folders'}
+        selectedIndex={search ? undefined : mailboxes.findIndex(({ id }) => id === mailbox?.id)}
+      >
         {search
           ? searchFilters.map((filter) => (
               <Chip

@@ -34,7 +34,7 @@ export function ProfileCard({
           <Text numberOfLines={2} variant="headline">
             {displayName || formatPhoneNumber(user.phone)}
           </Text>
-          <Text color="textTertiary" variant="mono">
+          <Text color="textTertiary" maxFontSizeMultiplier={1.3} variant="mono">
             {/* The zero-width space lets a narrow screen wrap before the domain. */}
             {user.homeAddress.replace('@', '\u200b@')}
           </Text>

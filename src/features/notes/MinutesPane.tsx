@@ -13,6 +13,8 @@ import { Text } from '@/components/ui/text'
 import { spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
+import { parseMinutesLines } from './minutes-lines'
+
 interface MinutesPaneProps {
   note: Note
   isBetaMember: boolean
@@ -55,7 +57,7 @@ export function MinutesPane({
           {isPending ? (
             <ActivityIndicator color={colors.accentAi} style={styles.spinner} />
           ) : (
-            <Text selectable>{summary}</Text>
+            <MinutesText minutes={summary ?? ''} />
           )}
         </Panel>
       ) : (
@@ -71,7 +73,20 @@ export function MinutesPane({
   )
 }
 
+/** One text element, so that a selection can span paragraphs. */
+function MinutesText({ minutes }: { minutes: string }): ReactElement {
+  return (
+    <Text selectable>
+      {parseMinutesLines(minutes).map(({ text, isHeading }, index) => (
+        <Text key={index} weight={isHeading ? 'semibold' : undefined}>
+          {index > 0 ? `\n${text}` : text}
+        </Text>
+      ))}
+    </Text>
+  )
+}
+
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
   spinner: { paddingVertical: spacing.xl },
 })

@@ -85,7 +85,7 @@ export function NoteEditorView(props: NoteEditorViewProps): ReactElement {
       onBack={onBack}
     >
       <NoteBanners {...props} />
-      <Card isFilling style={!!onBack && !playback && styles.lastCard}>
+      <Card isFilling>
         <View style={styles.header}>
           <NoteHeading {...props} />
           {tabs.length > 1 && (
@@ -116,13 +116,12 @@ export function NoteEditorView(props: NoteEditorViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  lastCard: { marginBottom: spacing.sm },
-  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   title: { minHeight: 44 },
   body: {
     flex: 1,
     paddingBottom: spacing.lg,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.lg,
+    paddingTop: spacing.sm,
   },
 })

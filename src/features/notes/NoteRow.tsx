@@ -48,9 +48,12 @@ interface NoteRowProps {
 export function NoteRow({ note, query, isSelected, onOpen, onDelete }: NoteRowProps): ReactElement {
   const { t } = useTranslation(['notes', 'common'])
   const { formatListTime, formatDateTime, formatDuration } = useFormatters()
-  const { id, recording, snippet, updatedAt } = note
+  const { id, recording, updatedAt } = note
   const status = getRowStatus(note)
-  const title = note.title || t('untitled')
+  const excerpt = query ? trimToFirstMatch(note.snippet, query) : note.snippet
+  // The text of a note without a title takes the title's position.
+  const title = note.title || excerpt || t('untitled')
+  const snippet = note.title ? excerpt : ''
   const duration = recording?.status === 'ready' && formatDuration(recording.durationMs)
   const statusLabel = status && t(`statuses.${status}`)
   const hasAudio = !!recording || ['recording', 'paused', 'uploading'].includes(status ?? '')
@@ -75,7 +78,7 @@ export function NoteRow({ note, query, isSelected, onOpen, onDelete }: NoteRowPr
         <View style={styles.texts}>
           <View style={styles.line}>
             <HighlightedText
-              numberOfLines={1}
+              numberOfLines={note.title ? 1 : 2}
               query={query}
               style={styles.title}
               text={title}
@@ -90,7 +93,7 @@ export function NoteRow({ note, query, isSelected, onOpen, onDelete }: NoteRowPr
               color="textTertiary"
               numberOfLines={2}
               query={query}
-              text={query ? trimToFirstMatch(snippet, query) : snippet}
+              text={snippet}
               variant="secondary"
             />
           )}

@@ -59,5 +59,5 @@ export function TranscriptList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: 6 },
+  content: { paddingVertical: 4 },
 })

@@ -20,7 +20,7 @@ export interface OutboxViewProps {
 export function OutboxView({ items, listState, actions, onBack }: OutboxViewProps): ReactElement {
   const { t } = useTranslation('outbox')
   return (
-    <Screen onBack={onBack} title={t('title')}>
+    <Screen hasReadableWidth onBack={onBack} title={t('title')}>
       <PagedList
         empty={
           <EmptyState

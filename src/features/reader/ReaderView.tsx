@@ -211,6 +211,13 @@ function ReaderFooter({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   skeleton: { marginHorizontal: -spacing.lg },
-  footer: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  reply: { flexGrow: 1 },
+  footer: {
+    alignItems: 'center',
+    alignSelf: 'flex-end',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    maxWidth: 480,
+    width: '100%',
+  },
+  reply: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 })

@@ -29,7 +29,7 @@ export function LinksView({ links, state, onOpen, onBack }: LinksViewProps): Rea
   const { t } = useTranslation(['sharing', 'mail'])
   const { formatDateTime } = useFormatters()
   return (
-    <Screen onBack={onBack} title={t('list.title')}>
+    <Screen hasReadableWidth onBack={onBack} title={t('list.title')}>
       <PagedList
         empty={
           <EmptyState icon={Link} message={t('list.emptyMessage')} title={t('list.emptyTitle')} />

@@ -8,10 +8,11 @@ import { BrandMark } from '@/components/ui/brand-mark'
 import { Button } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
 import { Screen } from '@/components/ui/screen'
+import { useIsWide } from '@/components/ui/split-view'
 import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
 import { COUNTRY_PREFIX } from '@/lib/phone-number'
-import { fontFamilies, spacing } from '@/theme/tokens'
+import { fontFamilies, reducedMaxFontScale, spacing } from '@/theme/tokens'
 
 import { FailureBanner } from './FailureBanner'
 import type { SignInFailure } from './sign-in-model'
@@ -33,17 +34,24 @@ interface SignInViewProps {
 export function SignInView(props: SignInViewProps): ReactElement {
   const { failure, hasSessionExpired, isSubmitting, onSubmit } = props
   const { t } = useTranslation('signIn')
-  const footer = (
+  // On a tablet the bottom edge is too far from the field.
+  const isWide = useIsWide()
+  const submitControls = (
     <View style={columnStyles.footer}>
       <Button isLoading={isSubmitting} label={t('oneTap')} onPress={onSubmit} />
-      <Text align="center" color="textTertiary" variant="caption">
+      <Text
+        align="center"
+        color="textTertiary"
+        maxFontSizeMultiplier={reducedMaxFontScale}
+        variant="caption"
+      >
         {t('oneTapHint')}
       </Text>
     </View>
   )
   return (
-    <Screen footer={footer} isScrollable>
-      <View style={styles.topSpace} />
+    <Screen footer={!isWide && submitControls} isScrollable>
+      <View style={isWide ? styles.wideTopSpace : styles.topSpace} />
       <View style={columnStyles.content}>
         <BrandMark />
         <View style={columnStyles.heading}>
@@ -58,6 +66,7 @@ export function SignInView(props: SignInViewProps): ReactElement {
         <FailureBanner failure={failure} onRetry={onSubmit} />
         {hasSessionExpired && !failure && <Banner message={t('sessionExpired')} tone="info" />}
       </View>
+      {isWide && submitControls}
     </Screen>
   )
 }
@@ -101,6 +110,7 @@ function PhoneField(props: SignInViewProps): ReactElement {
 const styles = StyleSheet.create({
   // The space shrinks on a small screen, so that the field stays visible.
   topSpace: { flexGrow: 1, maxHeight: 72, minHeight: spacing.lg },
+  wideTopSpace: { height: '16%' },
   phoneField: { gap: spacing.md },
   digits: { fontFamily: fontFamilies.mono, fontSize: 18 },
   input: { minHeight: 54 },

@@ -88,6 +88,7 @@ export function ChatView(props: ChatViewProps): ReactElement {
   return (
     <Screen
       footer={<MessageField onChangeText={onChangeDraft} onSend={onSend} text={draftText} />}
+      hasReadableWidth
       onBack={onBack}
       title={t('chat.title')}
     >

@@ -22,6 +22,7 @@ export function MessageField({ text, onChangeText, onSend }: MessageFieldProps):
   const styles = useStyles()
   const textLength = text.trim().length
   const isTooLong = textLength > MAX_TEXT_LENGTH
+  const canSend = textLength > 0 && !isTooLong
   return (
     <>
       {isTooLong && (
@@ -39,11 +40,11 @@ export function MessageField({ text, onChangeText, onSend }: MessageFieldProps):
           value={text}
         />
         <IconButton
-          disabled={textLength === 0 || isTooLong}
+          disabled={!canSend}
           icon={ArrowUp}
           label={t('chat.send')}
           onPress={onSend}
-          variant="filled"
+          variant={canSend ? 'primary' : 'filled'}
         />
       </View>
     </>

@@ -148,7 +148,7 @@ function PositionBar({ index, fileCount, onChange }: ViewerPosition): ReactEleme
         label={t('previous')}
         onPress={() => onChange(index - 1)}
       />
-      <Text color="textTertiary" variant="mono">
+      <Text color="textTertiary" maxFontSizeMultiplier={1.3} variant="caption">
         {t('position', { number: String(index + 1), total: String(fileCount) })}
       </Text>
       <IconButton
