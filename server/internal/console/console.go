@@ -6,13 +6,10 @@ import (
 	"log/slog"
 	"net/http"
 
-	"github.com/google/uuid"
-
 	"dialpost.example/server/internal/ai"
 	"dialpost.example/server/internal/apperror"
 	"dialpost.example/server/internal/billing"
 	"dialpost.example/server/internal/blob"
-	"dialpost.example/server/internal/database"
 	"dialpost.example/server/internal/event"
 	"dialpost.example/server/internal/operator"
 	"dialpost.example/server/internal/support"
@@ -37,13 +34,6 @@ type Console struct {
 	Events    *event.Bus
 	// Stopping is closed when the instance starts to shut down, which ends the live updates.
 	Stopping <-chan struct{}
-}
-
-// call is one request with its response. operatorName is empty on the sign-in page.
-type call struct {
-	writer       http.ResponseWriter
-	request      *http.Request
-	operatorName string
 }
 
 type handlerFunc func(call call) error
@@ -106,44 +96,4 @@ func handleErrors(handler handlerFunc) http.HandlerFunc {
 			http.Error(writer, "Something went wrong. Go back and try again.", http.StatusInternalServerError)
 		}
 	}
-}
-
-// runAudited records the operator's action on the route's ID, runs it, and redirects to nextPath.
-// The entry comes first, so that no action can happen without one.
-func (c *Console) runAudited(call call, action, nextPath string, run func(id uuid.UUID) error) error {
-	id, err := call.getID()
-	if err != nil {
-		return err
-	}
-	if err := c.Operators.RecordAction(call.request.Context(), call.operatorName, action, id.String()); err != nil {
-		return err
-	}
-	if err := run(id); err != nil {
-		return err
-	}
-	return call.redirect(nextPath)
-}
-
-func (c call) getID() (uuid.UUID, error) {
-	id, err := uuid.Parse(c.request.PathValue("id"))
-	if err != nil {
-		return id, apperror.NewNotFound("page")
-	}
-	return id, nil
-}
-
-func (c call) getPageRequest() database.PageRequest {
-	return database.PageRequest{Cursor: c.request.FormValue("cursor"), Limit: pageSize}
-}
-
-func (c call) getSessionToken() string {
-	if cookies := c.request.CookiesNamed(sessionCookieName); len(cookies) > 0 {
-		return cookies[0].Value
-	}
-	return ""
-}
-
-func (c call) redirect(path string) error {
-	http.Redirect(c.writer, c.request, path, http.StatusSeeOther)
-	return nil
 }

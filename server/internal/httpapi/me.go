@@ -18,6 +18,10 @@ func (s *Server) UpdateMe(ctx context.Context, request generated.UpdateMeRequest
 	return generated.UpdateMe200JSONResponse(s.toUser(me)), err
 }
 
+func (s *Server) DeleteMe(ctx context.Context, request generated.DeleteMeRequestObject) (generated.DeleteMeResponseObject, error) {
+	return generated.DeleteMe204Response{}, s.Users.Delete(ctx, getUserID(ctx), request.Body.Phone)
+}
+
 func (s *Server) toUser(account user.User) generated.User {
 	return generated.User{
 		ID:                account.ID,

@@ -4,7 +4,6 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
-	"math"
 	"net/http"
 	"strconv"
 
@@ -47,7 +46,7 @@ func toProblem(err error) generated.Problem {
 		Title:             http.StatusText(status),
 		Code:              appError.Code,
 		Detail:            appError.Detail,
-		RetryAfterSeconds: toOptional(int(math.Ceil(appError.RetryAfter.Seconds()))),
+		RetryAfterSeconds: toOptional(toSeconds(appError.RetryAfter)),
 		AttemptsLeft:      toOptional(appError.AttemptsLeft),
 		ExistingID:        toOptional(appError.ExistingID),
 	}

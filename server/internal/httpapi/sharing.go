@@ -18,6 +18,18 @@ func (s *Server) RevokeMailShare(ctx context.Context, request generated.RevokeMa
 	return generated.RevokeMailShare204Response{}, s.Links.RevokeMail(ctx, getUserID(ctx), request.ID)
 }
 
+func (s *Server) ShareFile(ctx context.Context, request generated.ShareFileRequestObject) (generated.ShareFileResponseObject, error) {
+	link, err := s.Links.ShareFile(ctx, getUserID(ctx), request.ID, sharelink.Lifetime)
+	return generated.ShareFile200JSONResponse(toShareLink(link)), err
+}
+
+func (s *Server) RevokeFileShare(ctx context.Context, request generated.RevokeFileShareRequestObject) (generated.RevokeFileShareResponseObject, error) {
+	if _, err := s.Drive.GetContentFile(ctx, getUserID(ctx), request.ID); err != nil {
+		return nil, err
+	}
+	return generated.RevokeFileShare204Response{}, s.Links.RevokeFile(ctx, getUserID(ctx), request.ID)
+}
+
 func (s *Server) ListShareLinks(ctx context.Context, request generated.ListShareLinksRequestObject) (generated.ListShareLinksResponseObject, error) {
 	page, err := s.Links.ListLinks(ctx, getUserID(ctx), toPageRequest(request.Params.Cursor, request.Params.Limit))
 	return generated.ListShareLinks200JSONResponse{Items: convertAll(page.Items, toShareLink), NextCursor: page.NextCursor}, err

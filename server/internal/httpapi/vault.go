@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"context"
-	"math"
 
 	"dialpost.example/server/internal/httpapi/generated"
 	"dialpost.example/server/internal/vault"
@@ -36,7 +35,7 @@ func (s *Server) ChangeVaultPin(ctx context.Context, request generated.ChangeVau
 }
 
 func toVault(status vault.Status) generated.Vault {
-	return generated.Vault{ID: status.ID, Salt: status.Salt, RetryAfterSeconds: int(math.Ceil(status.RetryAfter.Seconds()))}
+	return generated.Vault{ID: status.ID, Salt: status.Salt, RetryAfterSeconds: toSeconds(status.RetryAfter)}
 }
 
 func toVaultCredentials(credentials generated.VaultCredentials) vault.Credentials {

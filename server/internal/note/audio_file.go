@@ -12,7 +12,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"dialpost.example/server/internal/apperror"
 	"dialpost.example/server/internal/blob"
 	"dialpost.example/server/internal/drive"
 	"dialpost.example/server/internal/quota"
@@ -62,16 +61,13 @@ func (w *worker) createAudioFile(ctx context.Context, recording *Recording) (uui
 	if err != nil {
 		return uuid.Nil, err
 	}
-	file, err := w.Drive.CreateFromBlob(ctx, w.userID, drive.NewFile{
+	// An interrupted attempt, or an earlier import of the same audio, may have made the file already.
+	file, err := w.Drive.EnsureFromBlob(ctx, w.userID, drive.NewFile{
 		Name:   cmp.Or(strings.TrimSpace(parent.Title), parent.CreatedAt.UTC().Format(time.DateOnly)) + extension,
 		Mime:   mime,
 		Area:   drive.AreaDrive,
 		Source: drive.SourceRecording,
 	}, content)
-	// An interrupted attempt, or an earlier import of the same audio, has already made the file.
-	if duplicate, ok := errors.AsType[*apperror.Error](err); ok && duplicate.Is(drive.ErrDuplicateFile) {
-		return duplicate.ExistingID, nil
-	}
 	return file.ID, err
 }
 

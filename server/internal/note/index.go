@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"dialpost.example/server/internal/search"
+	"dialpost.example/server/internal/textformat"
 )
 
 const snippetLength = 160
@@ -55,6 +56,5 @@ func loadTranscriptText(db *gorm.DB, noteID uuid.UUID) (string, error) {
 }
 
 func buildSnippet(text string) string {
-	characters := []rune(strings.Join(strings.Fields(text), " "))
-	return string(characters[:min(len(characters), snippetLength)])
+	return textformat.Truncate(strings.Join(strings.Fields(text), " "), snippetLength)
 }

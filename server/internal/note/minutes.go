@@ -40,7 +40,7 @@ func (w *worker) generateMinutes(ctx context.Context, recording Recording) error
 	if text := transcript.FormatText(); text != "" && !recording.TranscriptionFailed {
 		status = MinutesReady
 		if summary, err = w.Minutes.GenerateMinutes(ctx, w.userID, text); err != nil {
-			slog.WarnContext(ctx, "generate minutes", "noteID", w.noteID, "error", err)
+			slog.WarnContext(ctx, "generate minutes", "noteId", w.noteID, "error", err)
 			status = MinutesFailed
 		}
 	}

@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"maps"
 	"slices"
 	"strings"
 
@@ -39,13 +38,6 @@ type Tail struct {
 	Turns       []diarization.Turn
 	Fragments   []speech.Fragment
 	PendingText string
-}
-
-// Speaker is a voice in a transcript. Number counts from 1 without gaps, and Name may be empty.
-type Speaker struct {
-	ID     int
-	Number int
-	Name   string
 }
 
 // Transcript is a recording's speakers and segments so far.
@@ -98,12 +90,6 @@ func listSegments(db *gorm.DB, noteID uuid.UUID, fromMs int) ([]Segment, error) 
 	return segments, err
 }
 
-func listSpeakerIDs(db *gorm.DB, noteID uuid.UUID) ([]int, error) {
-	var speakerIDs []int
-	err := db.Model(&Segment{}).Where("note_id = ?", noteID).Distinct().Pluck("speaker_id", &speakerIDs).Error
-	return speakerIDs, err
-}
-
 func convertTurns(noteID uuid.UUID, turns []diarization.Turn) []Segment {
 	segments := make([]Segment, len(turns))
 	for index, turn := range turns {
@@ -149,16 +135,4 @@ func (t Transcript) FormatText() string {
 		}
 	}
 	return text.String()
-}
-
-// mergeSpeaker gives sourceID's segments to targetID, and its name too if the target has none.
-func mergeSpeaker(tx *gorm.DB, recording *Recording, sourceID, targetID int) error {
-	names := map[int]string{}
-	maps.Copy(names, recording.SpeakerNames)
-	if names[targetID] == "" && names[sourceID] != "" {
-		names[targetID] = names[sourceID]
-	}
-	delete(names, sourceID)
-	recording.SpeakerNames = names
-	return tx.Exec("UPDATE note_segments SET speaker_id = ? WHERE note_id = ? AND speaker_id = ?", targetID, recording.NoteID, sourceID).Error
 }

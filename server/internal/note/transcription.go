@@ -120,7 +120,7 @@ func (w *worker) recognizeAudio(ctx context.Context, feed *audioFeed, startMs in
 		if err != nil || engineErr == nil {
 			return err
 		}
-		slog.WarnContext(ctx, "recognise speech", "noteID", w.noteID, "error", engineErr)
+		slog.WarnContext(ctx, "recognise speech", "noteId", w.noteID, "error", engineErr)
 		if isLastAttempt {
 			return nil
 		}

@@ -48,7 +48,7 @@ func (w *worker) run(ctx context.Context) {
 		err = w.selectLeased(releaseCtx).Updates(map[string]any{"lease_id": nil, "lease_expires_at": nil}).Error
 	}
 	if err != nil {
-		slog.ErrorContext(ctx, "process recording", "noteID", w.noteID, "error", err)
+		slog.ErrorContext(ctx, "process recording", "noteId", w.noteID, "error", err)
 	}
 }
 

@@ -2,7 +2,6 @@ package speech
 
 import (
 	"context"
-	"encoding/binary"
 	"errors"
 	"fmt"
 	"io"
@@ -67,19 +66,4 @@ func (t *Transcoder) DecodeFile(ctx context.Context, open subprocess.OpenFunc, m
 func (t *Transcoder) EncodeMP3(ctx context.Context, pcm io.Reader, mp3 io.Writer) error {
 	args := strings.Fields(ffmpegQuietArgs + " " + ffmpegPCMArgs + " -i pipe:0 " + ffmpegMP3Args + " pipe:1")
 	return t.runner.Run(ctx, subprocess.Command{Name: "ffmpeg", Args: args, Stdin: pcm, Stdout: mp3})
-}
-
-// WAVHeaderBytes is the size of the header that BuildWAVHeader returns.
-const WAVHeaderBytes = 44
-
-// BuildWAVHeader returns the header that makes pcmBytes of PCM a WAV file.
-func BuildWAVHeader(pcmBytes uint32) []byte {
-	const formatBytes, formatPCM, channelCount, bytesPerSample = 16, 1, 1, 2
-	order := binary.LittleEndian
-	header := order.AppendUint32([]byte("RIFF"), WAVHeaderBytes-8+pcmBytes)
-	header = order.AppendUint32(append(header, "WAVEfmt "...), formatBytes)
-	header = order.AppendUint16(order.AppendUint16(header, formatPCM), channelCount)
-	header = order.AppendUint32(order.AppendUint32(header, SampleRate), SampleRate*bytesPerSample)
-	header = order.AppendUint16(order.AppendUint16(header, bytesPerSample), 8*bytesPerSample)
-	return order.AppendUint32(append(header, "data"...), pcmBytes)
 }

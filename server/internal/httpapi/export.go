@@ -21,7 +21,3 @@ func (s *Server) ExportData(ctx context.Context, request generated.ExportDataReq
 	}
 	return nil, err
 }
-
-func (s *Server) DeleteMe(ctx context.Context, request generated.DeleteMeRequestObject) (generated.DeleteMeResponseObject, error) {
-	return generated.DeleteMe204Response{}, s.Users.Delete(ctx, getUserID(ctx), request.Body.Phone)
-}
