@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/standin"
 	"dialpost.example/server/internal/httpapi/generated"
 )
@@ -17,7 +18,7 @@ func (u driveUser) deleteAccount() {
 }
 
 func TestDeletionNeedsTheAccountsNumber(t *testing.T) {
-	problem := requireProblem(t, signInNewUser(t, startServer(t)), "POST /me/deletion", object{"phone": customerPhone})
+	problem := apitest.RequireProblem(t, signInNewUser(t, startServer(t)), "POST /me/deletion", object{"phone": customerPhone})
 
 	assert.Equal(t, "phoneMismatch", problem.Code)
 }
@@ -27,7 +28,7 @@ func TestDeletionEndsTheSessions(t *testing.T) {
 
 	owner.deleteAccount()
 
-	assert.Equal(t, http.StatusUnauthorized, requireProblem(t, owner.Client, "GET /me", nil).Status)
+	assert.Equal(t, http.StatusUnauthorized, apitest.RequireProblem(t, owner.Client, "GET /me", nil).Status)
 }
 
 func TestDeletionRemovesTheStoredObjects(t *testing.T) {
@@ -45,7 +46,7 @@ func TestOwnersDeletionLeavesAMemberTheGroupAndTheirFiles(t *testing.T) {
 	owner := startDrive(t)
 	member := owner.signInOther()
 	group := owner.createGroup(member)
-	folder := requireJSON[generated.DriveFile](t, owner.Client, "POST /drive/folders", object{"id": uuid.New(), "name": "Trip", "groupId": group.ID})
+	folder := apitest.RequireJSON[generated.DriveFile](t, owner.Client, "POST /drive/folders", object{"id": uuid.New(), "name": "Trip", "groupId": group.ID})
 	owner.upload("owner.txt", "owner", inFolder(folder))
 	member.upload("member.txt", "member", inFolder(folder))
 

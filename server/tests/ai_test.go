@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/devserver"
 	"dialpost.example/server/internal/httpapi/generated"
 )
@@ -20,7 +21,7 @@ var writeRequest = object{"prompt": "Ask for a short call.", "tone": "formal"}
 func newBetaMember(t *testing.T, server *devserver.Server) author {
 	t.Helper()
 	member := newAuthor(t, server)
-	requireSuccess(t, member.Client, "POST /ai/beta", nil)
+	apitest.RequireSuccess(t, member.Client, "POST /ai/beta", nil)
 	require.NoError(t, server.App.AI.ApproveBeta(t.Context(), member.User.ID))
 	return member
 }
@@ -32,7 +33,7 @@ func (a author) receiveText(body string) object {
 
 // readAnswer returns the text of an answer and the type of its last chunk.
 func (a author) readAnswer(route string, body any) (text string, lastType generated.AiChunkType) {
-	for data := range strings.SplitSeq(strings.TrimSpace(string(requireSuccess(a.t, a.Client, route, body))), "\n\n") {
+	for data := range strings.SplitSeq(strings.TrimSpace(string(apitest.RequireSuccess(a.t, a.Client, route, body))), "\n\n") {
 		var chunk generated.AiChunk
 		require.NoError(a.t, json.Unmarshal([]byte(strings.TrimPrefix(data, "data: ")), &chunk))
 		if chunk.Text != nil {
@@ -44,24 +45,24 @@ func (a author) readAnswer(route string, body any) (text string, lastType genera
 }
 
 func TestJoiningTheBetaLeavesTheUserPending(t *testing.T) {
-	me := requireJSON[generated.User](t, signInNewUser(t, startServer(t)), "POST /ai/beta", nil)
+	me := apitest.RequireJSON[generated.User](t, signInNewUser(t, startServer(t)), "POST /ai/beta", nil)
 
 	assert.Equal(t, generated.AiBetaStatusPending, me.AiBeta)
 }
 
 func TestJoiningAgainKeepsAnActiveMembership(t *testing.T) {
-	me := requireJSON[generated.User](t, newBetaMember(t, startServer(t)).Client, "POST /ai/beta", nil)
+	me := apitest.RequireJSON[generated.User](t, newBetaMember(t, startServer(t)).Client, "POST /ai/beta", nil)
 
 	assert.Equal(t, generated.AiBetaStatusActive, me.AiBeta)
 }
 
 func TestAIToolsRefuseAPendingUser(t *testing.T) {
 	pending := newAuthor(t, startServer(t))
-	requireSuccess(t, pending.Client, "POST /ai/beta", nil)
+	apitest.RequireSuccess(t, pending.Client, "POST /ai/beta", nil)
 	mailRequest := pending.receiveText("Hello.")
 
 	for route, body := range map[string]object{"POST /ai/write": writeRequest, "POST /ai/summarise": mailRequest, "POST /ai/reply": mailRequest} {
-		assert.Equal(t, "aiBetaRequired", requireProblem(t, pending.Client, route, body).Code, route)
+		assert.Equal(t, "aiBetaRequired", apitest.RequireProblem(t, pending.Client, route, body).Code, route)
 	}
 }
 
@@ -99,7 +100,7 @@ func TestLongMailReachesTheModelInBoundedSections(t *testing.T) {
 func TestMailPastTheInputLimitIsRefused(t *testing.T) {
 	member := newBetaMember(t, startServer(t))
 
-	problem := requireProblem(t, member.Client, "POST /ai/summarise", member.receiveText(strings.Repeat("The budget is late.\r\n", 4000)))
+	problem := apitest.RequireProblem(t, member.Client, "POST /ai/summarise", member.receiveText(strings.Repeat("The budget is late.\r\n", 4000)))
 
 	assert.Equal(t, "aiInputTooLong", problem.Code)
 }
@@ -123,7 +124,7 @@ func TestUnreachableModelIsReportedAsUnavailable(t *testing.T) {
 	member := newBetaMember(t, startServer(t))
 	member.server.StandIns.LLM.IsDown.Store(true)
 
-	assert.Equal(t, "aiUnavailable", requireProblem(t, member.Client, "POST /ai/write", writeRequest).Code)
+	assert.Equal(t, "aiUnavailable", apitest.RequireProblem(t, member.Client, "POST /ai/write", writeRequest).Code)
 }
 
 func TestFailureInMidStreamEndsWithAnErrorChunk(t *testing.T) {
@@ -139,8 +140,8 @@ func TestAIRequestsAreCappedPerHour(t *testing.T) {
 	member := newBetaMember(t, startServer(t))
 
 	for range 60 {
-		requireSuccess(t, member.Client, "POST /ai/write", writeRequest)
+		apitest.RequireSuccess(t, member.Client, "POST /ai/write", writeRequest)
 	}
 
-	assert.Equal(t, http.StatusTooManyRequests, requireProblem(t, member.Client, "POST /ai/write", writeRequest).Status)
+	assert.Equal(t, http.StatusTooManyRequests, apitest.RequireProblem(t, member.Client, "POST /ai/write", writeRequest).Status)
 }

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/httpapi/generated"
 )
 
@@ -30,11 +31,11 @@ func (u driveUser) backUpPhoto() generated.DriveFile {
 }
 
 func (u driveUser) checkPhoto() generated.BackupHashCheck {
-	return requireJSON[generated.BackupHashCheck](u.t, u.Client, "POST /backup/hashes/check", object{"hashes": []string{backupPhotoHash}})
+	return apitest.RequireJSON[generated.BackupHashCheck](u.t, u.Client, "POST /backup/hashes/check", object{"hashes": []string{backupPhotoHash}})
 }
 
 func (u driveUser) listDeletedHashes(query string) generated.BackupHashPage {
-	return requireJSON[generated.BackupHashPage](u.t, u.Client, "GET /backup/hashes/deleted"+query, nil)
+	return apitest.RequireJSON[generated.BackupHashPage](u.t, u.Client, "GET /backup/hashes/deleted"+query, nil)
 }
 
 func (u driveUser) excludeFromBackup(file generated.DriveFile) {

@@ -10,19 +10,21 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/devserver"
 	"dialpost.example/server/internal/billing"
 	"dialpost.example/server/internal/httpapi/generated"
+	"dialpost.example/server/internal/testenv"
 )
 
 func listBills(t *testing.T, client *apiclient.Client) generated.BillList {
 	t.Helper()
-	return requireJSON[generated.BillList](t, client, "GET /bills", nil)
+	return apitest.RequireJSON[generated.BillList](t, client, "GET /bills", nil)
 }
 
 func saveLatestInvoice(t *testing.T, client *apiclient.Client) generated.DriveFile {
 	t.Helper()
-	return requireJSON[generated.DriveFile](t, client, "POST /invoices/"+listBills(t, client).Items[0].Invoice.ID.String()+"/pdf", nil)
+	return apitest.RequireJSON[generated.DriveFile](t, client, "POST /invoices/"+listBills(t, client).Items[0].Invoice.ID.String()+"/pdf", nil)
 }
 
 // addPerk adds a perk that expires in an hour, and returns the route that claims it.
@@ -35,7 +37,7 @@ func addPerk(t *testing.T, server *devserver.Server) string {
 
 func listPerks(t *testing.T, client *apiclient.Client) []generated.Perk {
 	t.Helper()
-	return requireJSON[generated.ListPerks200JSONResponse](t, client, "GET /perks", nil).Items
+	return apitest.RequireJSON[generated.ListPerks200JSONResponse](t, client, "GET /perks", nil).Items
 }
 
 func TestBillingRefusesAUserWhoIsNotACustomer(t *testing.T) {
@@ -43,7 +45,7 @@ func TestBillingRefusesAUserWhoIsNotACustomer(t *testing.T) {
 	client := signInNewUser(t, server)
 
 	for _, route := range []string{"GET /bills", "GET /perks", addPerk(t, server), "POST /invoices/" + uuid.NewString() + "/pdf"} {
-		assert.Equal(t, "notCarrierCustomer", requireProblem(t, client, route, nil).Code, route)
+		assert.Equal(t, "notCarrierCustomer", apitest.RequireProblem(t, client, route, nil).Code, route)
 	}
 }
 
@@ -55,7 +57,7 @@ func TestCustomerStatusIsRefreshedDaily(t *testing.T) {
 	server.StandIns.Clock.Advance(24 * time.Hour)
 	require.NoError(t, server.App.Auth.RefreshSubscribers(t.Context()))
 
-	waitUntil(t, "the user is no customer", func() bool { return !requireJSON[generated.User](t, client, "GET /me", nil).IsCarrierCustomer })
+	testenv.WaitUntil(t, "the user is no customer", func() bool { return !apitest.RequireJSON[generated.User](t, client, "GET /me", nil).IsCarrierCustomer })
 }
 
 func TestBillsComeNewestFirst(t *testing.T) {
@@ -81,13 +83,13 @@ func TestCarrierFailureWithoutCachedBillsIsReported(t *testing.T) {
 
 	server.StandIns.Carrier.IsDown.Store(true)
 
-	assert.Equal(t, "carrierUnavailable", requireProblem(t, client, "GET /bills", nil).Code)
+	assert.Equal(t, "carrierUnavailable", apitest.RequireProblem(t, client, "GET /bills", nil).Code)
 }
 
 func TestInvoiceDownloadsAsAPDF(t *testing.T) {
 	client := signIn(t, startServer(t), customerPhone)
 
-	content := requireSuccess(t, client, "GET /files/"+saveLatestInvoice(t, client).ID.String(), nil)
+	content := apitest.RequireSuccess(t, client, "GET /files/"+saveLatestInvoice(t, client).ID.String(), nil)
 
 	assert.Equal(t, "%PDF-", string(content[:5]))
 }
@@ -98,14 +100,14 @@ func TestInvoiceIsKeptInTheDriveOnce(t *testing.T) {
 
 	saveLatestInvoice(t, client)
 
-	assert.Equal(t, []generated.DriveFile{expected}, requireJSON[struct{ Items []generated.DriveFile }](t, client, "GET /files", nil).Items)
+	assert.Equal(t, []generated.DriveFile{expected}, apitest.RequireJSON[struct{ Items []generated.DriveFile }](t, client, "GET /files", nil).Items)
 }
 
 func TestInvoiceDownloadsWithAFullDrive(t *testing.T) {
 	server := startServer(t, map[string]string{"STORAGE_QUOTA_BYTES": "1"})
 	client := signIn(t, server, customerPhone)
 
-	assert.NotEmpty(t, requireSuccess(t, client, "GET /files/"+saveLatestInvoice(t, client).ID.String(), nil))
+	assert.NotEmpty(t, apitest.RequireSuccess(t, client, "GET /files/"+saveLatestInvoice(t, client).ID.String(), nil))
 }
 
 func TestConcurrentClaimsReachTheCarrierOnce(t *testing.T) {
@@ -128,7 +130,7 @@ func TestClaimedPerkIsListedAsClaimed(t *testing.T) {
 	server := startServer(t)
 	client := signIn(t, server, customerPhone)
 
-	requireSuccess(t, client, addPerk(t, server), nil)
+	apitest.RequireSuccess(t, client, addPerk(t, server), nil)
 
 	assert.True(t, listPerks(t, client)[0].Claimed)
 }
@@ -138,7 +140,7 @@ func TestPerkStaysUnclaimedWhenTheCarrierFails(t *testing.T) {
 	client := signIn(t, server, customerPhone)
 	server.StandIns.Carrier.IsDown.Store(true)
 
-	requireProblem(t, client, addPerk(t, server), nil)
+	apitest.RequireProblem(t, client, addPerk(t, server), nil)
 
 	assert.False(t, listPerks(t, client)[0].Claimed)
 }
@@ -149,5 +151,5 @@ func TestExpiredPerkCannotBeClaimed(t *testing.T) {
 
 	server.StandIns.Clock.Advance(time.Hour)
 
-	assert.Equal(t, "perkExpired", requireProblem(t, client, route, nil).Code)
+	assert.Equal(t, "perkExpired", apitest.RequireProblem(t, client, route, nil).Code)
 }

@@ -6,6 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/standin"
 )
 
@@ -23,15 +24,15 @@ func TestCarrierTokenSignsInTheNumberThatTheCarrierNames(t *testing.T) {
 func TestCarrierTokenWorksOnce(t *testing.T) {
 	client := apiclient.New(startServer(t).URL)
 	body := object{"token": standin.NewSIMToken(customerPhone)}
-	requireSuccess(t, client, carrierTokenRoute, body)
+	apitest.RequireSuccess(t, client, carrierTokenRoute, body)
 
-	assert.Equal(t, "carrierTokenRejected", requireProblem(t, client, carrierTokenRoute, body).Code)
+	assert.Equal(t, "carrierTokenRejected", apitest.RequireProblem(t, client, carrierTokenRoute, body).Code)
 }
 
 func TestCarrierTokenCannotSignInAnotherNumber(t *testing.T) {
 	client := apiclient.New(startServer(t).URL)
 
-	problem := requireProblem(t, client, carrierTokenRoute, object{"token": standin.NewSIMToken(customerPhone), "phone": "13900009999"})
+	problem := apitest.RequireProblem(t, client, carrierTokenRoute, object{"token": standin.NewSIMToken(customerPhone), "phone": "13900009999"})
 
 	assert.Equal(t, "carrierNumberMismatch", problem.Code)
 }
@@ -39,7 +40,7 @@ func TestCarrierTokenCannotSignInAnotherNumber(t *testing.T) {
 func TestUnknownCarrierTokenIsRejected(t *testing.T) {
 	client := apiclient.New(startServer(t).URL)
 
-	assert.Equal(t, "carrierTokenRejected", requireProblem(t, client, carrierTokenRoute, object{"token": "unknown"}).Code)
+	assert.Equal(t, "carrierTokenRejected", apitest.RequireProblem(t, client, carrierTokenRoute, object{"token": "unknown"}).Code)
 }
 
 func TestCodeSignInWorksWhileTheCarrierIsDown(t *testing.T) {

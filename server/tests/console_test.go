@@ -11,8 +11,10 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/devserver"
 	"dialpost.example/server/internal/httpapi/generated"
+	"dialpost.example/server/internal/testenv"
 )
 
 const operatorPassword = "correct horse"
@@ -97,13 +99,13 @@ func TestRemovingAnOperatorEndsTheirSession(t *testing.T) {
 func TestConsoleStreamEndsWithTheSession(t *testing.T) {
 	server := startServer(t)
 	client, browser := signInNewUser(t, server), signInOperator(t, server)
-	browser.client.Timeout = waitTimeout
+	browser.client.Timeout = testenv.WaitTimeout
 	stream, err := browser.client.Get(browser.url + "/changes")
 	require.NoError(t, err)
 	defer stream.Body.Close()
 
 	browser.submitForm("/sign-out", nil)
-	requireSuccess(t, client, "POST /support/messages", object{"id": uuid.New(), "text": "Hello"})
+	apitest.RequireSuccess(t, client, "POST /support/messages", object{"id": uuid.New(), "text": "Hello"})
 
 	_, err = io.ReadAll(stream.Body)
 	assert.NoError(t, err, "the server ends the stream before the client's timeout")
@@ -125,13 +127,13 @@ func TestConsoleRefusesAFormFromAnotherSite(t *testing.T) {
 func TestApprovalInTheConsoleActivatesTheBeta(t *testing.T) {
 	server := startServer(t)
 	client, browser := signInNewUser(t, server), signInOperator(t, server)
-	requireSuccess(t, client, "POST /ai/beta", nil)
+	apitest.RequireSuccess(t, client, "POST /ai/beta", nil)
 	path := "/beta/" + client.User.ID.String()
 	require.Contains(t, browser.getPage("/beta"), path)
 
 	browser.submitForm(path, nil)
 
-	assert.Equal(t, generated.AiBetaStatusActive, requireJSON[generated.User](t, client, "GET /me", nil).AiBeta)
+	assert.Equal(t, generated.AiBetaStatusActive, apitest.RequireJSON[generated.User](t, client, "GET /me", nil).AiBeta)
 }
 
 func TestConsoleActionIsLogged(t *testing.T) {
@@ -154,8 +156,8 @@ func TestPerkFromTheConsoleLastsThroughItsLastDay(t *testing.T) {
 func TestUsersTextStaysTextInTheConsole(t *testing.T) {
 	server := startServer(t)
 	client, browser := signInNewUser(t, server), signInOperator(t, server)
-	requireSuccess(t, client, "POST /support/messages", object{"id": uuid.New(), "text": "<b>hi</b>"})
-	requireSuccess(t, client, "POST /feedback", object{"id": uuid.New(), "text": "<b>hi</b>"})
+	apitest.RequireSuccess(t, client, "POST /support/messages", object{"id": uuid.New(), "text": "<b>hi</b>"})
+	apitest.RequireSuccess(t, client, "POST /feedback", object{"id": uuid.New(), "text": "<b>hi</b>"})
 
 	for _, path := range []string{"/", "/chats/" + client.User.ID.String(), "/feedback"} {
 		assert.Contains(t, browser.getPage(path), "&lt;b&gt;hi&lt;/b&gt;", path)

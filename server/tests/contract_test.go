@@ -18,6 +18,8 @@ import (
 
 	"dialpost.example/server/api"
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
+	"dialpost.example/server/internal/testenv"
 )
 
 var pathParameterPattern = regexp.MustCompile(`\{\w+\}`)
@@ -60,13 +62,13 @@ func TestTokenWithAnotherSignatureIsRefused(t *testing.T) {
 
 	client.Token = client.Token[:strings.LastIndex(client.Token, ".")+1] + strings.Repeat("A", 43)
 
-	assert.Equal(t, http.StatusUnauthorized, requireProblem(t, client, "GET /me", nil).Status)
+	assert.Equal(t, http.StatusUnauthorized, apitest.RequireProblem(t, client, "GET /me", nil).Status)
 }
 
 func TestSchemaViolationNamesTheFieldAndNotItsValue(t *testing.T) {
 	client := apiclient.New(startServer(t).URL)
 
-	problem := requireProblem(t, client, "POST /auth/code/send", object{"phone": strings.Repeat("1", 65)})
+	problem := apitest.RequireProblem(t, client, "POST /auth/code/send", object{"phone": strings.Repeat("1", 65)})
 
 	assert.Equal(t, `body.phone violates the schema rule "maxLength"`, problem.Detail)
 }
@@ -90,7 +92,7 @@ func assertStalledPostIsDisconnected(t *testing.T, origin, path, contentType str
 	connection, err := net.Dial("tcp", strings.TrimPrefix(origin, "http://"))
 	require.NoError(t, err)
 	defer connection.Close()
-	require.NoError(t, connection.SetDeadline(time.Now().Add(waitTimeout)))
+	require.NoError(t, connection.SetDeadline(time.Now().Add(testenv.WaitTimeout)))
 
 	_, err = fmt.Fprintf(connection, "POST %s HTTP/1.1\r\nHost: test\r\nContent-Type: %s\r\nContent-Length: 50\r\n\r\n{", path, contentType)
 	require.NoError(t, err)
@@ -125,21 +127,21 @@ func TestKeyCheckNamesTheVariableWhenStoredDataDoesNotDecrypt(t *testing.T) {
 func TestReadinessFailsWithoutRedis(t *testing.T) {
 	server := startServer(t)
 	client := apiclient.New(server.URL)
-	requireSuccess(t, client, "GET /readyz", nil)
+	apitest.RequireSuccess(t, client, "GET /readyz", nil)
 
 	server.StandIns.Redis.SetError("LOADING")
 
-	assert.Equal(t, http.StatusServiceUnavailable, requireProblem(t, client, "GET /readyz", nil).Status)
+	assert.Equal(t, http.StatusServiceUnavailable, apitest.RequireProblem(t, client, "GET /readyz", nil).Status)
 }
 
 func TestRequestsAreCappedPerUser(t *testing.T) {
 	client := signInNewUser(t, startServer(t, map[string]string{"REQUESTS_PER_MINUTE": "3"}))
 
 	for range 3 {
-		requireSuccess(t, client, "GET /me", nil)
+		apitest.RequireSuccess(t, client, "GET /me", nil)
 	}
 
-	assert.Equal(t, "tooManyRequests", requireProblem(t, client, "GET /me", nil).Code)
+	assert.Equal(t, "tooManyRequests", apitest.RequireProblem(t, client, "GET /me", nil).Code)
 }
 
 func TestWebSocketsAreCappedPerUser(t *testing.T) {

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/httpapi/generated"
 )
 
@@ -17,7 +18,7 @@ func TestDraftKeepsUnfinishedInput(t *testing.T) {
 
 	draftID := writer.saveDraft(expected)
 
-	assert.Equal(t, expected, requireJSON[generated.Composition](t, writer.Client, "GET /drafts/"+draftID.String(), nil))
+	assert.Equal(t, expected, apitest.RequireJSON[generated.Composition](t, writer.Client, "GET /drafts/"+draftID.String(), nil))
 }
 
 func TestSavingAgainReplacesTheMailInDrafts(t *testing.T) {
@@ -26,7 +27,7 @@ func TestSavingAgainReplacesTheMailInDrafts(t *testing.T) {
 	draftID := writer.saveDraft(composition)
 
 	composition.Subject = "Budget, second version"
-	requireSuccess(t, writer.Client, "PUT /drafts/"+draftID.String(), composition)
+	apitest.RequireSuccess(t, writer.Client, "PUT /drafts/"+draftID.String(), composition)
 
 	assert.Equal(t, "Budget, second version", writer.getOnlyMail("drafts").Subject)
 }
@@ -36,7 +37,7 @@ func TestAcceptedSendDeletesItsDraft(t *testing.T) {
 	composition := writer.composeMail(outsideAddress)
 	draftID := writer.saveDraft(composition)
 
-	requireSuccess(t, writer.Client, "PUT /outbox/"+uuid.NewString(), generated.SendRequest{Composition: composition, DraftID: &draftID})
+	apitest.RequireSuccess(t, writer.Client, "PUT /outbox/"+uuid.NewString(), generated.SendRequest{Composition: composition, DraftID: &draftID})
 
 	assert.Empty(t, writer.listMails("drafts"))
 }
@@ -46,7 +47,7 @@ func TestRefusedSendKeepsItsDraft(t *testing.T) {
 	composition := writer.composeMail("a@harbour.example", "b@harbour.example")
 	draftID := writer.saveDraft(composition)
 
-	problem := requireProblem(t, writer.Client, "PUT /outbox/"+uuid.NewString(), generated.SendRequest{Composition: composition, DraftID: &draftID})
+	problem := apitest.RequireProblem(t, writer.Client, "PUT /outbox/"+uuid.NewString(), generated.SendRequest{Composition: composition, DraftID: &draftID})
 
 	require.Equal(t, "dailySendLimit", problem.Code)
 	assert.Equal(t, draftID, writer.getOnlyMail("drafts").ID)
@@ -58,12 +59,12 @@ func TestDraftAttachmentOutlivesItsUpload(t *testing.T) {
 	composition.Attachments = append(composition.Attachments, writer.uploadFile("temporary", "plan.pdf", []byte("plan")))
 	writer.saveDraft(composition)
 	writer.runAttemptsAfter(8 * 24 * time.Hour)
-	require.Equal(t, 404, requireProblem(t, writer.Client, "GET /files/"+composition.Attachments[0].ID.String(), nil).Status)
+	require.Equal(t, 404, apitest.RequireProblem(t, writer.Client, "GET /files/"+composition.Attachments[0].ID.String(), nil).Status)
 
 	writer.sendMail(composition)
 
 	attachmentID := writer.getOnlyMail("sent").Attachments[0].ID
-	assert.Equal(t, "plan", string(requireSuccess(t, writer.Client, "GET /attachments/"+attachmentID.String(), nil)))
+	assert.Equal(t, "plan", string(apitest.RequireSuccess(t, writer.Client, "GET /attachments/"+attachmentID.String(), nil)))
 }
 
 func TestDeletedDraftReleasesItsQuota(t *testing.T) {
@@ -72,9 +73,9 @@ func TestDeletedDraftReleasesItsQuota(t *testing.T) {
 	composition.Attachments = append(composition.Attachments, writer.uploadFile("drive", "plan.pdf", []byte("plan")))
 	draftID := writer.saveDraft(composition)
 
-	requireSuccess(t, writer.Client, "DELETE /drafts/"+draftID.String(), nil)
+	apitest.RequireSuccess(t, writer.Client, "DELETE /drafts/"+draftID.String(), nil)
 
-	assert.EqualValues(t, 4, requireJSON[generated.User](t, writer.Client, "GET /me", nil).StorageUsedBytes)
+	assert.EqualValues(t, 4, apitest.RequireJSON[generated.User](t, writer.Client, "GET /me", nil).StorageUsedBytes)
 }
 
 func TestAnotherUsersDraftIsNotFound(t *testing.T) {
@@ -82,7 +83,7 @@ func TestAnotherUsersDraftIsNotFound(t *testing.T) {
 	owner, other := newAuthor(t, server), newAuthor(t, server)
 	path := "/drafts/" + owner.saveDraft(owner.composeMail()).String()
 
-	assert.Equal(t, 404, requireProblem(t, other.Client, "GET "+path, nil).Status)
-	assert.Equal(t, 404, requireProblem(t, other.Client, "PUT "+path, other.composeMail()).Status)
-	assert.Equal(t, 404, requireProblem(t, other.Client, "DELETE "+path, nil).Status)
+	assert.Equal(t, 404, apitest.RequireProblem(t, other.Client, "GET "+path, nil).Status)
+	assert.Equal(t, 404, apitest.RequireProblem(t, other.Client, "PUT "+path, other.composeMail()).Status)
+	assert.Equal(t, 404, apitest.RequireProblem(t, other.Client, "DELETE "+path, nil).Status)
 }

@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/httpapi/generated"
 )
 
@@ -134,7 +135,7 @@ func TestTimelineIsOrderedByCaptureDate(t *testing.T) {
 
 // shareFile returns the route that downloads the file through a new public link.
 func (u driveUser) shareFile(file generated.DriveFile) string {
-	link := requireJSON[generated.ShareLink](u.t, u.Client, formatFileRoute("POST", file.ID, "/share"), nil)
+	link := apitest.RequireJSON[generated.ShareLink](u.t, u.Client, formatFileRoute("POST", file.ID, "/share"), nil)
 	return "GET " + strings.TrimPrefix(link.URL, u.URL) + "/files/0"
 }
 
@@ -143,7 +144,7 @@ func TestFileLinkDownloadsWithoutASession(t *testing.T) {
 
 	route := user.shareFile(user.upload("a.txt", "content"))
 
-	assert.Equal(t, "content", string(requireSuccess(t, apiclient.New(user.URL), route, nil)))
+	assert.Equal(t, "content", string(apitest.RequireSuccess(t, apiclient.New(user.URL), route, nil)))
 }
 
 func TestFileLinkEnds(t *testing.T) {
@@ -165,6 +166,6 @@ func TestFileLinkEnds(t *testing.T) {
 
 		ending.apply(file)
 
-		assert.Equal(t, http.StatusGone, requireProblem(t, apiclient.New(owner.URL), route, nil).Status, ending.name)
+		assert.Equal(t, http.StatusGone, apitest.RequireProblem(t, apiclient.New(owner.URL), route, nil).Status, ending.name)
 	}
 }

@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/standin"
 	"dialpost.example/server/internal/httpapi/generated"
 	"dialpost.example/server/internal/mail/mailtest"
@@ -16,7 +17,7 @@ import (
 func (u driveUser) receiveAttachments() (mailID uuid.UUID, saveRoute string) {
 	message := mailtest.Message{Files: []mailtest.File{{Name: "Plan.txt", Content: "plan"}, {Name: "Budget.txt", Content: "budget"}}}
 	require.NoError(u.t, standin.DeliverMail(u.t.Context(), u.server.LMTPAddress, message.Encode(), u.User.HomeAddress))
-	mailID = requireJSON[generated.MailPage](u.t, u.Client, "GET /mails?q=Budget", nil).Items[0].ID
+	mailID = apitest.RequireJSON[generated.MailPage](u.t, u.Client, "GET /mails?q=Budget", nil).Items[0].ID
 	return mailID, "POST /mails/" + mailID.String() + "/save-attachments"
 }
 
@@ -41,10 +42,10 @@ func TestSavingAttachmentsTwiceReturnsTheSameFiles(t *testing.T) {
 func TestAttachmentNamesItsDriveFileUnlessThatIsDeleted(t *testing.T) {
 	user := startDrive(t)
 	mailID, route := user.receiveAttachments()
-	saved := requireJSON[generated.DriveFilePage](t, user.Client, route, object{}).Items
+	saved := apitest.RequireJSON[generated.DriveFilePage](t, user.Client, route, object{}).Items
 	user.send("POST /drive/delete", selectFiles(saved[1]))
 
-	actual := requireJSON[generated.Mail](t, user.Client, "GET /mails/"+mailID.String(), nil).Attachments
+	actual := apitest.RequireJSON[generated.Mail](t, user.Client, "GET /mails/"+mailID.String(), nil).Attachments
 
 	assert.Equal(t, []*uuid.UUID{&saved[0].ID, nil}, []*uuid.UUID{actual[0].DriveFileID, actual[1].DriveFileID})
 }
@@ -52,7 +53,7 @@ func TestAttachmentNamesItsDriveFileUnlessThatIsDeleted(t *testing.T) {
 func TestSavedAttachmentOutlivesItsMail(t *testing.T) {
 	user := startDrive(t)
 	mailID, route := user.receiveAttachments()
-	saved := requireJSON[generated.DriveFilePage](t, user.Client, route, object{}).Items[0]
+	saved := apitest.RequireJSON[generated.DriveFilePage](t, user.Client, route, object{}).Items[0]
 
 	for _, action := range []string{"trash", "deleteForever"} {
 		user.send("POST /mail-triage", object{"mailIds": []uuid.UUID{mailID}, "action": action})

@@ -5,6 +5,8 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+
+	"dialpost.example/server/dev/apitest"
 )
 
 // createContainers returns the IDs of the user's drive, of a group and of a folder, by kind.
@@ -18,7 +20,7 @@ func TestNewFolderCannotTakeTheIDOfAnotherUsersContainer(t *testing.T) {
 
 	for kind, id := range owner.createContainers() {
 		t.Run(kind, func(t *testing.T) {
-			problem := requireProblem(t, outsider.Client, "POST /drive/folders", object{"id": id, "name": "Mine"})
+			problem := apitest.RequireProblem(t, outsider.Client, "POST /drive/folders", object{"id": id, "name": "Mine"})
 
 			assert.Equal(t, "notFound", problem.Code)
 		})
@@ -31,7 +33,7 @@ func TestNewGroupCannotTakeTheIDOfAnotherUsersContainer(t *testing.T) {
 
 	for kind, id := range owner.createContainers() {
 		t.Run(kind, func(t *testing.T) {
-			problem := requireProblem(t, outsider.Client, "POST /groups", object{"id": id, "name": "Mine"})
+			problem := apitest.RequireProblem(t, outsider.Client, "POST /groups", object{"id": id, "name": "Mine"})
 
 			assert.Equal(t, "notFound", problem.Code)
 		})

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/httpapi/generated"
 )
 
@@ -49,7 +50,7 @@ func TestListingPagesThroughEveryOrderWithFoldersFirst(t *testing.T) {
 	} {
 		var actual []string
 		for cursor := new(""); cursor != nil; {
-			page := requireJSON[generated.DriveFilePage](t, user.Client, "GET /files?limit=1&"+query+"&cursor="+*cursor, nil)
+			page := apitest.RequireJSON[generated.DriveFilePage](t, user.Client, "GET /files?limit=1&"+query+"&cursor="+*cursor, nil)
 			actual, cursor = append(actual, getFileNames(page.Items)...), page.NextCursor
 		}
 		assert.Equal(t, expected, actual, query)
@@ -75,7 +76,7 @@ func TestDetailsListTheAncestorsFromTheRoot(t *testing.T) {
 	user := startDrive(t)
 	file := user.upload("a.txt", "content", inFolder(user.createFolder("2027", user.createFolder("Work"))))
 
-	details := requireJSON[generated.FileDetails](t, user.Client, formatFileRoute("GET", file.ID, "/details"), nil)
+	details := apitest.RequireJSON[generated.FileDetails](t, user.Client, formatFileRoute("GET", file.ID, "/details"), nil)
 
 	assert.Equal(t, []string{"Work", "2027"}, getFileNames(details.Ancestors))
 }

@@ -5,6 +5,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/httpapi/generated"
 )
 
@@ -13,7 +14,7 @@ func trashSharedFolder(t *testing.T) (owner, member driveUser, folder generated.
 	owner = startDrive(t)
 	member = owner.signInOther()
 	group := owner.createGroup(member)
-	folder = requireJSON[generated.DriveFile](t, member.Client, "POST /drive/folders", object{"name": "Trip", "groupId": group.ID})
+	folder = apitest.RequireJSON[generated.DriveFile](t, member.Client, "POST /drive/folders", object{"name": "Trip", "groupId": group.ID})
 	owner.upload("Tickets.txt", "tickets", inFolder(folder))
 	owner.send("POST /drive/delete", selectFiles(folder))
 	return owner, member, folder, "/drive/trash?groupId=" + group.ID.String()

@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/devserver"
 	"dialpost.example/server/internal/blob"
 	"dialpost.example/server/internal/httpapi/generated"
@@ -70,7 +71,7 @@ func (u driveUser) upload(name, content string, options ...uploadOption) generat
 // startUpload sends the request and the only part, and leaves the upload unfinished.
 func (u driveUser) startUpload(request generated.NewUpload, part string) uuid.UUID {
 	u.t.Helper()
-	upload := requireJSON[generated.Upload](u.t, u.Client, "POST /files", request)
+	upload := apitest.RequireJSON[generated.Upload](u.t, u.Client, "POST /files", request)
 	u.send(formatFileRoute("PUT", upload.ID, "/parts/1"), []byte(part))
 	return upload.ID
 }
@@ -81,18 +82,18 @@ func (u driveUser) createFolder(name string, parent ...generated.DriveFile) gene
 	if len(parent) > 0 {
 		request.ParentID = &parent[0].ID
 	}
-	return requireJSON[generated.DriveFile](u.t, u.Client, "POST /drive/folders", request)
+	return apitest.RequireJSON[generated.DriveFile](u.t, u.Client, "POST /drive/folders", request)
 }
 
 func (u driveUser) send(route string, body any) string {
 	u.t.Helper()
-	return string(requireSuccess(u.t, u.Client, route, body))
+	return string(apitest.RequireSuccess(u.t, u.Client, route, body))
 }
 
 // getRefusal returns the status and code of a refused request, such as "404 notFound".
 func (u driveUser) getRefusal(route string, body any) string {
 	u.t.Helper()
-	problem := requireProblem(u.t, u.Client, route, body)
+	problem := apitest.RequireProblem(u.t, u.Client, route, body)
 	return fmt.Sprintf("%d %s", problem.Status, problem.Code)
 }
 
@@ -103,7 +104,7 @@ func (u driveUser) download(fileID uuid.UUID) string {
 
 func (u driveUser) listFiles(path string) []generated.DriveFile {
 	u.t.Helper()
-	return requireJSON[generated.DriveFilePage](u.t, u.Client, "GET "+path, nil).Items
+	return apitest.RequireJSON[generated.DriveFilePage](u.t, u.Client, "GET "+path, nil).Items
 }
 
 func (u driveUser) listNames(path string) []string {
@@ -118,7 +119,7 @@ func (u driveUser) listChildNames(folder generated.DriveFile) []string {
 
 func (u driveUser) getUsage() generated.StorageUsage {
 	u.t.Helper()
-	return requireJSON[generated.StorageUsage](u.t, u.Client, "GET /drive/usage", nil)
+	return apitest.RequireJSON[generated.StorageUsage](u.t, u.Client, "GET /drive/usage", nil)
 }
 
 func (u driveUser) setQuota(quotaBytes int64) {
@@ -146,7 +147,7 @@ func (u driveUser) collectBlobs() {
 
 func (u driveUser) createGroup(members ...driveUser) generated.Group {
 	u.t.Helper()
-	group := requireJSON[generated.Group](u.t, u.Client, "POST /groups", object{"name": "Family"})
+	group := apitest.RequireJSON[generated.Group](u.t, u.Client, "POST /groups", object{"name": "Family"})
 	for _, member := range members {
 		member.send("POST /group-links/"+*group.InviteCode+"/join", nil)
 	}

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/httpapi/generated"
 )
 
@@ -83,7 +84,7 @@ func TestFilePermissionsByGroupRole(t *testing.T) {
 	owner := startDrive(t)
 	uploader, member, removed, outsider := owner.signInOther(), owner.signInOther(), owner.signInOther(), owner.signInOther()
 	group := owner.createGroup(uploader, member, removed)
-	folder := requireJSON[generated.DriveFile](t, owner.Client, "POST /drive/folders", object{"name": "Shared", "groupId": group.ID})
+	folder := apitest.RequireJSON[generated.DriveFile](t, owner.Client, "POST /drive/folders", object{"name": "Shared", "groupId": group.ID})
 	owner.send(formatMemberRoute(group, removed), nil)
 
 	for _, test := range permissionCases {
@@ -133,7 +134,7 @@ func TestRemovalEndsAnUploadInProgress(t *testing.T) {
 func TestMemberCannotDeleteOthersFilesThroughTheirFolder(t *testing.T) {
 	owner := startDrive(t)
 	member := owner.signInOther()
-	folder := requireJSON[generated.DriveFile](t, member.Client, "POST /drive/folders", object{"name": "Mine", "groupId": owner.createGroup(member).ID})
+	folder := apitest.RequireJSON[generated.DriveFile](t, member.Client, "POST /drive/folders", object{"name": "Mine", "groupId": owner.createGroup(member).ID})
 	owner.upload("a.txt", "content", inFolder(folder))
 
 	assert.Equal(t, "403 notFileOwner", member.getRefusal("POST /drive/delete", selectFiles(folder)))

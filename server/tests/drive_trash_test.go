@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/httpapi/generated"
 )
 
@@ -88,7 +89,7 @@ func TestTrashKeepsAFileForThirtyDays(t *testing.T) {
 func TestCopyOutlivesItsPurgedOriginal(t *testing.T) {
 	user := startDrive(t)
 	original := user.upload("a.txt", "content")
-	copied := requireJSON[generated.DriveFile](t, user.Client, formatFileRoute("POST", original.ID, "/copy"), object{"parentId": user.createFolder("Work").ID})
+	copied := apitest.RequireJSON[generated.DriveFile](t, user.Client, formatFileRoute("POST", original.ID, "/copy"), object{"parentId": user.createFolder("Work").ID})
 
 	user.send("POST /drive/delete", selectFiles(original))
 	user.send("POST /drive/purge", selectFiles(original))

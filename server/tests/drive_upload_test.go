@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/blob"
 	"dialpost.example/server/internal/httpapi/generated"
 )
@@ -43,7 +44,7 @@ func TestRepeatedCreateReportsTheConfirmedParts(t *testing.T) {
 	user.send("POST /files", request)
 	user.send(formatFileRoute("PUT", *request.ID, "/parts/2"), []byte("second part"))
 
-	actual := requireJSON[generated.Upload](t, user.Client, "POST /files", request)
+	actual := apitest.RequireJSON[generated.Upload](t, user.Client, "POST /files", request)
 
 	assert.Equal(t, generated.Upload{ID: *request.ID, PartSizeBytes: 8 << 20, PartCount: 2, ConfirmedParts: []int{2}}, actual)
 	assert.Equal(t, request.SizeBytes, user.getUsage().UsedBytes)
@@ -92,7 +93,7 @@ func TestChecksumMismatchLeavesNothingBehind(t *testing.T) {
 
 func TestPartOfAnotherSizeIsRefused(t *testing.T) {
 	user := startDrive(t)
-	upload := requireJSON[generated.Upload](t, user.Client, "POST /files", describeFile("a.txt", "content"))
+	upload := apitest.RequireJSON[generated.Upload](t, user.Client, "POST /files", describeFile("a.txt", "content"))
 
 	assert.Equal(t, "400 partSizeMismatch", user.getRefusal(formatFileRoute("PUT", upload.ID, "/parts/1"), []byte("short")))
 }
@@ -102,7 +103,7 @@ func TestKnowingAHashGivesNoAccessToItsContent(t *testing.T) {
 	user.upload("secret.txt", "secret")
 	other := user.signInOther()
 
-	upload := requireJSON[generated.Upload](t, other.Client, "POST /files", describeFile("guess.txt", "secret"))
+	upload := apitest.RequireJSON[generated.Upload](t, other.Client, "POST /files", describeFile("guess.txt", "secret"))
 
 	assert.Equal(t, "409 partsMissing", other.getRefusal(formatFileRoute("POST", upload.ID, "/complete"), nil))
 }
@@ -111,7 +112,7 @@ func TestDuplicateInTheSameFolderNamesTheExistingFile(t *testing.T) {
 	user := startDrive(t)
 	existing := user.upload("a.txt", "content")
 
-	problem := requireProblem(t, user.Client, "POST /files", describeFile("b.txt", "content"))
+	problem := apitest.RequireProblem(t, user.Client, "POST /files", describeFile("b.txt", "content"))
 
 	assert.Equal(t, http.StatusConflict, problem.Status)
 	assert.Equal(t, "duplicateFile", problem.Code)
@@ -172,7 +173,7 @@ func TestAbandonedUploadReleasesItsQuotaAndObjects(t *testing.T) {
 
 func TestEachPartExtendsTheUploadsLifetime(t *testing.T) {
 	user := startDrive(t)
-	upload := requireJSON[generated.Upload](t, user.Client, "POST /files", describeFile("a.txt", "content"))
+	upload := apitest.RequireJSON[generated.Upload](t, user.Client, "POST /files", describeFile("a.txt", "content"))
 	user.deleteExpiredAfter(6 * 24 * time.Hour)
 	user.send(formatFileRoute("PUT", upload.ID, "/parts/1"), []byte("content"))
 	user.deleteExpiredAfter(6 * 24 * time.Hour)

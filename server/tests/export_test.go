@@ -15,13 +15,14 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/mimeparse"
 )
 
 // downloadExport returns the content of each file in the archive, by path.
 func downloadExport(t *testing.T, client *apiclient.Client, kind string) map[string]string {
 	t.Helper()
-	content := requireSuccess(t, client, "GET /me/export/"+kind, nil)
+	content := apitest.RequireSuccess(t, client, "GET /me/export/"+kind, nil)
 	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
 	require.NoError(t, err)
 	contentByPath := map[string]string{}
@@ -48,7 +49,7 @@ func TestMailExportHasTheTextOfDrafts(t *testing.T) {
 	owner := newAuthor(t, startServer(t))
 	draft := owner.composeMail(outsideAddress)
 	draft.Subject = "Unfinished"
-	requireSuccess(t, owner.Client, "PUT /drafts/"+uuid.NewString(), draft)
+	apitest.RequireSuccess(t, owner.Client, "PUT /drafts/"+uuid.NewString(), draft)
 
 	assert.Contains(t, downloadExport(t, owner.Client, "mail")[owner.User.HomeAddress+"/Drafts.mbox"], "Subject: Unfinished")
 }
@@ -116,7 +117,7 @@ func TestFileExportKeepsTheFolderTree(t *testing.T) {
 
 func TestNoteExportHasTheTitleAndTheText(t *testing.T) {
 	client := signInNewUser(t, startServer(t))
-	requireSuccess(t, client, "PUT /notes/"+uuid.NewString(), object{"title": "../Ideas", "body": "Tea", "baseRevision": 0, "editorId": uuid.New()})
+	apitest.RequireSuccess(t, client, "PUT /notes/"+uuid.NewString(), object{"title": "../Ideas", "body": "Tea", "baseRevision": 0, "editorId": uuid.New()})
 
 	assert.Equal(t, []string{"../Ideas\n\nTea\n"}, slices.Collect(maps.Values(downloadExport(t, client, "notes"))))
 }

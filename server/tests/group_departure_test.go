@@ -5,6 +5,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/httpapi/generated"
 )
 
@@ -19,7 +20,7 @@ func newDepartureFixture(t *testing.T) departureFixture {
 	owner := startDrive(t)
 	member := owner.signInOther()
 	group := owner.createGroup(member)
-	folder := requireJSON[generated.DriveFile](t, owner.Client, "POST /drive/folders", object{"name": "Trip", "groupId": group.ID})
+	folder := apitest.RequireJSON[generated.DriveFile](t, owner.Client, "POST /drive/folders", object{"name": "Trip", "groupId": group.ID})
 	return departureFixture{owner: owner, member: member, group: group, folder: folder, file: member.upload("a.txt", "content", inFolder(folder))}
 }
 

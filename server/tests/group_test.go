@@ -10,19 +10,20 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/httpapi/generated"
 )
 
 func (u driveUser) listGroups() []generated.Group {
-	return requireJSON[generated.GroupList](u.t, u.Client, "GET /groups", nil).Items
+	return apitest.RequireJSON[generated.GroupList](u.t, u.Client, "GET /groups", nil).Items
 }
 
 func (u driveUser) listInvitations() []generated.GroupInvitation {
-	return requireJSON[generated.GroupInvitationList](u.t, u.Client, "GET /group-invitations", nil).Items
+	return apitest.RequireJSON[generated.GroupInvitationList](u.t, u.Client, "GET /group-invitations", nil).Items
 }
 
 func (u driveUser) invite(group generated.Group, phone string) string {
-	invitation := requireJSON[generated.PendingGroupMember](u.t, u.Client, "POST /groups/"+group.ID.String()+"/invitations", object{"phone": phone})
+	invitation := apitest.RequireJSON[generated.PendingGroupMember](u.t, u.Client, "POST /groups/"+group.ID.String()+"/invitations", object{"phone": phone})
 	return "/group-invitations/" + invitation.ID.String()
 }
 
@@ -68,7 +69,7 @@ func TestMemberSeesRolesButNoLinkOrInvitations(t *testing.T) {
 	group := owner.createGroup(member)
 	owner.invite(group, "15000000000")
 
-	details := requireJSON[generated.GroupDetails](t, member.Client, "GET /groups/"+group.ID.String(), nil)
+	details := apitest.RequireJSON[generated.GroupDetails](t, member.Client, "GET /groups/"+group.ID.String(), nil)
 
 	require.Len(t, details.Members, 2)
 	assert.Equal(t, []generated.GroupRole{"owner", "member"}, []generated.GroupRole{details.Members[0].Role, details.Members[1].Role})
@@ -82,7 +83,7 @@ func TestNumberWithoutAnAccountAcceptsAfterSigningUp(t *testing.T) {
 	invitee := driveUser{Client: signIn(t, owner.server, "+8615000000000"), t: t}
 	require.Equal(t, "Family", invitee.listInvitations()[0].Group.Name)
 
-	joined := requireJSON[generated.Group](t, invitee.Client, "POST "+path+"/accept", nil)
+	joined := apitest.RequireJSON[generated.Group](t, invitee.Client, "POST "+path+"/accept", nil)
 
 	assert.Equal(t, 2, joined.MemberCount)
 	assert.Empty(t, invitee.listInvitations())
@@ -176,9 +177,9 @@ func TestMemberCanLeave(t *testing.T) {
 
 func TestInvitationPageShowsTheNameAsTextAndOpensTheApp(t *testing.T) {
 	owner := startDrive(t)
-	group := requireJSON[generated.Group](t, owner.Client, "POST /groups", object{"name": "<b>Family</b>"})
+	group := apitest.RequireJSON[generated.Group](t, owner.Client, "POST /groups", object{"name": "<b>Family</b>"})
 
-	page := string(requireSuccess(t, apiclient.New(*group.InviteURL), "GET ", nil))
+	page := string(apitest.RequireSuccess(t, apiclient.New(*group.InviteURL), "GET ", nil))
 
 	assert.Contains(t, page, "&lt;b&gt;Family&lt;/b&gt;")
 	assert.Contains(t, page, `href="dialpost://join/`+*group.InviteCode+`"`)
@@ -210,7 +211,7 @@ func TestGroupFileIsAnnouncedToTheOtherMembers(t *testing.T) {
 func TestDeletingAMembersAccountKeepsOthersFilesInTheirFolder(t *testing.T) {
 	owner := startDrive(t)
 	member := owner.signInOther()
-	folder := requireJSON[generated.DriveFile](t, member.Client, "POST /drive/folders", object{"name": "Trip", "groupId": owner.createGroup(member).ID})
+	folder := apitest.RequireJSON[generated.DriveFile](t, member.Client, "POST /drive/folders", object{"name": "Trip", "groupId": owner.createGroup(member).ID})
 	owner.upload("owner.txt", "1", inFolder(folder))
 	member.upload("member.txt", "2", inFolder(folder))
 

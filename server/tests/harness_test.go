@@ -3,7 +3,6 @@ package tests
 
 import (
 	"fmt"
-	"io"
 	"log/slog"
 	"maps"
 	"os"
@@ -18,11 +17,6 @@ import (
 	"dialpost.example/server/dev/devserver"
 	"dialpost.example/server/internal/httpapi/generated"
 	"dialpost.example/server/internal/testenv"
-)
-
-const (
-	waitTimeout  = 30 * time.Second
-	pollInterval = 20 * time.Millisecond
 )
 
 type object = map[string]any
@@ -71,52 +65,12 @@ func signIn(t *testing.T, server *devserver.Server, phone string) *apiclient.Cli
 	return client
 }
 
-// requireJSON returns the response to a request that must succeed.
-func requireJSON[Response any](t *testing.T, client *apiclient.Client, route string, body any) Response {
-	t.Helper()
-	response, err := apiclient.Call[Response](t.Context(), client, route, body)
-	require.NoError(t, err, route)
-	return response
-}
-
-// requireSuccess returns the raw response body of a request that must succeed.
-func requireSuccess(t *testing.T, client *apiclient.Client, route string, body any) []byte {
-	t.Helper()
-	response, err := client.Send(t.Context(), route, body)
-	require.NoError(t, err, route)
-	defer response.Body.Close()
-	content, err := io.ReadAll(response.Body)
-	require.NoError(t, err, route)
-	return content
-}
-
-// requireProblem returns the response to a request that must be refused.
-func requireProblem(t *testing.T, client *apiclient.Client, route string, body any) generated.Problem {
-	t.Helper()
-	_, err := apiclient.Call[any](t.Context(), client, route, body)
-	var problem *apiclient.Problem
-	require.ErrorAs(t, err, &problem, route)
-	return generated.Problem(*problem)
-}
-
-func waitUntil(t *testing.T, description string, condition func() bool) {
-	t.Helper()
-	timeout := time.After(waitTimeout)
-	for !condition() {
-		select {
-		case <-timeout:
-			t.Fatalf("timed out waiting until %s", description)
-		case <-time.After(pollInterval):
-		}
-	}
-}
-
 func openEvents(t *testing.T, client *apiclient.Client) *websocket.Conn {
 	t.Helper()
 	connection, err := client.OpenEvents(t.Context())
 	require.NoError(t, err)
 	t.Cleanup(func() { connection.Close() })
-	require.NoError(t, connection.SetReadDeadline(time.Now().Add(waitTimeout)))
+	require.NoError(t, connection.SetReadDeadline(time.Now().Add(testenv.WaitTimeout)))
 	return connection
 }
 

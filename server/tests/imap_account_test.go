@@ -11,8 +11,10 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/standin"
 	"dialpost.example/server/internal/httpapi/generated"
+	"dialpost.example/server/internal/testenv"
 )
 
 const providerAddress = "jo@" + standin.ProviderDomain
@@ -29,15 +31,15 @@ func newAccountRequest() generated.NewAccount {
 
 func listMailAccounts(t *testing.T, client *apiclient.Client) []generated.Account {
 	t.Helper()
-	return requireJSON[generated.AccountList](t, client, "GET /accounts", nil).Items
+	return apitest.RequireJSON[generated.AccountList](t, client, "GET /accounts", nil).Items
 }
 
 // importProviderAccount returns the ID and path of a new IMAP account whose import has ended.
 func importProviderAccount(t *testing.T, client *apiclient.Client) (accountID uuid.UUID, path string) {
 	t.Helper()
 	request := newAccountRequest()
-	require.Nil(t, requireJSON[generated.ConnectionResult](t, client, "POST /accounts", request).Failure)
-	waitUntil(t, "the import ends", func() bool { return listMailAccounts(t, client)[1].ImportProgress == nil })
+	require.Nil(t, apitest.RequireJSON[generated.ConnectionResult](t, client, "POST /accounts", request).Failure)
+	testenv.WaitUntil(t, "the import ends", func() bool { return listMailAccounts(t, client)[1].ImportProgress == nil })
 	return request.ID, "/accounts/" + request.ID.String()
 }
 
@@ -46,7 +48,7 @@ func TestAddAccountSavesNothingWhenThePasswordIsRefused(t *testing.T) {
 	request := newAccountRequest()
 	request.Connection.Password = "wrong"
 
-	actual := requireJSON[generated.ConnectionResult](t, client, "POST /accounts", request)
+	actual := apitest.RequireJSON[generated.ConnectionResult](t, client, "POST /accounts", request)
 
 	expected := generated.ConnectionResult{Status: "authFailed", Failure: &generated.ConnectionFailure{Side: "imap", Reason: "loginRefused"}}
 	assert.Equal(t, expected, actual)
@@ -58,7 +60,7 @@ func TestAddAccountReportsAnUnreachableSide(t *testing.T) {
 	request := newAccountRequest()
 	request.Connection.Servers.SMTP.Host = "missing.example"
 
-	actual := requireJSON[generated.ConnectionResult](t, client, "POST /accounts", request)
+	actual := apitest.RequireJSON[generated.ConnectionResult](t, client, "POST /accounts", request)
 
 	expected := generated.ConnectionResult{Status: "unreachable", Failure: &generated.ConnectionFailure{Side: "smtp", Reason: "hostNotFound"}}
 	assert.Equal(t, expected, actual)
@@ -69,7 +71,7 @@ func TestAddAccountRefusesALoopbackServer(t *testing.T) {
 	request := newAccountRequest()
 	request.Connection.Servers.SMTP.Host = server.StandIns.Provider.GetSMTPAddress()
 
-	result := requireJSON[generated.ConnectionResult](t, signInNewUser(t, server), "POST /accounts", request)
+	result := apitest.RequireJSON[generated.ConnectionResult](t, signInNewUser(t, server), "POST /accounts", request)
 
 	assert.Equal(t, &generated.ConnectionFailure{Side: "smtp", Reason: "addressNotAllowed"}, result.Failure)
 }
@@ -78,26 +80,26 @@ func TestRepeatedAddAccountRequestAddsOneAccount(t *testing.T) {
 	client := signInNewUser(t, startServer(t))
 	request := newAccountRequest()
 
-	requireSuccess(t, client, "POST /accounts", request)
-	requireSuccess(t, client, "POST /accounts", request)
+	apitest.RequireSuccess(t, client, "POST /accounts", request)
+	apitest.RequireSuccess(t, client, "POST /accounts", request)
 
 	assert.Len(t, listMailAccounts(t, client), 2)
 }
 
 func TestAddAccountRefusesAnAddressThatIsAlreadyAdded(t *testing.T) {
 	client := signInNewUser(t, startServer(t))
-	requireSuccess(t, client, "POST /accounts", newAccountRequest())
+	apitest.RequireSuccess(t, client, "POST /accounts", newAccountRequest())
 	request := newAccountRequest()
 	request.Address = " Jo＠Post.example "
 
-	assert.Equal(t, "duplicateAccount", requireProblem(t, client, "POST /accounts", request).Code)
+	assert.Equal(t, "duplicateAccount", apitest.RequireProblem(t, client, "POST /accounts", request).Code)
 }
 
 func TestAccountServersOmitThePassword(t *testing.T) {
 	client := signInNewUser(t, startServer(t))
 	_, path := importProviderAccount(t, client)
 
-	response := string(requireSuccess(t, client, "GET "+path+"/connection", nil))
+	response := string(apitest.RequireSuccess(t, client, "GET "+path+"/connection", nil))
 
 	assert.Contains(t, response, "imap.post.example")
 	assert.NotContains(t, response, standin.ProviderPassword)
@@ -106,7 +108,7 @@ func TestAccountServersOmitThePassword(t *testing.T) {
 func TestHomeAccountCannotBeRemoved(t *testing.T) {
 	client := signInNewUser(t, startServer(t))
 
-	problem := requireProblem(t, client, "DELETE /accounts/"+listMailAccounts(t, client)[0].ID.String(), nil)
+	problem := apitest.RequireProblem(t, client, "DELETE /accounts/"+listMailAccounts(t, client)[0].ID.String(), nil)
 
 	assert.Equal(t, "homeAccount", problem.Code)
 }
@@ -120,19 +122,19 @@ func TestAnotherUsersIMAPAccountIsNotFound(t *testing.T) {
 		"GET " + path + "/connection": nil, "PUT " + path + "/connection": newAccountRequest().Connection,
 		"POST " + path + "/sync": nil, "DELETE " + path: nil,
 	} {
-		assert.Equal(t, http.StatusNotFound, requireProblem(t, stranger, route, body).Status, route)
+		assert.Equal(t, http.StatusNotFound, apitest.RequireProblem(t, stranger, route, body).Status, route)
 	}
 }
 
 func TestRemovingAnAccountEndsItsShareLinks(t *testing.T) {
 	client := signInNewUser(t, startServer(t))
 	_, path := importProviderAccount(t, client)
-	mailID := requireJSON[generated.MailPage](t, client, "GET /inbox/mails", nil).Items[0].ID
-	link := requireJSON[generated.ShareLink](t, client, "POST /mails/"+mailID.String()+"/share", nil)
+	mailID := apitest.RequireJSON[generated.MailPage](t, client, "GET /inbox/mails", nil).Items[0].ID
+	link := apitest.RequireJSON[generated.ShareLink](t, client, "POST /mails/"+mailID.String()+"/share", nil)
 
-	requireSuccess(t, client, "DELETE "+path, nil)
+	apitest.RequireSuccess(t, client, "DELETE "+path, nil)
 
-	assert.GreaterOrEqual(t, requireProblem(t, apiclient.New(link.URL), "GET ", nil).Status, http.StatusNotFound)
+	assert.GreaterOrEqual(t, apitest.RequireProblem(t, apiclient.New(link.URL), "GET ", nil).Status, http.StatusNotFound)
 }
 
 func TestMailSentFromAnIMAPAccountUsesItsProvider(t *testing.T) {
@@ -141,7 +143,7 @@ func TestMailSentFromAnIMAPAccountUsesItsProvider(t *testing.T) {
 
 	sender.sendMail(sender.composeMail(providerAddress))
 
-	waitUntil(t, "the provider delivers the mail", func() bool { return sender.listMails("inbox")[0].Subject == "Budget" })
+	testenv.WaitUntil(t, "the provider delivers the mail", func() bool { return sender.listMails("inbox")[0].Subject == "Budget" })
 	assert.Empty(t, sender.listRelayed())
 }
 
@@ -176,7 +178,7 @@ func sendDuringIMAPOutage(t *testing.T) (author, *standin.ProviderMailbox) {
 
 func (a author) waitForLastAttempt() {
 	a.t.Helper()
-	waitUntil(a.t, "no attempt is scheduled", func() bool {
+	testenv.WaitUntil(a.t, "no attempt is scheduled", func() bool {
 		var scheduledCount int64
 		require.NoError(a.t, a.server.App.DB.Table("sends").Where("next_attempt_at IS NOT NULL").Count(&scheduledCount).Error)
 		return scheduledCount == 0

@@ -13,6 +13,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/httpapi/generated"
 )
 
@@ -39,7 +40,7 @@ func createOwnedResources(t *testing.T, owner author) map[string]string {
 	trashed := files.upload("Confidential trash", "trash")
 	files.send("POST /drive/delete", selectFiles(trashed))
 	group := files.createGroup()
-	invitation := requireJSON[struct{ ID uuid.UUID }](t, owner.Client, "POST /groups/"+group.ID.String()+"/invitations", object{"phone": signInPhone})
+	invitation := apitest.RequireJSON[struct{ ID uuid.UUID }](t, owner.Client, "POST /groups/"+group.ID.String()+"/invitations", object{"phone": signInPhone})
 	file := files.upload("Confidential.txt", privateText)
 	files.shareFile(file)
 
@@ -50,7 +51,7 @@ func createOwnedResources(t *testing.T, owner author) map[string]string {
 		"$mailFolder": mail.FolderID.String(),
 		"$message":    mail.ID.String(),
 		"$attachment": mail.Attachments[0].ID.String(),
-		"$link":       requireJSON[generated.ShareLink](t, owner.Client, "POST /mails/"+mail.ID.String()+"/share", nil).ID.String(),
+		"$link":       apitest.RequireJSON[generated.ShareLink](t, owner.Client, "POST /mails/"+mail.ID.String()+"/share", nil).ID.String(),
 		"$draft":      owner.saveDraft(composition).String(),
 		"$send":       strings.TrimPrefix(owner.sendMail(composition), "/outbox/"),
 		"$file":       file.ID.String(),
@@ -72,7 +73,7 @@ func readOwnedResources(t *testing.T, owner author, fill *strings.Replacer) map[
 		"/accounts/$account/connection", "/folders/$mailFolder/mails", "/mails/$message", "/links", "/drafts/$draft", "/outbox",
 		"/files", "/files?parentId=$directory", "/files?groupId=$group", "/files/$file", "/drive/trash", "/groups/$group", "/notes/$note", "/notes/$recording",
 	} {
-		bodyByPath[path] = string(requireSuccess(t, owner.Client, "GET "+fill.Replace(path), nil))
+		bodyByPath[path] = string(apitest.RequireSuccess(t, owner.Client, "GET "+fill.Replace(path), nil))
 	}
 	return bodyByPath
 }

@@ -12,18 +12,20 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/devserver"
 	"dialpost.example/server/dev/standin"
 	"dialpost.example/server/internal/httpapi/generated"
 	"dialpost.example/server/internal/mail/mailtest"
+	"dialpost.example/server/internal/testenv"
 )
 
 // receiveHomeMail delivers message over LMTP, and returns the newest mail of the user's Inboxes.
 func receiveHomeMail(t *testing.T, server *devserver.Server, client *apiclient.Client, message mailtest.Message) generated.Mail {
 	t.Helper()
 	require.NoError(t, standin.DeliverMail(t.Context(), server.LMTPAddress, message.Encode(), client.User.HomeAddress))
-	page := requireJSON[generated.MailPage](t, client, "GET /inbox/mails", nil)
-	return requireJSON[generated.Mail](t, client, "GET /mails/"+page.Items[0].ID.String(), nil)
+	page := apitest.RequireJSON[generated.MailPage](t, client, "GET /inbox/mails", nil)
+	return apitest.RequireJSON[generated.Mail](t, client, "GET /mails/"+page.Items[0].ID.String(), nil)
 }
 
 var messageWithAttachment = mailtest.Message{Subject: "Plan", Files: []mailtest.File{{Name: "预算.pdf", Content: "0123456789"}}}
@@ -31,7 +33,7 @@ var messageWithAttachment = mailtest.Message{Subject: "Plan", Files: []mailtest.
 func TestFirstSignInCreatesTheHomeMailbox(t *testing.T) {
 	client := signIn(t, startServer(t), "+8613800138000")
 
-	accounts := requireJSON[generated.AccountList](t, client, "GET /accounts", nil).Items
+	accounts := apitest.RequireJSON[generated.AccountList](t, client, "GET /accounts", nil).Items
 
 	require.Len(t, accounts, 1)
 	assert.Equal(t, "13800138000@dialpost.example", accounts[0].Address)
@@ -51,11 +53,11 @@ func TestDeliveredMailIsAnnouncedOverTheWebSocket(t *testing.T) {
 func TestDeliveredMailIsPushedToARegisteredDevice(t *testing.T) {
 	server := startServer(t)
 	client := signInNewUser(t, server)
-	requireSuccess(t, client, "PUT /push-token", object{"token": "device"})
+	apitest.RequireSuccess(t, client, "PUT /push-token", object{"token": "device"})
 
 	received := receiveHomeMail(t, server, client, mailtest.Message{})
 
-	waitUntil(t, "the push is sent", func() bool { return len(server.StandIns.Push.ListMessages("device")) > 0 })
+	testenv.WaitUntil(t, "the push is sent", func() bool { return len(server.StandIns.Push.ListMessages("device")) > 0 })
 	assert.Equal(t, received.ID, server.StandIns.Push.ListMessages("device")[0].MailID)
 }
 
@@ -81,9 +83,9 @@ func TestSearchFindsTriagedMailInItsNewFolder(t *testing.T) {
 	server := startServer(t)
 	client := signInNewUser(t, server)
 	received := receiveHomeMail(t, server, client, messageWithAttachment)
-	requireSuccess(t, client, "POST /mail-triage", object{"mailIds": []uuid.UUID{received.ID}, "action": "archive"})
+	apitest.RequireSuccess(t, client, "POST /mail-triage", object{"mailIds": []uuid.UUID{received.ID}, "action": "archive"})
 
-	page := requireJSON[generated.MailPage](t, client, "GET /mails?hasAttachments=true&q="+url.QueryEscape("预算"), nil)
+	page := apitest.RequireJSON[generated.MailPage](t, client, "GET /mails?hasAttachments=true&q="+url.QueryEscape("预算"), nil)
 
 	require.Len(t, page.Items, 1)
 	assert.Equal(t, generated.FolderRoleArchive, page.Items[0].Folder)
@@ -93,7 +95,7 @@ func TestAnotherUsersMailIsNotFound(t *testing.T) {
 	server := startServer(t)
 	owner, other := signInNewUser(t, server), signInNewUser(t, server)
 	received := receiveHomeMail(t, server, owner, messageWithAttachment)
-	link := requireJSON[generated.ShareLink](t, owner, "POST /mails/"+received.ID.String()+"/share", nil)
+	link := apitest.RequireJSON[generated.ShareLink](t, owner, "POST /mails/"+received.ID.String()+"/share", nil)
 
 	for route, id := range map[string]uuid.UUID{
 		"GET /accounts/%s/folders": received.AccountID, "GET /mails?accountId=%s": received.AccountID,
@@ -102,6 +104,6 @@ func TestAnotherUsersMailIsNotFound(t *testing.T) {
 		"POST /mails/%s/share": received.ID, "DELETE /mails/%s/share": received.ID,
 		"GET /attachments/%s": received.Attachments[0].ID, "DELETE /links/%s": link.ID,
 	} {
-		assert.Equal(t, http.StatusNotFound, requireProblem(t, other, fmt.Sprintf(route, id), nil).Status, route)
+		assert.Equal(t, http.StatusNotFound, apitest.RequireProblem(t, other, fmt.Sprintf(route, id), nil).Status, route)
 	}
 }

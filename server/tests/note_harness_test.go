@@ -8,9 +8,11 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/samplemeeting"
 	"dialpost.example/server/internal/httpapi/generated"
 	"dialpost.example/server/internal/speech"
+	"dialpost.example/server/internal/testenv"
 )
 
 // noteTaker is a signed-in user with shorthands for the notes' calls, which must succeed.
@@ -34,7 +36,7 @@ func newNotePath() string {
 
 func (u noteTaker) saveNote(path string, edit generated.NoteEdit) generated.SavedNote {
 	u.t.Helper()
-	return requireJSON[generated.SavedNote](u.t, u.Client, "PUT "+path, edit)
+	return apitest.RequireJSON[generated.SavedNote](u.t, u.Client, "PUT "+path, edit)
 }
 
 func (u noteTaker) createNote(title, body string) (path string) {
@@ -46,13 +48,13 @@ func (u noteTaker) createNote(title, body string) (path string) {
 
 func (u noteTaker) getNote(path string) generated.Note {
 	u.t.Helper()
-	return requireJSON[generated.Note](u.t, u.Client, "GET "+path, nil)
+	return apitest.RequireJSON[generated.Note](u.t, u.Client, "GET "+path, nil)
 }
 
 func (u noteTaker) listSnippets(query string) []string {
 	u.t.Helper()
 	snippets := []string{}
-	for _, item := range requireJSON[generated.NotePage](u.t, u.Client, "GET /notes"+query, nil).Items {
+	for _, item := range apitest.RequireJSON[generated.NotePage](u.t, u.Client, "GET /notes"+query, nil).Items {
 		snippets = append(snippets, item.Snippet)
 	}
 	return snippets
@@ -82,7 +84,7 @@ func (u noteTaker) importAudio(name, content string) generated.Note {
 
 func (u noteTaker) waitUntilProcessed(path string) (note generated.Note) {
 	u.t.Helper()
-	waitUntil(u.t, "the recording is processed", func() bool {
+	testenv.WaitUntil(u.t, "the recording is processed", func() bool {
 		note = u.getNote(path)
 		return note.Recording.Status == "ready" && note.Recording.AudioStatus != "pending" && note.Recording.MinutesStatus != "pending"
 	})
@@ -91,8 +93,8 @@ func (u noteTaker) waitUntilProcessed(path string) (note generated.Note) {
 
 func (u noteTaker) waitForTranscript(recorder *apiclient.Recorder, condition func(generated.Transcript) bool) (transcript generated.Transcript) {
 	u.t.Helper()
-	waitUntil(u.t, "the live transcript meets the condition", func() bool {
-		transcript = requireJSON[generated.Transcript](u.t, u.Client, "GET "+recorder.Path+"/transcript", nil)
+	testenv.WaitUntil(u.t, "the live transcript meets the condition", func() bool {
+		transcript = apitest.RequireJSON[generated.Transcript](u.t, u.Client, "GET "+recorder.Path+"/transcript", nil)
 		return condition(transcript)
 	})
 	return transcript

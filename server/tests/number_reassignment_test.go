@@ -9,8 +9,10 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/devserver"
 	"dialpost.example/server/internal/httpapi/generated"
+	"dialpost.example/server/internal/testenv"
 )
 
 const oneDay = 24 * time.Hour
@@ -44,7 +46,7 @@ func TestNewSubscriberIsToldThatTheAccountIsNew(t *testing.T) {
 func TestNewSubscriberCannotReadTheEarlierHoldersMail(t *testing.T) {
 	owner, received := startWithSubscriber(t)
 
-	assert.Equal(t, http.StatusNotFound, requireProblem(t, owner.loseNumber(), "GET /mails/"+received.ID.String(), nil).Status)
+	assert.Equal(t, http.StatusNotFound, apitest.RequireProblem(t, owner.loseNumber(), "GET /mails/"+received.ID.String(), nil).Status)
 }
 
 func TestDetachedAccountLosesItsSessions(t *testing.T) {
@@ -52,32 +54,32 @@ func TestDetachedAccountLosesItsSessions(t *testing.T) {
 
 	owner.loseNumber()
 
-	assert.Equal(t, http.StatusUnauthorized, requireProblem(t, owner.Client, "GET /me", nil).Status)
+	assert.Equal(t, http.StatusUnauthorized, apitest.RequireProblem(t, owner.Client, "GET /me", nil).Status)
 }
 
 func TestDetachedAccountLosesItsLinks(t *testing.T) {
 	owner, received := startWithSubscriber(t)
-	link := requireJSON[generated.ShareLink](t, owner.Client, "POST /mails/"+received.ID.String()+"/share", nil)
+	link := apitest.RequireJSON[generated.ShareLink](t, owner.Client, "POST /mails/"+received.ID.String()+"/share", nil)
 
 	owner.loseNumber()
 
-	assert.Equal(t, http.StatusGone, requireProblem(t, apiclient.New(link.URL), "GET ", nil).Status)
+	assert.Equal(t, http.StatusGone, apitest.RequireProblem(t, apiclient.New(link.URL), "GET ", nil).Status)
 }
 
 func TestNewSubscriberGetsNoneOfTheEarlierHoldersInvitations(t *testing.T) {
 	owner, _ := startWithSubscriber(t)
 	inviter := signInNewUser(t, owner.server)
-	group := requireJSON[generated.Group](t, inviter, "POST /groups", object{"name": "Family"})
-	requireSuccess(t, inviter, "POST /groups/"+group.ID.String()+"/invitations", object{"phone": owner.User.Phone})
+	group := apitest.RequireJSON[generated.Group](t, inviter, "POST /groups", object{"name": "Family"})
+	apitest.RequireSuccess(t, inviter, "POST /groups/"+group.ID.String()+"/invitations", object{"phone": owner.User.Phone})
 
-	assert.Empty(t, requireJSON[generated.GroupInvitationList](t, owner.loseNumber(), "GET /group-invitations", nil).Items)
+	assert.Empty(t, apitest.RequireJSON[generated.GroupInvitationList](t, owner.loseNumber(), "GET /group-invitations", nil).Items)
 }
 
 func TestNewSubscriberIsInNoneOfTheEarlierHoldersGroups(t *testing.T) {
 	owner, _ := startWithSubscriber(t)
-	group := requireJSON[generated.Group](t, owner.Client, "POST /groups", object{"name": "Family"})
+	group := apitest.RequireJSON[generated.Group](t, owner.Client, "POST /groups", object{"name": "Family"})
 
-	assert.Equal(t, http.StatusNotFound, requireProblem(t, owner.loseNumber(), "GET /groups/"+group.ID.String(), nil).Status)
+	assert.Equal(t, http.StatusNotFound, apitest.RequireProblem(t, owner.loseNumber(), "GET /groups/"+group.ID.String(), nil).Status)
 }
 
 func TestDailyRefreshDoesNotGiveAnIdleAccountToTheNextHolder(t *testing.T) {
@@ -104,7 +106,9 @@ func TestFailedRefreshIsRepeatedAfterAnHour(t *testing.T) {
 	standIns.Clock.Advance(time.Hour)
 	require.NoError(t, owner.server.App.Auth.RefreshSubscribers(t.Context()))
 
-	waitUntil(t, "the user is no customer", func() bool { return !requireJSON[generated.User](t, owner.Client, "GET /me", nil).IsCarrierCustomer })
+	testenv.WaitUntil(t, "the user is no customer", func() bool {
+		return !apitest.RequireJSON[generated.User](t, owner.Client, "GET /me", nil).IsCarrierCustomer
+	})
 }
 
 func TestDailyRefreshDetachesAReassignedNumber(t *testing.T) {
@@ -114,7 +118,7 @@ func TestDailyRefreshDetachesAReassignedNumber(t *testing.T) {
 	owner.server.StandIns.Clock.Advance(oneDay)
 	require.NoError(t, owner.server.App.Auth.RefreshSubscribers(t.Context()))
 
-	waitUntil(t, "the session ends", func() bool {
+	testenv.WaitUntil(t, "the session ends", func() bool {
 		_, err := apiclient.Call[any](t.Context(), owner.Client, "GET /me", nil)
 		return err != nil
 	})
@@ -149,7 +153,7 @@ func TestLongIdleCustomerWaitsForTheCarrier(t *testing.T) {
 
 	body := object{"phone": customerPhone, "code": sendCode(t, server, customerPhone)}
 
-	assert.Equal(t, "carrierUnavailable", requireProblem(t, apiclient.New(server.URL), "POST /auth/code/verify", body).Code)
+	assert.Equal(t, "carrierUnavailable", apitest.RequireProblem(t, apiclient.New(server.URL), "POST /auth/code/verify", body).Code)
 }
 
 func TestRestoredAccountHasItsMail(t *testing.T) {
@@ -159,7 +163,7 @@ func TestRestoredAccountHasItsMail(t *testing.T) {
 	require.NoError(t, owner.server.App.Auth.RestoreUser(t.Context(), owner.User.ID, customerPhone))
 
 	restored := signIn(t, owner.server, customerPhone)
-	assert.Equal(t, "Private", requireJSON[generated.Mail](t, restored, "GET /mails/"+received.ID.String(), nil).Subject)
+	assert.Equal(t, "Private", apitest.RequireJSON[generated.Mail](t, restored, "GET /mails/"+received.ID.String(), nil).Subject)
 }
 
 func TestRestoredAccountWritesFromItsNewNumber(t *testing.T) {
@@ -169,7 +173,7 @@ func TestRestoredAccountWritesFromItsNewNumber(t *testing.T) {
 
 	require.NoError(t, owner.server.App.Auth.RestoreUser(t.Context(), owner.User.ID, customerPhone))
 
-	accounts := requireJSON[generated.AccountList](t, signIn(t, owner.server, customerPhone), "GET /accounts", nil)
+	accounts := apitest.RequireJSON[generated.AccountList](t, signIn(t, owner.server, customerPhone), "GET /accounts", nil)
 	assert.Equal(t, owner.accountID, accounts.Items[0].ID)
 	assert.Equal(t, "13800002222@dialpost.example", accounts.Items[0].Address)
 }

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/httpapi/generated"
 	"dialpost.example/server/internal/quota"
 )
@@ -83,10 +84,10 @@ func TestRetrySkipsRecipientsThatHaveTheMail(t *testing.T) {
 	path := sender.sendMail(sender.composeMail("19900000000", outsideAddress))
 	lateRecipient := signIn(t, server, "+8619900000000")
 
-	requireSuccess(t, sender.Client, "POST "+path+"/retry", nil)
+	apitest.RequireSuccess(t, sender.Client, "POST "+path+"/retry", nil)
 	sender.waitForAttempts()
 
-	assert.Equal(t, 1, requireJSON[generated.AccountList](t, lateRecipient, "GET /accounts", nil).Items[0].UnreadCount)
+	assert.Equal(t, 1, apitest.RequireJSON[generated.AccountList](t, lateRecipient, "GET /accounts", nil).Items[0].UnreadCount)
 	assert.Len(t, sender.listRelayed(), 1)
 }
 
@@ -118,7 +119,7 @@ func TestDiscardedSendIsNeverDelivered(t *testing.T) {
 	path := sender.sendMail(sender.composeMail(outsideAddress))
 	sender.server.StandIns.Relay.IsDown.Store(false)
 
-	requireSuccess(t, sender.Client, "DELETE "+path, nil)
+	apitest.RequireSuccess(t, sender.Client, "DELETE "+path, nil)
 	sender.runAttemptsAfter(time.Hour)
 
 	assert.Empty(t, sender.listOutbox())
@@ -126,8 +127,8 @@ func TestDiscardedSendIsNeverDelivered(t *testing.T) {
 }
 
 func (a author) recallSend(path string) generated.Composition {
-	recalled := requireJSON[struct{ DraftID uuid.UUID }](a.t, a.Client, "POST "+path+"/recall", nil)
-	return requireJSON[generated.Composition](a.t, a.Client, "GET /drafts/"+recalled.DraftID.String(), nil)
+	recalled := apitest.RequireJSON[struct{ DraftID uuid.UUID }](a.t, a.Client, "POST "+path+"/recall", nil)
+	return apitest.RequireJSON[generated.Composition](a.t, a.Client, "GET /drafts/"+recalled.DraftID.String(), nil)
 }
 
 func TestRecalledSendIsAddressedToUnreachedRecipients(t *testing.T) {
@@ -197,9 +198,9 @@ func TestRetrySucceedsWithTheProvidersNewPassword(t *testing.T) {
 	sender, accountPath, sendPath := sendWithRefusedLogin(t)
 	connection := newAccountRequest().Connection
 	connection.Password = changedProviderPassword
-	requireSuccess(t, sender.Client, "PUT "+accountPath+"/connection", connection)
+	apitest.RequireSuccess(t, sender.Client, "PUT "+accountPath+"/connection", connection)
 
-	requireSuccess(t, sender.Client, "POST "+sendPath+"/retry", nil)
+	apitest.RequireSuccess(t, sender.Client, "POST "+sendPath+"/retry", nil)
 	sender.waitForAttempts()
 
 	assert.Empty(t, sender.listOutbox())

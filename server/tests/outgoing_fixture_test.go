@@ -10,9 +10,11 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/devserver"
 	"dialpost.example/server/dev/standin"
 	"dialpost.example/server/internal/httpapi/generated"
+	"dialpost.example/server/internal/testenv"
 )
 
 const outsideAddress = "maya@harbour.example"
@@ -28,7 +30,7 @@ type author struct {
 func newAuthor(t *testing.T, server *devserver.Server) author {
 	t.Helper()
 	client := signInNewUser(t, server)
-	accounts := requireJSON[generated.AccountList](t, client, "GET /accounts", nil)
+	accounts := apitest.RequireJSON[generated.AccountList](t, client, "GET /accounts", nil)
 	return author{Client: client, t: t, server: server, accountID: accounts.Items[0].ID}
 }
 
@@ -49,7 +51,7 @@ func (a author) composeMail(to ...string) generated.Composition {
 
 func (a author) saveDraft(composition generated.Composition) uuid.UUID {
 	draftID := uuid.New()
-	requireSuccess(a.t, a.Client, "PUT /drafts/"+draftID.String(), composition)
+	apitest.RequireSuccess(a.t, a.Client, "PUT /drafts/"+draftID.String(), composition)
 	return draftID
 }
 
@@ -57,20 +59,20 @@ func (a author) saveDraft(composition generated.Composition) uuid.UUID {
 func (a author) sendMail(composition generated.Composition) (path string) {
 	a.t.Helper()
 	path = "/outbox/" + uuid.NewString()
-	requireSuccess(a.t, a.Client, "PUT "+path, generated.SendRequest{Composition: composition})
+	apitest.RequireSuccess(a.t, a.Client, "PUT "+path, generated.SendRequest{Composition: composition})
 	a.waitForAttempts()
 	return path
 }
 
 func (a author) requireRefusal(composition generated.Composition) string {
 	a.t.Helper()
-	return requireProblem(a.t, a.Client, "PUT /outbox/"+uuid.NewString(), generated.SendRequest{Composition: composition}).Code
+	return apitest.RequireProblem(a.t, a.Client, "PUT /outbox/"+uuid.NewString(), generated.SendRequest{Composition: composition}).Code
 }
 
 // waitForAttempts waits until no send is due or being attempted.
 func (a author) waitForAttempts() {
 	a.t.Helper()
-	waitUntil(a.t, "no send is due", func() bool {
+	testenv.WaitUntil(a.t, "no send is due", func() bool {
 		var dueCount int64
 		err := a.server.App.DB.Table("sends").Where("state = 'sending' OR next_attempt_at <= ?", a.server.StandIns.Clock.Now()).Count(&dueCount).Error
 		require.NoError(a.t, err)
@@ -86,7 +88,7 @@ func (a author) runAttemptsAfter(delay time.Duration) {
 }
 
 func (a author) listOutbox() []generated.Send {
-	return requireJSON[generated.SendPage](a.t, a.Client, "GET /outbox", nil).Items
+	return apitest.RequireJSON[generated.SendPage](a.t, a.Client, "GET /outbox", nil).Items
 }
 
 func (a author) listRelayed() []standin.RelayedMail {
@@ -94,16 +96,16 @@ func (a author) listRelayed() []standin.RelayedMail {
 }
 
 func (a author) listMails(role generated.FolderRole) []generated.MailSummary {
-	folders := requireJSON[generated.FolderList](a.t, a.Client, fmt.Sprintf("GET /accounts/%s/folders", a.accountID), nil).Items
+	folders := apitest.RequireJSON[generated.FolderList](a.t, a.Client, fmt.Sprintf("GET /accounts/%s/folders", a.accountID), nil).Items
 	folder := folders[slices.IndexFunc(folders, func(folder generated.Folder) bool { return folder.Role == role })]
-	return requireJSON[generated.MailPage](a.t, a.Client, fmt.Sprintf("GET /folders/%s/mails", folder.ID), nil).Items
+	return apitest.RequireJSON[generated.MailPage](a.t, a.Client, fmt.Sprintf("GET /folders/%s/mails", folder.ID), nil).Items
 }
 
 func (a author) getOnlyMail(role generated.FolderRole) generated.Mail {
 	a.t.Helper()
 	mails := a.listMails(role)
 	require.Len(a.t, mails, 1)
-	return requireJSON[generated.Mail](a.t, a.Client, "GET /mails/"+mails[0].ID.String(), nil)
+	return apitest.RequireJSON[generated.Mail](a.t, a.Client, "GET /mails/"+mails[0].ID.String(), nil)
 }
 
 func (a author) receiveMail(raw string) generated.Mail {

@@ -9,6 +9,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/samplemeeting"
 	"dialpost.example/server/internal/httpapi/generated"
 	"dialpost.example/server/internal/note"
@@ -17,7 +18,7 @@ import (
 
 func (u noteTaker) appendAudioAt(path string, offset int64, pcm []byte) generated.Recording {
 	u.t.Helper()
-	return requireJSON[generated.Recording](u.t, u.Client, fmt.Sprintf("PUT %s/recording/audio?offset=%d", path, offset), pcm)
+	return apitest.RequireJSON[generated.Recording](u.t, u.Client, fmt.Sprintf("PUT %s/recording/audio?offset=%d", path, offset), pcm)
 }
 
 func TestOneMinuteMeetingHasTwoSpeakersWithoutARecognizer(t *testing.T) {
@@ -29,15 +30,28 @@ func TestOneMinuteMeetingHasTwoSpeakersWithoutARecognizer(t *testing.T) {
 	require.True(t, actual.Recording.TranscriptionFailed)
 }
 
-func TestLiveTranscriptHasSpeakersAndPendingText(t *testing.T) {
+func TestLiveTranscriptHasSpeakers(t *testing.T) {
 	user := startNotes(t)
 
 	recorder := user.record(getFirstTwoLines())
 
 	actual := user.waitForTranscript(recorder, func(transcript generated.Transcript) bool {
-		return len(transcript.Speakers) == 2 && countUtterances(transcript.Segments) == 6 && transcript.PendingText != ""
+		return len(transcript.Speakers) == 2 && countUtterances(transcript.Segments) == 6
 	})
 	require.Equal(t, []string{"1", "2"}, listSegmentSpeakers(actual.Segments))
+}
+
+func TestLiveTranscriptHasPendingText(t *testing.T) {
+	user := startNotes(t)
+	recorder := user.record(nil)
+
+	// The audio keeps arriving, because a recording that pauses loses its pending text.
+	actual := user.waitForTranscript(recorder, func(transcript generated.Transcript) bool {
+		require.NoError(t, recorder.AppendAudio(t.Context(), make([]byte, 100*speech.BytesPerMs)))
+		return transcript.PendingText != ""
+	})
+
+	require.Equal(t, "sample", actual.PendingText)
 }
 
 func TestMeetingOfSeveralWindowsHasEachUtteranceOnce(t *testing.T) {
@@ -96,7 +110,7 @@ func TestRepeatedStartReportsWhereToResume(t *testing.T) {
 	user := startNotes(t)
 	recorder := user.record(make([]byte, 100))
 
-	actual := requireJSON[generated.Recording](t, user.Client, "PUT "+recorder.Path+"/recording", object{})
+	actual := apitest.RequireJSON[generated.Recording](t, user.Client, "PUT "+recorder.Path+"/recording", object{})
 
 	require.EqualValues(t, 100, actual.ReceivedBytes)
 }

@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/httpapi/generated"
 	"dialpost.example/server/internal/mimeparse"
 )
@@ -108,7 +109,7 @@ func TestMailPastFiftyMegabytesIsRefusedWhateverSizeItDeclares(t *testing.T) {
 		composition.Attachments = append(composition.Attachments, attachment)
 	}
 
-	problem := requireProblem(t, sender.Client, "PUT /outbox/"+uuid.NewString(), generated.SendRequest{Composition: composition})
+	problem := apitest.RequireProblem(t, sender.Client, "PUT /outbox/"+uuid.NewString(), generated.SendRequest{Composition: composition})
 
 	assert.Equal(t, "mailTooLarge", problem.Code)
 }
@@ -124,7 +125,7 @@ func TestLinkedFileGoesAsWorkingDriveLink(t *testing.T) {
 
 	assert.Empty(t, actual.Attachments)
 	linkPath := regexp.MustCompile(`/s/\w+`).FindString(actual.Body.HTML)
-	assert.Contains(t, string(requireSuccess(t, sender.Client, "GET "+linkPath, nil)), "film.pdf")
+	assert.Contains(t, string(apitest.RequireSuccess(t, sender.Client, "GET "+linkPath, nil)), "film.pdf")
 }
 
 const forwardedFileBytes = 1 << 20
@@ -154,5 +155,5 @@ func TestLinkedForwardedAttachmentGoesAsWorkingDriveLink(t *testing.T) {
 
 	assert.Empty(t, actual.Attachments)
 	linkPath := regexp.MustCompile(`/s/\w+`).FindString(actual.Body.HTML)
-	assert.Len(t, requireSuccess(t, sender.Client, "GET "+linkPath+"/files/0", nil), forwardedFileBytes)
+	assert.Len(t, apitest.RequireSuccess(t, sender.Client, "GET "+linkPath+"/files/0", nil), forwardedFileBytes)
 }

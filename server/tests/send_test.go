@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/httpapi/generated"
 )
 
@@ -74,7 +75,7 @@ func TestRepeatedRequestsDeliverOnce(t *testing.T) {
 	}
 	requests.Wait()
 	sender.waitForAttempts()
-	requireSuccess(t, sender.Client, route, request)
+	apitest.RequireSuccess(t, sender.Client, route, request)
 	sender.runAttemptsAfter(time.Hour)
 
 	assert.Len(t, recipient.listMails("inbox"), 1)
@@ -126,9 +127,9 @@ func TestAnotherUsersSendIsNotFound(t *testing.T) {
 	owner, other := newAuthor(t, server), newAuthor(t, server)
 	path := owner.sendMail(owner.composeMail("unknown@harbour.example"))
 
-	assert.Equal(t, 404, requireProblem(t, other.Client, "PUT "+path, generated.SendRequest{Composition: other.composeMail(outsideAddress)}).Status)
+	assert.Equal(t, 404, apitest.RequireProblem(t, other.Client, "PUT "+path, generated.SendRequest{Composition: other.composeMail(outsideAddress)}).Status)
 	for _, route := range []string{"DELETE " + path, "POST " + path + "/retry", "POST " + path + "/recall"} {
-		assert.Equal(t, 404, requireProblem(t, other.Client, route, nil).Status, route)
+		assert.Equal(t, 404, apitest.RequireProblem(t, other.Client, route, nil).Status, route)
 	}
 }
 
@@ -136,8 +137,8 @@ func TestMessengerSendKeepsOneMailInSentAndDeliversNothing(t *testing.T) {
 	sender := newAuthor(t, startServer(t))
 	route, request := "PUT /messenger-sends/"+uuid.NewString(), generated.SendRequest{Composition: sender.composeMail(outsideAddress)}
 
-	first := requireJSON[generated.ShareLink](t, sender.Client, route, request)
-	second := requireJSON[generated.ShareLink](t, sender.Client, route, request)
+	first := apitest.RequireJSON[generated.ShareLink](t, sender.Client, route, request)
+	second := apitest.RequireJSON[generated.ShareLink](t, sender.Client, route, request)
 
 	assert.Equal(t, first.URL, second.URL)
 	assert.Equal(t, first.TargetID, sender.getOnlyMail("sent").ID)

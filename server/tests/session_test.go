@@ -10,12 +10,13 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/httpapi/generated"
 )
 
 func getCurrentSessionID(t *testing.T, client *apiclient.Client) string {
 	t.Helper()
-	for _, session := range requireJSON[generated.ListSessions200JSONResponse](t, client, "GET /sessions", nil).Items {
+	for _, session := range apitest.RequireJSON[generated.ListSessions200JSONResponse](t, client, "GET /sessions", nil).Items {
 		if session.IsCurrent {
 			return session.ID.String()
 		}
@@ -27,9 +28,9 @@ func getCurrentSessionID(t *testing.T, client *apiclient.Client) string {
 func TestSignOutRevokesTheToken(t *testing.T) {
 	client := signInNewUser(t, startServer(t))
 
-	requireSuccess(t, client, "POST /auth/sign-out", nil)
+	apitest.RequireSuccess(t, client, "POST /auth/sign-out", nil)
 
-	assert.Equal(t, http.StatusUnauthorized, requireProblem(t, client, "GET /me", nil).Status)
+	assert.Equal(t, http.StatusUnauthorized, apitest.RequireProblem(t, client, "GET /me", nil).Status)
 }
 
 func TestSessionExpiresAfterNinetyIdleDays(t *testing.T) {
@@ -38,18 +39,18 @@ func TestSessionExpiresAfterNinetyIdleDays(t *testing.T) {
 
 	server.StandIns.Clock.Advance(90 * 24 * time.Hour)
 
-	assert.Equal(t, http.StatusUnauthorized, requireProblem(t, client, "GET /me", nil).Status)
+	assert.Equal(t, http.StatusUnauthorized, apitest.RequireProblem(t, client, "GET /me", nil).Status)
 }
 
 func TestUseExtendsASession(t *testing.T) {
 	server := startServer(t)
 	client := signInNewUser(t, server)
 	server.StandIns.Clock.Advance(60 * 24 * time.Hour)
-	requireSuccess(t, client, "GET /me", nil)
+	apitest.RequireSuccess(t, client, "GET /me", nil)
 
 	server.StandIns.Clock.Advance(60 * 24 * time.Hour)
 
-	assert.Equal(t, client.User.ID, requireJSON[generated.User](t, client, "GET /me", nil).ID)
+	assert.Equal(t, client.User.ID, apitest.RequireJSON[generated.User](t, client, "GET /me", nil).ID)
 }
 
 func TestRemoteSignOutClosesThatDevicesWebSocket(t *testing.T) {
@@ -57,7 +58,7 @@ func TestRemoteSignOutClosesThatDevicesWebSocket(t *testing.T) {
 	phone, tablet := signIn(t, server, customerPhone), signIn(t, server, customerPhone)
 	connection := openEvents(t, tablet)
 
-	requireSuccess(t, phone, "DELETE /sessions/"+getCurrentSessionID(t, tablet), nil)
+	apitest.RequireSuccess(t, phone, "DELETE /sessions/"+getCurrentSessionID(t, tablet), nil)
 
 	_, _, err := connection.ReadMessage()
 	var closeError *websocket.CloseError
@@ -76,9 +77,9 @@ func TestSignInIsAnnouncedOnTheOtherDevices(t *testing.T) {
 
 func TestUpdateMeKeepsTheSettingsThatItOmits(t *testing.T) {
 	client := signInNewUser(t, startServer(t))
-	requireSuccess(t, client, "PATCH /me", object{"smsAlert": true})
+	apitest.RequireSuccess(t, client, "PATCH /me", object{"smsAlert": true})
 
-	me := requireJSON[generated.User](t, client, "PATCH /me", object{"pushAlert": false})
+	me := apitest.RequireJSON[generated.User](t, client, "PATCH /me", object{"pushAlert": false})
 
 	assert.Equal(t, []bool{true, false}, []bool{me.SmsAlert, me.PushAlert})
 }

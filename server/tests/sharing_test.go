@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/devserver"
 	"dialpost.example/server/internal/httpapi/generated"
 )
@@ -18,7 +19,7 @@ func shareNewMail(t *testing.T, server *devserver.Server) (owner *apiclient.Clie
 	t.Helper()
 	owner = signInNewUser(t, server)
 	received := receiveHomeMail(t, server, owner, messageWithAttachment)
-	link = requireJSON[generated.ShareLink](t, owner, "POST /mails/"+received.ID.String()+"/share", nil)
+	link = apitest.RequireJSON[generated.ShareLink](t, owner, "POST /mails/"+received.ID.String()+"/share", nil)
 	return owner, link, apiclient.New(link.URL)
 }
 
@@ -38,17 +39,17 @@ func TestSharePageIsNotCachedIndexedOrScripted(t *testing.T) {
 func TestSharedAttachmentExpiresWithItsLink(t *testing.T) {
 	server := startServer(t)
 	_, _, visitor := shareNewMail(t, server)
-	require.Equal(t, "0123456789", string(requireSuccess(t, visitor, "GET /files/0", nil)))
+	require.Equal(t, "0123456789", string(apitest.RequireSuccess(t, visitor, "GET /files/0", nil)))
 
 	server.StandIns.Clock.Advance(7 * 24 * time.Hour)
 
-	assert.Equal(t, http.StatusGone, requireProblem(t, visitor, "GET /files/0", nil).Status)
+	assert.Equal(t, http.StatusGone, apitest.RequireProblem(t, visitor, "GET /files/0", nil).Status)
 }
 
 func TestRevokedMailLinkIsGone(t *testing.T) {
 	owner, link, visitor := shareNewMail(t, startServer(t))
 
-	requireSuccess(t, owner, "DELETE /mails/"+link.TargetID.String()+"/share", nil)
+	apitest.RequireSuccess(t, owner, "DELETE /mails/"+link.TargetID.String()+"/share", nil)
 
-	assert.Equal(t, http.StatusGone, requireProblem(t, visitor, "GET ", nil).Status)
+	assert.Equal(t, http.StatusGone, apitest.RequireProblem(t, visitor, "GET ", nil).Status)
 }

@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/devserver"
 	"dialpost.example/server/internal/httpapi/generated"
 )
@@ -20,23 +21,23 @@ const signInPhone = "+8613700001111"
 
 func sendCode(t *testing.T, server *devserver.Server, phone string) string {
 	t.Helper()
-	requireSuccess(t, apiclient.New(server.URL), "POST /auth/code/send", object{"phone": phone})
+	apitest.RequireSuccess(t, apiclient.New(server.URL), "POST /auth/code/send", object{"phone": phone})
 	return server.StandIns.SMS.GetLatestCode(phone)
 }
 
 func requireSendRefusal(t *testing.T, server *devserver.Server, phone string) generated.Problem {
 	t.Helper()
-	return requireProblem(t, apiclient.New(server.URL), "POST /auth/code/send", object{"phone": phone})
+	return apitest.RequireProblem(t, apiclient.New(server.URL), "POST /auth/code/send", object{"phone": phone})
 }
 
 func requireCodeRefusal(t *testing.T, server *devserver.Server, code string) generated.Problem {
 	t.Helper()
-	return requireProblem(t, apiclient.New(server.URL), "POST /auth/code/verify", object{"phone": signInPhone, "code": code})
+	return apitest.RequireProblem(t, apiclient.New(server.URL), "POST /auth/code/verify", object{"phone": signInPhone, "code": code})
 }
 
 func verifyCode(t *testing.T, server *devserver.Server, phone, code string) generated.SignIn {
 	t.Helper()
-	return requireJSON[generated.SignIn](t, apiclient.New(server.URL), "POST /auth/code/verify", object{"phone": phone, "code": code})
+	return apitest.RequireJSON[generated.SignIn](t, apiclient.New(server.URL), "POST /auth/code/verify", object{"phone": phone, "code": code})
 }
 
 func getWrongCode(code string) string {

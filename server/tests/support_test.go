@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/httpapi/generated"
 )
 
@@ -18,7 +19,7 @@ func (b consoleBrowser) answerChat(client *apiclient.Client, text string) {
 
 func listChatTexts(t *testing.T, client *apiclient.Client) (texts []string) {
 	t.Helper()
-	for _, message := range requireJSON[generated.ListSupportMessages200JSONResponse](t, client, "GET /support/messages", nil).Items {
+	for _, message := range apitest.RequireJSON[generated.ListSupportMessages200JSONResponse](t, client, "GET /support/messages", nil).Items {
 		texts = append(texts, message.Text)
 	}
 	return texts
@@ -26,21 +27,21 @@ func listChatTexts(t *testing.T, client *apiclient.Client) (texts []string) {
 
 func getSupportUnreadCount(t *testing.T, client *apiclient.Client) int {
 	t.Helper()
-	return requireJSON[generated.GetSupportUnreadCount200JSONResponse](t, client, "GET /support/unread", nil).UnreadCount
+	return apitest.RequireJSON[generated.GetSupportUnreadCount200JSONResponse](t, client, "GET /support/unread", nil).UnreadCount
 }
 
 func TestRepeatedChatMessageIsStoredOnce(t *testing.T) {
 	client := signInNewUser(t, startServer(t))
 	body := object{"id": uuid.New(), "text": "你好"}
 
-	requireSuccess(t, client, "POST /support/messages", body)
-	requireSuccess(t, client, "POST /support/messages", body)
+	apitest.RequireSuccess(t, client, "POST /support/messages", body)
+	apitest.RequireSuccess(t, client, "POST /support/messages", body)
 
 	assert.Equal(t, []string{"你好"}, listChatTexts(t, client))
 }
 
 func TestBlankChatMessageIsRefused(t *testing.T) {
-	problem := requireProblem(t, signInNewUser(t, startServer(t)), "POST /support/messages", object{"id": uuid.New(), "text": " \n"})
+	problem := apitest.RequireProblem(t, signInNewUser(t, startServer(t)), "POST /support/messages", object{"id": uuid.New(), "text": " \n"})
 
 	assert.Equal(t, "emptyText", problem.Code)
 }
@@ -60,7 +61,7 @@ func TestOnlyAnswersSinceTheLastReadAreUnread(t *testing.T) {
 	server := startServer(t)
 	client, browser := signInNewUser(t, server), signInOperator(t, server)
 	browser.answerChat(client, "One")
-	requireSuccess(t, client, "DELETE /support/unread", nil)
+	apitest.RequireSuccess(t, client, "DELETE /support/unread", nil)
 
 	browser.answerChat(client, "Two")
 	browser.answerChat(client, "Three")

@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/internal/httpapi/generated"
+	"dialpost.example/server/internal/testenv"
 )
 
 // recordTwoLines returns the path of a finished note with one segment of each speaker.
@@ -64,7 +65,7 @@ func TestCorrectedSegmentIsFoundBySearch(t *testing.T) {
 
 	user.send(formatSegmentRoute(path, note.Segments[1]), object{"text": "The kitchen needs a check."})
 
-	waitUntil(t, "the correction is indexed", func() bool { return len(user.listSnippets("?q=kitchen")) == 1 })
+	testenv.WaitUntil(t, "the correction is indexed", func() bool { return len(user.listSnippets("?q=kitchen")) == 1 })
 	require.Contains(t, user.listSnippets("?q=kitchen")[0], "kitchen needs a check")
 }
 

@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/httpapi/generated"
 )
 
@@ -36,19 +37,19 @@ func startVault(t *testing.T) driveUser {
 
 func (u driveUser) failVaultUnlock(attemptCount int) (lastProblem generated.Problem) {
 	for range attemptCount {
-		lastProblem = requireProblem(u.t, u.Client, "POST /vault/unlock", otherVaultKey)
+		lastProblem = apitest.RequireProblem(u.t, u.Client, "POST /vault/unlock", otherVaultKey)
 	}
 	return lastProblem
 }
 
 func (u driveUser) getVault() *generated.Vault {
-	return requireJSON[generated.VaultStatus](u.t, u.Client, "GET /vault", nil).Vault
+	return apitest.RequireJSON[generated.VaultStatus](u.t, u.Client, "GET /vault", nil).Vault
 }
 
 func TestVaultReleasesItsSecretForTheRightKey(t *testing.T) {
 	user := startVault(t)
 
-	actual := requireJSON[generated.VaultSecrets](t, user.Client, "POST /vault/unlock", rightVaultKey)
+	actual := apitest.RequireJSON[generated.VaultSecrets](t, user.Client, "POST /vault/unlock", rightVaultKey)
 
 	assert.Equal(t, generated.VaultSecrets{VaultID: user.getVault().ID, Secret: vaultCredentials.Secret, WrappedKey: "01bc"}, actual)
 }
@@ -68,15 +69,26 @@ func TestWrongVaultPINIsForbiddenWithTheAttemptsLeft(t *testing.T) {
 	assert.Equal(t, new(3), problem.AttemptsLeft)
 }
 
-func TestFiveWrongPINsLockTheVaultForFifteenMinutes(t *testing.T) {
-	user := startVault(t)
+func TestFifthWrongPINReportsALockoutOfFifteenMinutes(t *testing.T) {
+	assert.Equal(t, new(900), startVault(t).failVaultUnlock(5).RetryAfterSeconds)
+}
 
-	assert.Equal(t, new(900), user.failVaultUnlock(5).RetryAfterSeconds)
+func TestRightPINIsRefusedDuringTheLockout(t *testing.T) {
+	user := startVault(t)
+	user.failVaultUnlock(5)
 
 	user.server.StandIns.Clock.Advance(14 * time.Minute)
+
 	assert.Equal(t, "429 vaultLocked", user.getRefusal("POST /vault/unlock", rightVaultKey))
-	user.server.StandIns.Clock.Advance(time.Minute)
-	user.send("POST /vault/unlock", rightVaultKey)
+}
+
+func TestRightPINUnlocksAfterTheLockout(t *testing.T) {
+	user := startVault(t)
+	user.failVaultUnlock(5)
+
+	user.server.StandIns.Clock.Advance(15 * time.Minute)
+
+	assert.Equal(t, vaultCredentials.Secret, apitest.RequireJSON[generated.VaultSecrets](t, user.Client, "POST /vault/unlock", rightVaultKey).Secret)
 }
 
 func TestVaultLockoutHoldsOnAnotherDevice(t *testing.T) {
@@ -85,7 +97,7 @@ func TestVaultLockoutHoldsOnAnotherDevice(t *testing.T) {
 
 	secondDevice := signIn(t, user.server, user.User.Phone)
 
-	assert.Equal(t, "vaultLocked", requireProblem(t, secondDevice, "POST /vault/unlock", rightVaultKey).Code)
+	assert.Equal(t, "vaultLocked", apitest.RequireProblem(t, secondDevice, "POST /vault/unlock", rightVaultKey).Code)
 }
 
 func TestRightVaultPINClearsTheFailureCount(t *testing.T) {
@@ -125,7 +137,7 @@ func TestChangedVaultPINReplacesTheOldOne(t *testing.T) {
 	user.send("PUT /vault/pin", generated.VaultPinChange{AuthenticationKey: rightVaultKey.AuthenticationKey, Credentials: otherCredentials})
 
 	assert.Equal(t, "403 wrongPin", user.getRefusal("POST /vault/unlock", rightVaultKey))
-	assert.Equal(t, "01ef", requireJSON[generated.VaultSecrets](t, user.Client, "POST /vault/unlock", otherVaultKey).WrappedKey)
+	assert.Equal(t, "01ef", apitest.RequireJSON[generated.VaultSecrets](t, user.Client, "POST /vault/unlock", otherVaultKey).WrappedKey)
 }
 
 func TestVaultPINChangeCountsTowardsTheLockout(t *testing.T) {

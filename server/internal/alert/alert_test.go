@@ -154,7 +154,7 @@ func TestSweepSendsAnAlertWhoseTaskWasLost(t *testing.T) {
 	f.alerts.RegisterJobs()
 	testenv.RunInBackground(t, f.Jobs.Run)
 
-	assert.Eventually(t, func() bool { return len(f.listTextMessages()) == 1 }, 30*time.Second, 20*time.Millisecond)
+	assert.Eventually(t, func() bool { return len(f.listTextMessages()) == 1 }, testenv.WaitTimeout, 20*time.Millisecond)
 }
 
 func TestRegistrationFailsWithoutAProvider(t *testing.T) {

@@ -2,9 +2,9 @@ package imapsync_test
 
 import (
 	"errors"
-	"slices"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/emersion/go-imap/v2"
 	"github.com/stretchr/testify/assert"
@@ -76,10 +76,12 @@ func TestAdjacentMailsThatEndTheConnectionDoNotHoldBackOlderMail(t *testing.T) {
 	f.remote.addMessages("INBOX", "mail oldest", "intact")
 	f.remote.addMessages("INBOX", listNumberedSubjects(12)...)
 	f.proxy.setScript(newDisconnectingScript("mail"))
-
 	f.importAccount()
 
-	f.advanceUntil("the older mail arrives", func() bool { return slices.Equal([]string{"intact"}, f.describeFolder("Inbox")) })
+	f.Clock.Advance(30 * time.Second)
+	f.requestSync()
+
+	f.waitForLocal("Inbox", "intact")
 }
 
 func TestDamagedFolderDoesNotStopTheImport(t *testing.T) {

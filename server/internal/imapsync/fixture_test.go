@@ -21,13 +21,10 @@ import (
 	"dialpost.example/server/internal/mail"
 	"dialpost.example/server/internal/mail/mailtest"
 	"dialpost.example/server/internal/provider"
+	"dialpost.example/server/internal/testenv"
 )
 
-const (
-	accountAddress = "jo@post.example"
-	waitTimeout    = 30 * time.Second
-	checkInterval  = 20 * time.Millisecond
-)
+const accountAddress = "jo@post.example"
 
 func TestMain(m *testing.M) {
 	slog.SetLogLoggerLevel(slog.LevelWarn)
@@ -182,7 +179,7 @@ func (f *fixture) waitForRemote(folderName string, expected ...string) {
 func (f *fixture) waitForDescriptions(describe func() []string, expected []string) {
 	f.t.Helper()
 	var actual []string
-	pollUntil(func() bool {
+	testenv.PollUntil(func() bool {
 		actual = describe()
 		return slices.Equal(expected, actual)
 	})
@@ -198,7 +195,7 @@ func (f *fixture) waitForLinks() {
 
 func (f *fixture) waitUntil(description string, condition func() bool) {
 	f.t.Helper()
-	require.True(f.t, pollUntil(condition), "timed out waiting until %s", description)
+	testenv.WaitUntil(f.t, description, condition)
 }
 
 // advanceUntil moves the clock in steps that are short enough for the worker to renew its lease.
@@ -208,16 +205,4 @@ func (f *fixture) advanceUntil(description string, condition func() bool) {
 		f.Clock.Advance(3 * time.Second)
 		return condition()
 	})
-}
-
-func pollUntil(condition func() bool) bool {
-	timeout := time.After(waitTimeout)
-	for !condition() {
-		select {
-		case <-timeout:
-			return false
-		case <-time.After(checkInterval):
-		}
-	}
-	return true
 }

@@ -16,6 +16,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/localservice"
 	"dialpost.example/server/internal/httpapi/generated"
 )
@@ -44,7 +45,7 @@ func TestBackup(t *testing.T) {
 	content := bytes.Repeat([]byte(secretText), 1_000_000)
 	file := uploadFile(t, client, "two-parts.bin", content)
 	notePath := "/notes/" + uuid.NewString()
-	requireJSON[any](t, client, "PUT "+notePath, object{"title": secretText, "body": secretText, "baseRevision": 0, "editorId": uuid.New()})
+	apitest.RequireJSON[any](t, client, "PUT "+notePath, object{"title": secretText, "body": secretText, "baseRevision": 0, "editorId": uuid.New()})
 
 	directory := t.TempDir()
 	dumpPath, objectDirectory := filepath.Join(directory, "dialpost.dump"), filepath.Join(directory, "objects")
@@ -73,6 +74,6 @@ func TestBackup(t *testing.T) {
 
 		assert.Equal(t, map[string]string{secretText: secretText}, readInbox(t, client))
 		assert.True(t, bytes.Equal(content, download(t, client, "/files/"+file.ID.String())))
-		assert.Equal(t, secretText, requireJSON[generated.Note](t, client, "GET "+notePath, nil).Body)
+		assert.Equal(t, secretText, apitest.RequireJSON[generated.Note](t, client, "GET "+notePath, nil).Body)
 	})
 }

@@ -20,6 +20,7 @@ import (
 	"dialpost.example/server/internal/app"
 	"dialpost.example/server/internal/config"
 	"dialpost.example/server/internal/httpapi/generated"
+	"dialpost.example/server/internal/testenv"
 )
 
 const (
@@ -44,7 +45,7 @@ func injectFaults(t *testing.T, faults []fault, load *workload) {
 		<-time.After(outageDuration)
 		require.NoError(t, next.process.Start(t.Context()))
 		progress := load.getSlowestProgress()
-		waitUntil(t, "the workload recovers from the restart of "+next.process.Program, func() bool { return load.getSlowestProgress() >= progress+3 })
+		testenv.WaitUntil(t, "the workload recovers from the restart of "+next.process.Program, func() bool { return load.getSlowestProgress() >= progress+3 })
 		waitForDevices(t, load)
 	}
 }
@@ -52,7 +53,7 @@ func injectFaults(t *testing.T, faults []fault, load *workload) {
 func waitForDevices(t *testing.T, load *workload) {
 	expectedCount := load.getDeliveryCount()
 	for _, device := range load.devices {
-		waitUntil(t, "the device on "+device.client.URL+" has the newest mail", func() bool { return device.mailCount.Load() >= expectedCount })
+		testenv.WaitUntil(t, "the device on "+device.client.URL+" has the newest mail", func() bool { return device.mailCount.Load() >= expectedCount })
 	}
 }
 
@@ -131,7 +132,7 @@ func TestFaults(t *testing.T) {
 			connection, err := load.getClient(instance).OpenEvents(t.Context())
 			require.NoError(t, err)
 			defer connection.Close()
-			require.NoError(t, connection.SetReadDeadline(time.Now().Add(time.Minute)))
+			require.NoError(t, connection.SetReadDeadline(time.Now().Add(testenv.WaitTimeout)))
 
 			deliverMail(t, load.instances[1-index], buildMail("after the faults, for "+instance.URL))
 
@@ -157,7 +158,7 @@ func TestFaults(t *testing.T) {
 
 // waitForSendsToSettle returns the outbox once it holds only uncertain sends.
 func waitForSendsToSettle(t *testing.T, client *apiclient.Client) (outbox []generated.Send) {
-	waitUntil(t, "only uncertain sends are left", func() bool {
+	testenv.WaitUntil(t, "only uncertain sends are left", func() bool {
 		outbox = listAll[generated.Send](t, client, "/outbox")
 		return !slices.ContainsFunc(outbox, func(send generated.Send) bool { return send.State != generated.SendStateUncertain })
 	})

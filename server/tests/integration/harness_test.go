@@ -4,18 +4,17 @@ package integration
 
 import (
 	"fmt"
-	"io"
 	"maps"
 	"os/exec"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/localservice"
 	"dialpost.example/server/dev/standin"
 	"dialpost.example/server/internal/httpapi/generated"
@@ -70,25 +69,6 @@ func signIn(t *testing.T, instance *localservice.Instance) *apiclient.Client {
 	return client
 }
 
-func requireJSON[Response any](t *testing.T, client *apiclient.Client, route string, body any) Response {
-	t.Helper()
-	response, err := apiclient.Call[Response](t.Context(), client, route, body)
-	require.NoError(t, err, route)
-	return response
-}
-
-func waitUntil(t *testing.T, description string, condition func() bool) {
-	t.Helper()
-	timeout := time.After(3 * time.Minute)
-	for !condition() {
-		select {
-		case <-timeout:
-			t.Fatalf("timed out waiting until %s", description)
-		case <-time.After(100 * time.Millisecond):
-		}
-	}
-}
-
 // buildMail returns a message whose body and attachment both repeat its subject.
 func buildMail(subject string) []byte {
 	return fmt.Appendf(nil, "From: %[2]s\r\nSubject: %[1]s\r\nContent-Type: multipart/mixed; boundary=b\r\n\r\n"+
@@ -109,7 +89,7 @@ func buildSendRequest(accountID uuid.UUID, subject string) generated.SendRequest
 
 func getHomeAccountID(t *testing.T, client *apiclient.Client) uuid.UUID {
 	t.Helper()
-	return requireJSON[generated.AccountList](t, client, "GET /accounts", nil).Items[0].ID
+	return apitest.RequireJSON[generated.AccountList](t, client, "GET /accounts", nil).Items[0].ID
 }
 
 func uploadFile(t *testing.T, client *apiclient.Client, name string, content []byte) generated.DriveFile {
@@ -127,7 +107,7 @@ func listAll[Item any](t *testing.T, client *apiclient.Client, path string) (ite
 		if *cursor != "" {
 			route += "&cursor=" + *cursor
 		}
-		page := requireJSON[struct {
+		page := apitest.RequireJSON[struct {
 			Items      []Item
 			NextCursor *string
 		}](t, client, route, nil)
@@ -138,12 +118,7 @@ func listAll[Item any](t *testing.T, client *apiclient.Client, path string) (ite
 
 func download(t *testing.T, client *apiclient.Client, path string) []byte {
 	t.Helper()
-	response, err := client.Send(t.Context(), "GET "+path, nil)
-	require.NoError(t, err)
-	defer response.Body.Close()
-	content, err := io.ReadAll(response.Body)
-	require.NoError(t, err)
-	return content
+	return apitest.RequireSuccess(t, client, "GET "+path, nil)
 }
 
 // readInbox returns the content of each mail's attachment, by subject, for mail from buildMail.
@@ -151,7 +126,7 @@ func readInbox(t *testing.T, client *apiclient.Client) map[string]string {
 	t.Helper()
 	contentBySubject := map[string]string{}
 	for _, summary := range listAll[generated.MailSummary](t, client, "/inbox/mails") {
-		mail := requireJSON[generated.Mail](t, client, "GET /mails/"+summary.ID.String(), nil)
+		mail := apitest.RequireJSON[generated.Mail](t, client, "GET /mails/"+summary.ID.String(), nil)
 		contentBySubject[mail.Subject] = string(download(t, client, "/attachments/"+mail.Attachments[0].ID.String()))
 	}
 	return contentBySubject

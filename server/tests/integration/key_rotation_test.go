@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/localservice"
 	"dialpost.example/server/internal/httpapi/generated"
 )
@@ -68,7 +69,7 @@ func TestKeyRotation(t *testing.T) {
 	t.Run("one search finds mail under both keys", func(t *testing.T) {
 		client := deliverUnderBothKeys(t, deployment)
 
-		assert.Len(t, requireJSON[generated.MailPage](t, client, "GET /mails?q=Rotation", nil).Items, 2)
+		assert.Len(t, apitest.RequireJSON[generated.MailPage](t, client, "GET /mails?q=Rotation", nil).Items, 2)
 	})
 	t.Run("the check lists what needs the old key", func(t *testing.T) {
 		client := signInUnderOldKey(t, deployment)
@@ -97,12 +98,12 @@ func TestRetiredKey(t *testing.T) {
 	client := signIn(t, oldInstance)
 	deliverMail(t, oldInstance, buildMail("Rotation"))
 	mailID := listAll[generated.MailSummary](t, client, "/inbox/mails")[0].ID
-	link := requireJSON[generated.ShareLink](t, client, "POST /mails/"+mailID.String()+"/share", nil)
+	link := apitest.RequireJSON[generated.ShareLink](t, client, "POST /mails/"+mailID.String()+"/share", nil)
 	file := uploadFile(t, client, "old.txt", []byte("Old content"))
 	vault := generated.VaultCredentials{
 		Salt: strings.Repeat("a", 64), AuthenticationKey: strings.Repeat("b", 64), Secret: strings.Repeat("c", 64), WrappedKey: "01bc",
 	}
-	requireJSON[any](t, client, "POST /vault", vault)
+	apitest.RequireJSON[any](t, client, "POST /vault", vault)
 	oldInstance.Kill()
 
 	addNewKey(deployment, "2")
@@ -115,7 +116,7 @@ func TestRetiredKey(t *testing.T) {
 		assert.Equal(t, map[string]string{"Rotation": "Rotation"}, readInbox(t, client))
 	})
 	t.Run("search finds mail", func(t *testing.T) {
-		assert.Len(t, requireJSON[generated.MailPage](t, client, "GET /mails?q=Rotation", nil).Items, 1)
+		assert.Len(t, apitest.RequireJSON[generated.MailPage](t, client, "GET /mails?q=Rotation", nil).Items, 1)
 	})
 	t.Run("a file opens", func(t *testing.T) {
 		assert.Equal(t, "Old content", string(download(t, client, "/files/"+file.ID.String())))
@@ -129,6 +130,6 @@ func TestRetiredKey(t *testing.T) {
 	t.Run("the vault unlocks", func(t *testing.T) {
 		unlock := generated.VaultUnlock{AuthenticationKey: vault.AuthenticationKey}
 
-		assert.Equal(t, vault.Secret, requireJSON[generated.VaultSecrets](t, client, "POST /vault/unlock", unlock).Secret)
+		assert.Equal(t, vault.Secret, apitest.RequireJSON[generated.VaultSecrets](t, client, "POST /vault/unlock", unlock).Secret)
 	})
 }

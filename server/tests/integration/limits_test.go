@@ -21,7 +21,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sys/unix"
 
-	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/standin"
 	"dialpost.example/server/internal/httpapi/generated"
 )
@@ -51,20 +51,12 @@ func buildHugePNG(t *testing.T) []byte {
 	return content
 }
 
-func requireProblem(t *testing.T, client *apiclient.Client, route string, body any) generated.Problem {
-	t.Helper()
-	_, err := apiclient.Call[any](t.Context(), client, route, body)
-	var problem *apiclient.Problem
-	require.ErrorAs(t, err, &problem)
-	return generated.Problem(*problem)
-}
-
 func TestOversizedInputUnderAMemoryCap(t *testing.T) {
 	instance := startInstance(t, startDeployment(t))
 	require.NoError(t, unix.Prlimit(instance.GetPID(), unix.RLIMIT_DATA, &unix.Rlimit{Cur: memoryCapBytes, Max: memoryCapBytes}, nil))
 	client := signIn(t, instance)
 	getNewestMail := func(t *testing.T) generated.Mail {
-		return requireJSON[generated.Mail](t, client, "GET /mails/"+listAll[generated.MailSummary](t, client, "/inbox/mails")[0].ID.String(), nil)
+		return apitest.RequireJSON[generated.Mail](t, client, "GET /mails/"+listAll[generated.MailSummary](t, client, "/inbox/mails")[0].ID.String(), nil)
 	}
 	hugeImageID := uploadFile(t, client, "huge.png", buildHugePNG(t)).ID
 
@@ -86,10 +78,10 @@ func TestOversizedInputUnderAMemoryCap(t *testing.T) {
 		assert.Equal(t, 552, refusal.Code)
 	})
 	t.Run("an image with huge dimensions has no thumbnail", func(t *testing.T) {
-		assert.Equal(t, "thumbnailUnavailable", requireProblem(t, client, "GET /files/"+hugeImageID.String()+"/thumbnail", nil).Code)
+		assert.Equal(t, "thumbnailUnavailable", apitest.RequireProblem(t, client, "GET /files/"+hugeImageID.String()+"/thumbnail", nil).Code)
 	})
 	t.Run("an image with huge dimensions is not scanned", func(t *testing.T) {
-		assert.Equal(t, "imageTooLarge", requireProblem(t, client, "POST /notes/"+uuid.NewString()+"/scan", object{"fileId": hugeImageID}).Code)
+		assert.Equal(t, "imageTooLarge", apitest.RequireProblem(t, client, "POST /notes/"+uuid.NewString()+"/scan", object{"fileId": hugeImageID}).Code)
 	})
 	t.Run("an endless body gets 413", func(t *testing.T) {
 		request, err := client.NewRequest(t.Context(), "PATCH /me", object{})
@@ -103,6 +95,6 @@ func TestOversizedInputUnderAMemoryCap(t *testing.T) {
 		assert.Equal(t, http.StatusRequestEntityTooLarge, response.StatusCode)
 	})
 	t.Run("the instance is still ready", func(t *testing.T) {
-		requireJSON[any](t, client, "GET /readyz", nil)
+		apitest.RequireJSON[any](t, client, "GET /readyz", nil)
 	})
 }

@@ -16,9 +16,11 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/dev/localservice"
 	"dialpost.example/server/dev/standin"
 	"dialpost.example/server/internal/httpapi/generated"
+	"dialpost.example/server/internal/testenv"
 )
 
 // enableTLS gives the deployment's instances a certificate, and returns a client that trusts it.
@@ -40,17 +42,17 @@ func signInOverTLS(t *testing.T, deployment *localservice.Deployment) (*localser
 	client := &apiclient.Client{HTTP: enableTLS(t, deployment)}
 	instance := startInstance(t, deployment)
 	client.URL = instance.URL
-	requireJSON[any](t, client, "POST /auth/code/send", object{"phone": userPhone})
+	apitest.RequireJSON[any](t, client, "POST /auth/code/send", object{"phone": userPhone})
 	code := deployment.StandIns.SMS.GetLatestCode(userPhone)
-	client.Token = requireJSON[generated.SignIn](t, client, "POST /auth/code/verify", object{"phone": userPhone, "code": code}).Token
+	client.Token = apitest.RequireJSON[generated.SignIn](t, client, "POST /auth/code/verify", object{"phone": userPhone, "code": code}).Token
 	return instance, client
 }
 
 // sendMail returns once the relay has a mail with subject.
 func sendMail(t *testing.T, deployment *localservice.Deployment, client *apiclient.Client, subject string) {
 	t.Helper()
-	requireJSON[any](t, client, "PUT /outbox/"+uuid.NewString(), buildSendRequest(getHomeAccountID(t, client), subject))
-	waitUntil(t, "the relay has the mail", func() bool { return countRelayedCopies(deployment, subject) > 0 })
+	apitest.RequireJSON[any](t, client, "PUT /outbox/"+uuid.NewString(), buildSendRequest(getHomeAccountID(t, client), subject))
+	testenv.WaitUntil(t, "the relay has the mail", func() bool { return countRelayedCopies(deployment, subject) > 0 })
 }
 
 func TestProductionBinaryOverTLS(t *testing.T) {
@@ -59,7 +61,7 @@ func TestProductionBinaryOverTLS(t *testing.T) {
 	t.Run("signs in with a code from the SMS gateway", func(t *testing.T) {
 		_, client := signInOverTLS(t, deployment)
 
-		assert.Equal(t, userAddress, requireJSON[generated.User](t, client, "GET /me", nil).HomeAddress)
+		assert.Equal(t, userAddress, apitest.RequireJSON[generated.User](t, client, "GET /me", nil).HomeAddress)
 	})
 	t.Run("shows a mail that arrives over LMTP", func(t *testing.T) {
 		instance, client := signInOverTLS(t, deployment)
@@ -73,7 +75,7 @@ func TestProductionBinaryOverTLS(t *testing.T) {
 
 		deliverMail(t, instance, buildMail("Budget"))
 
-		assert.Len(t, requireJSON[generated.MailPage](t, client, "GET /mails?q=Budget", nil).Items, 1)
+		assert.Len(t, apitest.RequireJSON[generated.MailPage](t, client, "GET /mails?q=Budget", nil).Items, 1)
 	})
 	t.Run("sends through the relay", func(t *testing.T) {
 		_, client := signInOverTLS(t, deployment)
@@ -98,7 +100,7 @@ func TestProductionBinaryOverTLS(t *testing.T) {
 		instance, client := signInOverTLS(t, deployment)
 		deliverMail(t, instance, buildMail("Confidential"))
 		readInbox(t, client)
-		requireJSON[any](t, client, "GET /mails?q=Confidential", nil)
+		apitest.RequireJSON[any](t, client, "GET /mails?q=Confidential", nil)
 		sendMail(t, deployment, client, "Re: Confidential")
 		instance.Stop(syscall.SIGTERM)
 

@@ -33,7 +33,7 @@ func receiveValue[Value any](t *testing.T, values <-chan Value) (value Value) {
 	t.Helper()
 	select {
 	case value = <-values:
-	case <-time.After(30 * time.Second):
+	case <-time.After(testenv.WaitTimeout):
 		t.Fatal("timed out waiting for a value")
 	}
 	return value

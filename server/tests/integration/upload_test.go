@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dialpost.example/server/dev/apiclient"
+	"dialpost.example/server/dev/apitest"
 	"dialpost.example/server/internal/blob"
 	"dialpost.example/server/internal/httpapi/generated"
 )
@@ -23,14 +24,14 @@ func TestUploadResumesFromItsConfirmedPartAfterARestart(t *testing.T) {
 	request := apiclient.DescribeUpload("video.bin", content)
 	request.ID = new(uuid.New())
 	path := "/files/" + request.ID.String()
-	requireJSON[generated.Upload](t, client, "POST /files", request)
-	requireJSON[any](t, client, "PUT "+path+"/parts/1", content[:blob.PartSizeBytes])
+	apitest.RequireJSON[generated.Upload](t, client, "POST /files", request)
+	apitest.RequireJSON[any](t, client, "PUT "+path+"/parts/1", content[:blob.PartSizeBytes])
 
 	instance.Kill()
 	require.NoError(t, instance.Start(t.Context()))
-	progress := requireJSON[generated.Upload](t, client, "POST /files", request)
-	requireJSON[any](t, client, "PUT "+path+"/parts/2", content[blob.PartSizeBytes:])
-	requireJSON[generated.DriveFile](t, client, "POST "+path+"/complete", nil)
+	progress := apitest.RequireJSON[generated.Upload](t, client, "POST /files", request)
+	apitest.RequireJSON[any](t, client, "PUT "+path+"/parts/2", content[blob.PartSizeBytes:])
+	apitest.RequireJSON[generated.DriveFile](t, client, "POST "+path+"/complete", nil)
 
 	assert.Equal(t, []int{1}, progress.ConfirmedParts)
 	assert.Equal(t, sha256.Sum256(content), sha256.Sum256(download(t, client, path)))
