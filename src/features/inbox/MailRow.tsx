@@ -1,6 +1,6 @@
 import Paperclip from 'lucide-react-native/icons/paperclip'
 import Star from 'lucide-react-native/icons/star'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -37,7 +37,8 @@ interface MailRowProps {
   onTriage: (mails: MailSummary[], action: TriageAction) => void
 }
 
-export function MailRow(props: MailRowProps): ReactElement {
+// FlashList renders every mounted row whenever the Inbox renders.
+export const MailRow = memo(function MailRow(props: MailRowProps): ReactElement {
   const { mail, tag, isSelecting, isSelected, onPress, onLongPress, onTriage } = props
   const { t } = useTranslation('mail')
   const { formatDateTime } = useFormatters()
@@ -71,7 +72,7 @@ export function MailRow(props: MailRowProps): ReactElement {
       <MailRowContent {...props} />
     </SwipeRow>
   )
-}
+})
 
 function MailRowContent({ mail, query, tag, isSelecting, isSelected }: MailRowProps): ReactElement {
   const { t } = useTranslation('mail')
