@@ -6,7 +6,6 @@ import { useAccountSlots } from '@/features/accounts/use-account-slots'
 import { runEmptyFolder, runTriage } from '@/features/mail/triage'
 import { isFlagAction } from '@/features/mail/triage-model'
 import { useCopyAddress } from '@/features/mail/use-copy-address'
-import { useFolders } from '@/features/mail/use-folders'
 import { queueDraftSaves } from '@/features/outbox/draft-rows'
 import { OutboxBannerContainer } from '@/features/outbox/OutboxBannerContainer'
 import { useSelection } from '@/lib/use-selection'
@@ -30,9 +29,10 @@ export function MailboxContainer({
   const copyAddress = useCopyAddress()
   const { account } = useAccountSelection()
   const { accountLabel, accountSwitcher, accountBanner, checkProviders } = useAccountSlots()
-  const folders = useFolders()
-  const content = useMailboxContent(folders, checkProviders)
+  const content = useMailboxContent(checkProviders)
   const selection = useSelection(content.list.mails, content.list.key)
+  // A handler that depended on `selection` would change with each mail, and so render every row.
+  const { clear: clearSelection } = selection
 
   function openMail({ id, draft, folder }: MailSummary): void {
     if (draft && folder === 'drafts') router.push({ pathname: '/compose', params: { draftId: id } })
@@ -41,11 +41,11 @@ export function MailboxContainer({
 
   function triageMails(mails: MailSummary[], action: TriageAction): void {
     const onConfirmed = (): void => {
-      selection.clear()
+      clearSelection()
       queueDraftSaves(mails, { leavesFolder: !isFlagAction(action) })
       if (!isFlagAction(action) && mails.some(({ id }) => id === openMailId)) onCloseMail()
     }
-    void runTriage({ mails, action, folders, onConfirmed })
+    void runTriage({ mails, action, onConfirmed })
   }
 
   return (

@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
-import type { Folder } from '@/api/generated'
 import { getFolderName } from '@/features/mail/mail-labels'
+import { useFolders } from '@/features/mail/use-folders'
 import { useRowsWithLocalDrafts } from '@/features/outbox/draft-rows'
 import { markReadyIfRowsExist } from '@/lib/list-state'
 
@@ -17,9 +17,10 @@ import { useMailboxes } from './use-mailboxes'
 type MailboxContent = InboxToolbarProps & Pick<InboxViewProps, 'list' | 'getMailTag'>
 
 /** Returns the rows of the selected mailbox or the search, and the controls that choose them. */
-export function useMailboxContent(folders: Folder[], checkProviders: () => void): MailboxContent {
+export function useMailboxContent(checkProviders: () => void): MailboxContent {
   const { t } = useTranslation('mail')
   const { accounts, account } = useAccountSelection()
+  const folders = useFolders()
   const { mailboxes, mailbox, loadState, selectMailbox } = useMailboxes()
   const { search, searchSource, setSearch } = useMailSearch(account?.id)
   const listedMailbox = searchSource ? undefined : mailbox

@@ -1,6 +1,6 @@
 import type { InfiniteData, QueryClient, QueryFilters } from '@tanstack/react-query'
 
-import type { AccountList, FolderList, Mail, MailPage, MailSummary } from '@/api/generated'
+import type { AccountList, Folder, FolderList, Mail, MailPage, MailSummary } from '@/api/generated'
 import { getMailQueryKey, listAccountsQueryKey } from '@/api/generated/@tanstack/react-query.gen'
 import type { Sdk } from '@/api/pending-mutations'
 import { invalidateTopic } from '@/api/query-client'
@@ -22,6 +22,12 @@ function listCachedLists(
 /** Returns every mail in a cached folder list, in no particular order. */
 export function listCachedMails(queryClient: QueryClient): MailSummary[] {
   return listPagedMails(listCachedLists(queryClient).flatMap(([, data]) => data?.pages ?? []))
+}
+
+/** Returns the cached folders of every account. */
+export function listCachedFolders(queryClient: QueryClient): Folder[] {
+  const lists = queryClient.getQueriesData<FolderList>(matchOperation('listFolders'))
+  return lists.flatMap(([, list]) => list?.items ?? [])
 }
 
 function updateUnreadCount<Counted extends { unreadCount: number }>(

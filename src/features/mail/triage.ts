@@ -6,7 +6,7 @@ import { confirmAction, showActionSheet } from '@/components/ui/dialogs'
 import { showToast, showUndoToast } from '@/components/ui/toast-store'
 import { i18n } from '@/i18n/i18n'
 
-import { listCachedMails, updateMailCache } from './mail-cache'
+import { listCachedFolders, listCachedMails, updateMailCache } from './mail-cache'
 import { folderIcons } from './mail-icons'
 import { getFolderName } from './mail-labels'
 import {
@@ -54,19 +54,14 @@ function getUndoMessage(
 interface TriageOptions {
   mails: MailSummary[]
   action: TriageAction
-  /** The folders of every account in `mails`. */
-  folders: Folder[]
   /** Runs just before the change, and not if the user cancels. */
   onConfirmed?: () => void
 }
 
 /** Applies `action` at once and offers Undo. It first asks for a move's target or a deletion's confirmation. */
-export async function runTriage({
-  mails,
-  action,
-  folders,
-  onConfirmed,
-}: TriageOptions): Promise<void> {
+export async function runTriage({ mails, action, onConfirmed }: TriageOptions): Promise<void> {
+  const folders = listCachedFolders(queryClient)
+
   function applyCommand(command: TriageCommand): void {
     const plan = planTriage(mails, command, folders)
     const message = getUndoMessage(plan, action, folders)

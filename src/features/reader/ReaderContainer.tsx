@@ -9,7 +9,6 @@ import { openComposer } from '@/features/composer/open-composer'
 import { SaveAttachmentsButton } from '@/features/drive/SaveAttachmentsButton'
 import { toAttachmentFile } from '@/features/mail/attachment-file'
 import { runTriage } from '@/features/mail/triage'
-import { useFolders } from '@/features/mail/use-folders'
 import { ShareMailContainer } from '@/features/sharing/ShareMailContainer'
 import { openFiles } from '@/features/viewer/open-file'
 
@@ -34,14 +33,13 @@ export function ReaderContainer({
 }: ReaderContainerProps): ReactElement {
   const { t } = useTranslation('reader')
   const { links } = useServices()
-  const folders = useFolders()
   const openMail = useOpenMail(mailId)
   const aiSlots = useReaderAiSlots(mailId)
   const { summary } = openMail
 
   function triageMail(action: TriageAction): void {
     const onConfirmed = actionsThatKeepMailOpen.includes(action) ? undefined : onClose
-    if (summary) void runTriage({ mails: [summary], action, folders, onConfirmed })
+    if (summary) void runTriage({ mails: [summary], action, onConfirmed })
   }
 
   function openLink(href: string): void {
