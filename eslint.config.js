@@ -53,6 +53,12 @@ const viewImportRestrictions = {
   ],
 }
 
+const awaitedElementRestriction = {
+  selector:
+    'CallExpression > AwaitExpression > CallExpression[callee.property.name=/^find(All)?By/]',
+  message: 'An awaited element may have remounted: use tests/acceptance/support/screen.ts.',
+}
+
 module.exports = defineConfig(
   globalIgnores(['**/.expo', '**/dist', '.cache', 'server', 'src/api/generated', 'test-results']),
   expoConfig,
@@ -87,6 +93,10 @@ module.exports = defineConfig(
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'no-restricted-globals': ['error', '__DEV__'],
     },
+  },
+  {
+    files: ['tests/{acceptance,android}/**'],
+    rules: { 'no-restricted-syntax': ['error', awaitedElementRestriction] },
   },
   // The gallery's helper names the tab bar's type.
   { files: ['src/lib/fixtures.ts'], rules: { 'import/no-restricted-paths': 'off' } },

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { getMe } from '@/api/generated'
+import { subscribeToLiveEvents } from '@/api/live-events'
 import { nativePushGateway } from '@/device/native/push-gateway'
 import { endSession } from '@/session/session-lifecycle'
 
@@ -10,8 +11,18 @@ import { launchSignedIn, server, services } from './support/app'
 import { waitForMailRow } from './support/mail'
 import { fireWhenShown, pressButton, waitUntilShown } from './support/screen'
 
+/** A mail that arrives before the socket's first event is listed without an alert. */
+async function launchConnected(location?: string) {
+  const onEvent = jest.fn()
+  const unsubscribe = subscribeToLiveEvents(onEvent)
+  const user = await launchSignedIn({ location })
+  await waitFor(() => expect(onEvent).toHaveBeenCalled())
+  unsubscribe()
+  return user
+}
+
 async function receiveNotification() {
-  const user = await launchSignedIn()
+  const user = await launchConnected()
   await waitUntilShown('No mail yet')
   await server.deliverMail({ to: user.homeAddress, subject: 'Lunch', text: 'On Friday?' })
   await waitFor(() => expect(useDeviceState.getState().notifications).toHaveLength(1))
@@ -41,7 +52,7 @@ it('removes notifications at sign-out', async () => {
 })
 
 it('shows no notification once Push notifications is off', async () => {
-  const user = await launchSignedIn({ location: '/notifications' })
+  const user = await launchConnected('/notifications')
   await fireWhenShown(
     () => screen.queryByRole('switch', { name: 'Push notifications', checked: true }),
     'press',

@@ -6,6 +6,7 @@ import { useDeviceState } from '../../dev/stand-ins/device-state'
 import { launchSignedIn, server } from './support/app'
 import { listServerMails, waitForSubjects, writeMail } from './support/composer'
 import { chooseFileAction, storeFile, waitForServerFiles } from './support/drive'
+import { sendWithoutDelay } from './support/outbox'
 import {
   fireWhenShown,
   pressButton,
@@ -185,7 +186,7 @@ it('attaches a file of the drive to a mail', async () => {
   await pressControl('checkbox', /Plan.txt/)
 
   await pressButton('Attach 1 file')
-  await pressButton('Send')
+  await sendWithoutDelay()
 
   await waitForSubjects(recipient, 'inbox', ['Budget'])
   const [{ id = '' } = {}] = await listServerMails(recipient, 'inbox')

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { Dimensions } from 'react-native'
 
 import { deleteNote } from '@/api/generated'
@@ -111,10 +111,9 @@ it('restores a deleted note with Undo', async () => {
   await pressButton(/^Shopping/)
   await pressButton('Delete note')
   await waitUntilShown('No notes yet')
-  const undoButton = screen.getByRole('button', { name: 'Undo' })
   await waitForServerNotes(user, [])
 
-  fireEvent.press(undoButton)
+  await pressButton('Undo')
 
   await screen.findByRole('button', { name: /^Shopping/ })
   await waitForServerNotes(user, [{ body: 'Tea' }])
