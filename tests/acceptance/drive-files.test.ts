@@ -202,3 +202,14 @@ it('downloads a PDF and hands it to the PDF view', async () => {
 
   await waitUntilShown(() => screen.queryByTestId('pdf-view'))
 })
+
+it('keeps an encrypted PDF from the PDF view', async () => {
+  const { user } = await launchDrive()
+  const content = '%PDF-1.7\ntrailer << /Encrypt 5 0 R >>\n%%EOF'
+  await storeFile(user, 'Statement.pdf', { mime: 'application/pdf' }, content)
+
+  await pressButton(/^Statement.pdf/)
+
+  await waitUntilShown('This file couldn’t be shown here.')
+  expect(screen.queryByTestId('pdf-view')).toBeNull()
+})

@@ -6,6 +6,7 @@ import type { ContentSource, DownloadOptions, FileStorage } from '@/device/file-
 import { useServices } from '@/device/services'
 
 import { getLocalCopy } from './file-cache'
+import { isEncryptedPdf } from './pdf-encryption'
 import { decodeTextLines, getViewerKind, MAX_TEXT_BYTES, type ViewableFile } from './viewer-model'
 
 export type FileContent =
@@ -32,6 +33,8 @@ async function loadContent(
     return { kind, source: getAuthorizedSource(file.apiPath) }
   }
   const path = await getLocalCopy(files, getPreviewFile(file), options)
+  // Android's PDF view crashes on a file that needs a password.
+  if (kind === 'pdf' && (await isEncryptedPdf(files, path))) return { kind: 'undecodable' }
   if (kind !== 'text') return { kind, source: { uri: files.getUri(path) } }
   const bytes = await files.readRange(path, 0, MAX_TEXT_BYTES)
   try {
