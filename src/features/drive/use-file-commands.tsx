@@ -38,8 +38,16 @@ export function useFileCommands(
 
   const uploadFrom = (source: PickSource): void =>
     void pickFiles(source).then((picked) => uploadPickedFiles(services.files, picked, location))
-  const openTrash = (): void =>
-    router.push({ pathname: '/drive-trash', params: { groupId: location.groupId } })
+  const newFolderAction = {
+    icon: FolderPlus,
+    label: t('newFolder'),
+    onPress: () => void promptNewFolder(location),
+  }
+  const trashAction = {
+    icon: Trash,
+    label: t('trash.title'),
+    onPress: () => router.push({ pathname: '/drive-trash', params: { groupId: location.groupId } }),
+  }
 
   return {
     sheets: (
@@ -63,16 +71,10 @@ export function useFileCommands(
     ),
     showUploadMenu: () =>
       showActionSheet({ title: t('uploadFrom'), actions: getPickActions(uploadFrom) }),
+    // The header of the user's own drive has a New folder button.
     showFolderMenu: () =>
       showActionSheet({
-        actions: [
-          {
-            icon: FolderPlus,
-            label: t('newFolder'),
-            onPress: () => void promptNewFolder(location),
-          },
-          { icon: Trash, label: t('trash.title'), onPress: openTrash },
-        ],
+        actions: location.groupId ? [newFolderAction, trashAction] : [trashAction],
       }),
     showFileMenu: (file) =>
       showFileMenu(file, {
