@@ -8,6 +8,7 @@ import { floatingShadow, radius, spacing } from '@/theme/tokens'
 import { createThemedStyles } from '@/theme/use-theme'
 
 import { Button } from './button'
+import { LIST_PANE_WIDTH, useIsWide } from './split-view'
 import { Text } from './text'
 import { hideToast, type ToastOptions } from './toast-store'
 
@@ -23,6 +24,7 @@ export function Toast({ toast, placement = 'bottom' }: ToastProps): ReactElement
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const { message, action } = toast
+  const isWide = useIsWide()
   const isAtTop = placement === 'top'
   const edgeStyle = isAtTop
     ? { top: insets.top + spacing.sm }
@@ -44,7 +46,7 @@ export function Toast({ toast, placement = 'bottom' }: ToastProps): ReactElement
       <KeyboardStickyView
         enabled={!isAtTop}
         offset={{ opened: insets.bottom }}
-        style={styles.column}
+        style={isWide && !isAtTop ? styles.listColumn : styles.column}
       >
         <Animated.View
           entering={(isAtTop ? FadeInUp : FadeInDown).duration(180)}
@@ -72,6 +74,8 @@ const useStyles = createThemedStyles((colors) => ({
     right: spacing.lg,
   },
   column: { maxWidth: 480, width: '100%' },
+  // Over the list pane, so that it leaves the detail pane's footer uncovered.
+  listColumn: { alignSelf: 'flex-start', width: LIST_PANE_WIDTH - 2 * spacing.lg },
   toast: {
     alignItems: 'center',
     backgroundColor: colors.textPrimary,

@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import type { AiTone } from '@/api/generated'
 import { PressableScale } from '@/components/ui/pressable-scale'
 import { Text } from '@/components/ui/text'
-import { radius } from '@/theme/tokens'
+import { radius, reducedMaxFontScale } from '@/theme/tokens'
 import { createThemedStyles } from '@/theme/use-theme'
 
 import { tones } from './ai-model'
@@ -31,6 +31,7 @@ export function ToneSelector({ value, onChange }: ToneSelectorProps): ReactEleme
         >
           <Text
             color={tone === value ? 'textPrimary' : 'textSecondary'}
+            maxFontSizeMultiplier={reducedMaxFontScale}
             variant="secondary"
             weight="medium"
           >

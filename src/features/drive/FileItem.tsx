@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/text'
 import type { ContentSource } from '@/device/file-storage'
 import { formatPhoneNumber } from '@/lib/phone-number'
 import { useFormatters } from '@/lib/use-formatters'
-import { getTint, radius, spacing } from '@/theme/tokens'
+import { getTint, radius, reducedMaxFontScale, spacing } from '@/theme/tokens'
 import { createThemedStyles } from '@/theme/use-theme'
 
 import { getFileLabel } from './drive-model'
@@ -107,6 +107,7 @@ export function FileTile(props: FileItemProps): ReactElement {
       <Pressable {...getPressableProps(props)} style={({ pressed }) => pressed && styles.dimmed}>
         <FileThumbnail file={file} source={thumbnail} variant="tile" />
         <HighlightedText
+          maxFontSizeMultiplier={reducedMaxFontScale}
           numberOfLines={1}
           query={query}
           style={styles.tileName}
@@ -114,7 +115,13 @@ export function FileTile(props: FileItemProps): ReactElement {
           variant="caption"
           weight="medium"
         />
-        <Text color="textTertiary" numberOfLines={1} style={styles.tileSize} variant="caption">
+        <Text
+          color="textTertiary"
+          maxFontSizeMultiplier={reducedMaxFontScale}
+          numberOfLines={1}
+          style={styles.tileSize}
+          variant="caption"
+        >
           {size}
         </Text>
         {isSelected !== undefined && (

@@ -74,11 +74,18 @@ const styles = StyleSheet.create({
   usage: { gap: spacing.sm },
   heading: {
     alignItems: 'center',
+    columnGap: spacing.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
   legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
-  legendItem: { alignItems: 'center', flexDirection: 'row', gap: 6, minWidth: '50%' },
+  legendItem: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 6,
+    minWidth: '50%',
+    paddingRight: spacing.md,
+  },
   dot: { borderRadius: radius.full, height: 8, width: 8 },
 })

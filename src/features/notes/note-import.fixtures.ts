@@ -3,6 +3,8 @@ import { defineFixtures, noop } from '@/lib/fixtures'
 
 import { ImportView, type ImportViewProps } from './ImportView'
 
+type ScanErrorCode = 'noTextFound' | 'unsupportedImage' | 'imageTooLarge' | 'scanUnavailable'
+
 const props: ImportViewProps = {
   kind: 'image',
   title: 'Scan, 10 Jan 14:05',
@@ -14,24 +16,16 @@ const props: ImportViewProps = {
   onRetry: noop,
 }
 
+function createFailure(code: ScanErrorCode, canRetry = false): ImportViewProps {
+  return { ...props, failure: { message: i18n.t(`notes:errors.${code}`), canRetry } }
+}
+
 export const fixtures = defineFixtures(ImportView, {
   uploadingAudio: { ...props, kind: 'audio', title: 'Interview', uploadedFraction: 0.4 },
   scanning: props,
   offline: { ...props, uploadedFraction: 0, isOnline: false },
-  noTextFound: {
-    ...props,
-    failure: { message: i18n.t('notes:errors.noTextFound'), canRetry: false },
-  },
-  unsupportedImage: {
-    ...props,
-    failure: { message: i18n.t('notes:errors.unsupportedImage'), canRetry: false },
-  },
-  imageTooLarge: {
-    ...props,
-    failure: { message: i18n.t('notes:errors.imageTooLarge'), canRetry: false },
-  },
-  scanUnavailable: {
-    ...props,
-    failure: { message: i18n.t('notes:errors.scanUnavailable'), canRetry: true },
-  },
+  noTextFound: createFailure('noTextFound'),
+  unsupportedImage: createFailure('unsupportedImage'),
+  imageTooLarge: createFailure('imageTooLarge'),
+  scanUnavailable: createFailure('scanUnavailable', true),
 })

@@ -219,5 +219,5 @@ const styles = StyleSheet.create({
     maxWidth: 480,
     width: '100%',
   },
-  reply: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  reply: { flexGrow: 1, flexShrink: 1 },
 })

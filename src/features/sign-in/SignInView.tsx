@@ -37,7 +37,7 @@ export function SignInView(props: SignInViewProps): ReactElement {
   // On a tablet the bottom edge is too far from the field.
   const isWide = useIsWide()
   const submitControls = (
-    <View style={columnStyles.footer}>
+    <View style={[columnStyles.footer, isWide && styles.wideControls]}>
       <Button isLoading={isSubmitting} label={t('oneTap')} onPress={onSubmit} />
       <Text
         align="center"
@@ -98,7 +98,12 @@ function PhoneField(props: SignInViewProps): ReactElement {
       {!!homeAddress && (
         <View style={styles.address}>
           <Icon color="textTertiary" icon={AtSign} size={14} />
-          <Text color="textTertiary" style={styles.addressText} variant="mono">
+          <Text
+            color="textTertiary"
+            maxFontSizeMultiplier={MAX_DIGIT_SCALE}
+            style={styles.addressText}
+            variant="mono"
+          >
             {homeAddress}
           </Text>
         </View>
@@ -111,6 +116,7 @@ const styles = StyleSheet.create({
   // The space shrinks on a small screen, so that the field stays visible.
   topSpace: { flexGrow: 1, maxHeight: 72, minHeight: spacing.lg },
   wideTopSpace: { height: '16%' },
+  wideControls: { marginTop: spacing.lg },
   phoneField: { gap: spacing.md },
   digits: { fontFamily: fontFamilies.mono, fontSize: 18 },
   input: { minHeight: 54 },
