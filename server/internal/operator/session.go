@@ -48,7 +48,11 @@ func (s *Service) SignIn(ctx context.Context, name, password string, clientIP ne
 		return "", err
 	}
 	login, err := gorm.G[operator](s.DB).Where("name = ?", name).Take(ctx)
-	if err != nil && !errors.Is(err, gorm.ErrRecordNotFound) {
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		// Hashing takes as long as a comparison, so the response time does not show which names exist.
+		_, _ = bcrypt.GenerateFromPassword([]byte(name), bcrypt.DefaultCost)
+		return "", errWrongLogin
+	} else if err != nil {
 		return "", err
 	}
 	if bcrypt.CompareHashAndPassword(login.PasswordHash, []byte(strings.TrimSpace(password))) != nil {
