@@ -93,6 +93,11 @@ func (s *Store) replaceObject(ctx context.Context, oldID uuid.UUID) error {
 		if retired.Error != nil || retired.RowsAffected == 0 {
 			return retired.Error
 		}
-		return tx.Exec("UPDATE blob_objects SET delete_at = NULL WHERE id = @new", arguments).Error
+		// After its deadline the collector may have deleted the copy.
+		confirmed := tx.Exec("UPDATE blob_objects SET delete_at = NULL WHERE id = ? AND delete_at > ?", newID, s.clock.Now())
+		if confirmed.Error == nil && confirmed.RowsAffected == 0 {
+			return fmt.Errorf("copy %s expired before it was confirmed", newID)
+		}
+		return confirmed.Error
 	})
 }

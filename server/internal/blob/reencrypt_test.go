@@ -2,11 +2,13 @@ package blob_test
 
 import (
 	"io"
+	"strings"
 	"testing"
 
 	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"dialpost.example/server/internal/blob"
 	"dialpost.example/server/internal/encryption"
@@ -82,4 +84,21 @@ func TestReencryptionSkipsTheRowOfAFailedWrite(t *testing.T) {
 	f.setKeys(rotatedKeys)
 
 	assert.NoError(t, f.store.ReencryptObjects(t.Context()))
+}
+
+func TestReencryptionKeepsAnObjectWhoseCopyWasCollected(t *testing.T) {
+	f := newFixture(t)
+	id := f.putReferenced([]byte("old"))
+	f.setKeys(rotatedKeys)
+	require.NoError(t, f.DB.Callback().Raw().After("gorm:raw").Register("collect_copy", func(db *gorm.DB) {
+		if strings.Contains(db.Statement.SQL.String(), "INSERT INTO blob_objects") {
+			f.Clock.Advance(blob.GracePeriod)
+			assert.NoError(t, f.store.Collect(t.Context()))
+		}
+	}))
+
+	err := f.store.ReencryptObjects(t.Context())
+
+	assert.ErrorContains(t, err, "expired")
+	f.requireContent([]byte("old"), id)
 }
