@@ -31,6 +31,12 @@ type TimeKey struct {
 	ID   uuid.UUID `json:"i"`
 }
 
+// MarshalJSON writes Time in UTC. RFC 3339 drops the seconds of an offset, which most zones had before 1900.
+func (k TimeKey) MarshalJSON() ([]byte, error) {
+	type plainKey TimeKey
+	return json.Marshal(plainKey{Time: k.Time.UTC(), ID: k.ID})
+}
+
 // NewPage builds a page from a query that asked for limit+1 rows. getKey returns a row's sort key.
 func NewPage[Item, Key any](rows []Item, limit int, getKey func(Item) Key) (Page[Item], error) {
 	if len(rows) <= limit {
