@@ -5,6 +5,7 @@ package export
 import (
 	"archive/zip"
 	"context"
+	"errors"
 	"fmt"
 	"io"
 	"time"
@@ -55,10 +56,15 @@ func forEachRow[Row any](query *gorm.DB, visit func(Row) error) error {
 	var rows []Row
 	return query.FindInBatches(&rows, batchSize, func(*gorm.DB, int) error {
 		for _, row := range rows {
-			if err := visit(row); err != nil && !apperror.HasKind(err, apperror.NotFound) {
+			if err := visit(row); err != nil && !isNotFound(err) {
 				return err
 			}
 		}
 		return nil
 	}).Error
+}
+
+// isNotFound also covers the blob store's error for a blob that was collected.
+func isNotFound(err error) bool {
+	return apperror.HasKind(err, apperror.NotFound) || errors.Is(err, gorm.ErrRecordNotFound)
 }

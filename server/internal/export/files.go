@@ -31,15 +31,15 @@ func (s *Service) addFolder(ctx context.Context, archive *zip.Writer, containerI
 }
 
 func (s *Service) addFile(ctx context.Context, archive *zip.Writer, file drive.File, path string) error {
-	entry, err := createEntry(archive, path, zip.Store, file.CapturedAt)
-	if err != nil {
-		return err
-	}
 	content, err := s.Blobs.Open(ctx, *file.BlobID)
 	if err != nil {
 		return err
 	}
 	defer content.Close()
+	entry, err := createEntry(archive, path, zip.Store, file.CapturedAt)
+	if err != nil {
+		return err
+	}
 	_, err = io.Copy(entry, content)
 	return err
 }
