@@ -32,12 +32,14 @@ func (p *keyVersionProbe) Unwrap(stanzas []*age.Stanza) (fileKey []byte, err err
 	return nil, age.ErrIncorrectIdentity
 }
 
-// readKeyVersion returns the version of the key that an object needs, or 0 if the object is missing. A
-// row precedes its object, and outlives a write that failed.
+// missingObjectVersion is the version of no key. A row precedes its object, and outlives a write that failed.
+const missingObjectVersion = 0
+
+// readKeyVersion returns the version of the key that an object needs, or missingObjectVersion.
 func (b *bucket) readKeyVersion(ctx context.Context, id uuid.UUID) (byte, error) {
 	output, err := b.client.GetObject(ctx, &s3.GetObjectInput{Bucket: b.name, Key: aws.String(id.String()), Range: aws.String(headerRange)})
 	if _, isMissing := errors.AsType[*types.NoSuchKey](err); isMissing {
-		return 0, nil
+		return missingObjectVersion, nil
 	} else if err != nil {
 		return 0, fmt.Errorf("get header of object %s: %w", id, err)
 	}

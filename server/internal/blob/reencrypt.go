@@ -18,11 +18,14 @@ import (
 const keyScanBatchSize = 500
 
 // CountOutdatedObjects returns a count of the stored parts for each key version that is not the current
-// one. It reads the header of every object.
+// one. It reads the header of every object, and fails if one that is in use is missing.
 func (s *Store) CountOutdatedObjects(ctx context.Context) ([]encryption.OutdatedCount, error) {
 	var mutex sync.Mutex
 	countByVersion := map[byte]int{}
-	err := s.visitOutdatedObjects(ctx, func(_ context.Context, _ uuid.UUID, keyVersion byte) error {
+	err := s.visitOutdatedObjects(ctx, func(ctx context.Context, objectID uuid.UUID, keyVersion byte) error {
+		if keyVersion == missingObjectVersion {
+			return s.requireUnused(ctx, objectID)
+		}
 		mutex.Lock()
 		defer mutex.Unlock()
 		countByVersion[keyVersion]++
@@ -35,10 +38,24 @@ func (s *Store) CountOutdatedObjects(ctx context.Context) ([]encryption.Outdated
 	return counts, err
 }
 
+// requireUnused keeps a check against the wrong bucket from passing.
+func (s *Store) requireUnused(ctx context.Context, objectID uuid.UUID) error {
+	used := s.db.WithContext(ctx).Exec(`
+		SELECT FROM blob_objects JOIN blobs ON blobs.id = blob_id
+		WHERE blob_objects.id = ? AND delete_at IS NULL AND check_at IS NULL`, objectID)
+	if used.RowsAffected > 0 {
+		return fmt.Errorf("object %s is in use, but missing from bucket %s", objectID, *s.bucket.name)
+	}
+	return used.Error
+}
+
 // ReencryptObjects replaces each stored part that needs an old key with a new object, while instances
 // run. Objects never change, so the old one remains for GracePeriod, for open readers and for backups.
 func (s *Store) ReencryptObjects(ctx context.Context) error {
-	return s.visitOutdatedObjects(ctx, func(ctx context.Context, objectID uuid.UUID, _ byte) error {
+	return s.visitOutdatedObjects(ctx, func(ctx context.Context, objectID uuid.UUID, keyVersion byte) error {
+		if keyVersion == missingObjectVersion {
+			return nil
+		}
 		if err := s.replaceObject(ctx, objectID); err != nil {
 			return fmt.Errorf("re-encrypt object %s: %w", objectID, err)
 		}
@@ -46,7 +63,7 @@ func (s *Store) ReencryptObjects(ctx context.Context) error {
 	})
 }
 
-// visitOutdatedObjects calls visit, concurrently, for the stored parts that need a key other than the current one.
+// visitOutdatedObjects calls visit, concurrently, for the stored parts that are missing or need a key other than the current one.
 func (s *Store) visitOutdatedObjects(ctx context.Context, visit func(ctx context.Context, objectID uuid.UUID, keyVersion byte) error) error {
 	var objects []objectRow
 	return s.db.WithContext(ctx).Select("id").Where("delete_at IS NULL").FindInBatches(&objects, keyScanBatchSize, func(*gorm.DB, int) error {
@@ -55,7 +72,7 @@ func (s *Store) visitOutdatedObjects(ctx context.Context, visit func(ctx context
 		for _, object := range objects {
 			group.Go(func() error {
 				version, err := s.bucket.readKeyVersion(ctx, object.ID)
-				if err != nil || version == 0 || version == s.bucket.keyring.GetCurrentVersion() {
+				if err != nil || version == s.bucket.keyring.GetCurrentVersion() {
 					return err
 				}
 				return visit(ctx, object.ID, version)

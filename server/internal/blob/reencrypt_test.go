@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"github.com/aws/aws-sdk-go-v2/service/s3"
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
@@ -24,6 +25,12 @@ func (f *fixture) setKeys(text string) {
 	var keyring encryption.Keyring
 	require.NoError(f.t, keyring.UnmarshalText([]byte(text)))
 	f.store = blob.NewStore(f.DB, &keyring, f.Clock, f.config)
+}
+
+func (f *fixture) deleteObject(blobID uuid.UUID) {
+	input := &s3.DeleteObjectInput{Bucket: &f.config.Bucket, Key: f.getObjectKey(blobID)}
+	_, err := blob.NewClient(f.config).DeleteObject(f.t.Context(), input)
+	require.NoError(f.t, err)
 }
 
 func TestOnlyObjectsUnderAnOldKeyAreOutdated(t *testing.T) {
@@ -78,12 +85,20 @@ func TestReplacedObjectIsCollected(t *testing.T) {
 
 func TestReencryptionSkipsTheRowOfAFailedWrite(t *testing.T) {
 	f := newFixture(t)
-	key := f.getObjectKey(f.putReferenced([]byte("old")))
-	_, err := blob.NewClient(f.config).DeleteObject(t.Context(), &s3.DeleteObjectInput{Bucket: &f.config.Bucket, Key: key})
-	require.NoError(t, err)
+	f.deleteObject(f.putReferenced([]byte("old")))
 	f.setKeys(rotatedKeys)
 
 	assert.NoError(t, f.store.ReencryptObjects(t.Context()))
+}
+
+func TestKeyCheckFailsWhenAnObjectInUseIsMissing(t *testing.T) {
+	f := newFixture(t)
+	f.deleteObject(f.putReferenced([]byte("old")))
+	f.collectAll()
+
+	_, err := f.store.CountOutdatedObjects(t.Context())
+
+	assert.ErrorContains(t, err, "is in use, but missing")
 }
 
 func TestReencryptionKeepsAnObjectWhoseCopyWasCollected(t *testing.T) {
