@@ -26,7 +26,9 @@ func (s *Service) addMail(ctx context.Context, userID uuid.UUID, archive *zip.Wr
 	directoryNames := nameSet{}
 	for _, account := range accounts {
 		folders, err := s.Mails.ListFolders(ctx, userID, account.ID)
-		if err != nil {
+		if isNotFound(err) {
+			continue // The account was removed during the export.
+		} else if err != nil {
 			return err
 		}
 		directoryName, fileNames := directoryNames.reserve(account.Address), nameSet{}
