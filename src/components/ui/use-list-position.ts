@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list'
-import { type RefObject, useEffect, useRef, useState } from 'react'
+import { type RefObject, useInsertionEffect, useRef, useState } from 'react'
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
 
 const TOP_THRESHOLD = 32
@@ -14,12 +14,13 @@ interface ListPositionProps<Item> {
   ref: RefObject<FlashListRef<Item> | null>
   data: readonly Item[]
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void
+  onLoad: () => void
   onCommitLayoutEffect: () => void
 }
 
 /**
  * Returns FlashList props that hold the visible rows still when rows before them come or go,
- * except at the very top of the list, where new rows scroll into view.
+ * except at the very top of the list, where new rows push the others down.
  */
 export function useListPosition<Item>({
   items,
@@ -31,11 +32,12 @@ export function useListPosition<Item>({
   const firstKey = items[0] === undefined ? undefined : getKey(items[0])
 
   const previous = useRef({ firstKey, hasEarlierRows })
-  useEffect(() => {
+  // FlashList corrects its offset in a layout effect, except in a render that is prepared for a layout
+  // animation. Only an insertion effect runs before that layout effect.
+  useInsertionEffect(() => {
     const hasNewFirstRow =
       firstKey !== previous.current.firstKey && !previous.current.hasEarlierRows
-    if (hasNewFirstRow && isAtTop.current)
-      ref.current?.scrollToOffset({ animated: true, offset: 0 })
+    if (hasNewFirstRow && isAtTop.current) ref.current?.prepareForLayoutAnimationRender()
     previous.current = { firstKey, hasEarlierRows }
   }, [firstKey, hasEarlierRows])
 
@@ -50,6 +52,10 @@ export function useListPosition<Item>({
     data: isSwap ? items.slice(0, -1) : items,
     onScroll: ({ nativeEvent }) => {
       isAtTop.current = nativeEvent.contentOffset.y <= TOP_THRESHOLD
+    },
+    // A FlashList that mounts again, as after an empty search, starts at the top without a scroll event.
+    onLoad: () => {
+      isAtTop.current = true
     },
     onCommitLayoutEffect: () => {
       if (firstKey !== laidOut.firstKey || items.length !== laidOut.rowCount)
