@@ -1,4 +1,5 @@
 import '../preview/chinese-fonts.css'
+import '../preview/text-areas.css'
 
 import { type ReactElement, useSyncExternalStore } from 'react'
 import { StyleSheet, View } from 'react-native'

@@ -46,6 +46,17 @@ function refuseScans(status: number, code: string) {
     )
 }
 
+function refuseListRequests() {
+  const fetchFromNetwork = globalThis.fetch
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(async (request, init) =>
+      (request as Request).url.endsWith('/notes')
+        ? new Response('Bad Gateway', { status: 502 })
+        : fetchFromNetwork(request, init),
+    )
+}
+
 it('saves a new note while the user types', async () => {
   const user = await launchSignedIn({ location: '/notes' })
   await pressButton('New note')
@@ -56,6 +67,27 @@ it('saves a new note while the user types', async () => {
 
   await waitForServerNotes(user, [{ title: '周末', body: 'Buy tea and paper' }])
   await waitUntilShown(/Saved$/)
+})
+
+it('replaces a line break in a pasted title with a space', async () => {
+  await launchWithNote()
+  await pressButton(/^Shopping/)
+
+  await typeText('Title', 'Shopping\nSaturday')
+
+  await waitForFieldValue('Title', 'Shopping Saturday')
+})
+
+it('lists a saved note although the refetch of the list fails', async () => {
+  await launchWithNote()
+  refuseListRequests()
+  await pressButton('New note')
+  await typeText('Title', 'Lease')
+  await waitUntilShown(/Saved$/)
+
+  await pressButton('Back')
+
+  await waitUntilShown('Lease')
 })
 
 it('shows an edit from another device in the open note', async () => {

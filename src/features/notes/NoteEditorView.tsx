@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/text'
 import { TextInput } from '@/components/ui/text-input'
 import { AudioControls } from '@/features/viewer/AudioControls'
 import { useFormatters } from '@/lib/use-formatters'
-import { spacing } from '@/theme/tokens'
+import { minTouchSize, spacing, typography } from '@/theme/tokens'
 
 import { MinutesPane } from './MinutesPane'
 import { isOnServer, MAX_BODY_LENGTH, MAX_TITLE_LENGTH, type NoteText } from './note-model'
@@ -53,9 +53,12 @@ function NoteHeading(props: NoteEditorViewProps): ReactElement {
       <TextInput
         aria-label={t('titleLabel')}
         maxLength={MAX_TITLE_LENGTH}
-        onChangeText={(title) => onChangeText({ title })}
+        multiline
+        onChangeText={(title) => onChangeText({ title: title.replace(/[\r\n]+/g, ' ') })}
         placeholder={t('titleLabel')}
+        returnKeyType="done"
         style={styles.title}
+        submitBehavior="blurAndSubmit"
         value={note.title}
         variant="title"
       />
@@ -117,7 +120,12 @@ export function NoteEditorView(props: NoteEditorViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  title: { minHeight: 44 },
+  // A title of more than three lines scrolls, so that the body stays visible above the keyboard.
+  title: {
+    maxHeight: 3 * typography.title.lineHeight + 2 * spacing.sm,
+    minHeight: minTouchSize,
+    paddingVertical: spacing.sm,
+  },
   body: {
     flex: 1,
     paddingBottom: spacing.lg,

@@ -10,7 +10,7 @@ import { createUserStore } from '@/storage/user-store'
 
 import { updateLocalRecording } from './local-recordings'
 import { createBlankNote, type NoteText } from './note-model'
-import { getCachedNote, setCachedNote } from './note-queries'
+import { getCachedNote, setCachedListItem, setCachedNote } from './note-queries'
 
 /** Text that the server has not confirmed. While it exists, it hides the server's text. */
 export interface NoteDraft extends NoteText {
@@ -53,8 +53,10 @@ export async function syncDraft(id: string, draft: NoteDraft, signal: AbortSigna
   const isConflict = saved.id !== id
   const origin = isConflict && { conflictOfId: id }
   const note = getCachedNote(saved.id) ?? createBlankNote(saved.id)
-  setCachedNote({ ...note, ...saved, ...origin, title, body })
-  // The list must have the note before the draft stops standing in for it.
+  const savedNote = { ...note, ...saved, ...origin, title, body }
+  setCachedNote(savedNote)
+  // The list must have the note before the draft is removed, and the refetch may fail or be skipped.
+  setCachedListItem(savedNote)
   await invalidateTopic('notes')
 
   const latestDraft = useNoteDrafts.getState()[id]

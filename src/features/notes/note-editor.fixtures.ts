@@ -57,6 +57,13 @@ const summary =
 export const fixtures = defineFixtures(NoteEditorView, {
   text: textProps,
   blank: { ...textProps, note: createBlankNote('note-2'), onShare: undefined },
+  longTitle: {
+    ...textProps,
+    note: {
+      ...sampleTextNote,
+      title: 'Questions for the landlord before we renew the lease in March',
+    },
+  },
   offline: { ...textProps, isOnline: false, hasUnsyncedText: true },
   conflict: { ...textProps, note: { ...sampleTextNote, conflictOfId: 'note-3' } },
   playing: playingNoteProps,

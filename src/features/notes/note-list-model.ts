@@ -1,4 +1,4 @@
-import type { Note } from '@/api/generated'
+import type { Note, NotePage } from '@/api/generated'
 
 import type { NoteSummary } from './note-model'
 
@@ -9,6 +9,20 @@ export type SummaryOverride = Pick<NoteSummary, 'id' | 'updatedAt'> & Partial<No
 
 export function createSnippet(body: string): string {
   return body.trim().slice(0, SNIPPET_LENGTH).replace(/\s+/g, ' ')
+}
+
+/** Moves the row of `note` to the start of `pages`, or adds it there. */
+export function putListItem(pages: NotePage[], note: Note): NotePage[] {
+  const { id, title, body, conflictOfId, createdAt, updatedAt } = note
+  const previousItem = pages.flatMap(({ items }) => items).find((item) => item.id === id)
+  // The snippet of a recording without a body is from its transcript.
+  const keptSnippet = previousItem?.recording ? previousItem.snippet : ''
+  const snippet = createSnippet(body) || keptSnippet
+  const newItem = { conflictOfId, createdAt, ...previousItem, id, title, snippet, updatedAt }
+  return pages.map((page, index) => {
+    const otherItems = page.items.filter((item) => item.id !== id)
+    return { ...page, items: index === 0 ? [newItem, ...otherItems] : otherItems }
+  })
 }
 
 /** Applies `overrides` in order, adds the notes that the server lacks, and sorts by latest change. */

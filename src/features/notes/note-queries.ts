@@ -1,14 +1,22 @@
-import { keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query'
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryKey,
+  useInfiniteQuery,
+} from '@tanstack/react-query'
 
-import type { Note, NoteListItem } from '@/api/generated'
+import type { Note, NoteListItem, NotePage } from '@/api/generated'
 import {
   getNoteQueryKey,
   listNotesInfiniteOptions,
+  listNotesInfiniteQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen'
 import { cursorPagination, joinPages } from '@/api/pagination'
 import { queryClient } from '@/api/query-client'
 import { useIsUnreachable } from '@/api/use-is-unreachable'
 import { getListState, type ListState } from '@/lib/list-state'
+
+import { putListItem } from './note-list-model'
 
 interface NoteItems {
   items: NoteListItem[] | undefined
@@ -45,4 +53,12 @@ export function getCachedNote(id: string): Note | undefined {
 export function setCachedNote(note: Note): void {
   void queryClient.cancelQueries({ queryKey: getNoteKey(note.id) })
   queryClient.setQueryData(getNoteKey(note.id), note)
+}
+
+/** Shows `note` in the cached list of all notes, whether or not the next refetch succeeds. */
+export function setCachedListItem(note: Note): void {
+  queryClient.setQueryData<InfiniteData<NotePage>>(
+    listNotesInfiniteQueryKey({ query: {} }),
+    (data) => data && { ...data, pages: putListItem(data.pages, note) },
+  )
 }
