@@ -1,11 +1,13 @@
 import './preview/chinese-fonts.css'
+import './preview/text-areas.css'
 
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { DialpostApp } from '@/root/DialpostApp'
+import { createThemedStyles } from '@/theme/use-theme'
 
-import { DevicePanel } from './preview/DevicePanel'
+import { DevicePanel, HANDLE_HEIGHT } from './preview/DevicePanel'
 import { fillSamplePhone } from './preview/sample-phone'
 import { serverUrls } from './preview/server-urls'
 import { previewServices } from './preview/services'
@@ -16,11 +18,22 @@ insertTestSim()
 fillSamplePhone()
 
 export default function PreviewApp(): ReactElement {
+  const styles = useStyles()
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View style={styles.window}>
       <DialpostApp apiUrl={serverUrls.apiUrl} services={previewServices} />
       <DevicePanel />
       <TextMessageBanner />
     </View>
   )
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  // The handle takes the position of a phone's status bar, clear of the screens' titles.
+  window: {
+    backgroundColor: colors.chrome,
+    inset: 0,
+    paddingTop: HANDLE_HEIGHT,
+    position: 'absolute',
+  },
+}))

@@ -14,6 +14,8 @@ import { type PermissionName, setPermission, useDeviceState } from '../stand-ins
 import { getFloatingCardStyle } from './floating-card-style'
 import { shareSampleFile, takeSamplePhoto } from './sample-phone'
 
+export const HANDLE_HEIGHT = 16
+
 /** A handle at the top edge that opens the settings of the simulated phone. */
 export function DevicePanel(): ReactElement {
   const styles = useStyles()
@@ -119,8 +121,9 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.fill,
     borderBottomLeftRadius: radius.sm,
     borderBottomRightRadius: radius.sm,
+    height: HANDLE_HEIGHT,
+    justifyContent: 'center',
     paddingHorizontal: spacing.lg,
-    paddingVertical: 2,
     position: 'absolute',
     top: 0,
   },
