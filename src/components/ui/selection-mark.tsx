@@ -2,20 +2,33 @@ import Check from 'lucide-react-native/icons/check'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { radius } from '@/theme/tokens'
+import { palettes, radius } from '@/theme/tokens'
 import { createThemedStyles } from '@/theme/use-theme'
 
 import { Icon } from './icon'
 
 interface SelectionMarkProps {
   isSelected: boolean
+  /** Uses colours that show on any picture, in both themes. */
+  isOverImage?: boolean
   size?: number
 }
 
-export function SelectionMark({ isSelected, size = 24 }: SelectionMarkProps): ReactElement {
+export function SelectionMark({
+  isSelected,
+  isOverImage,
+  size = 24,
+}: SelectionMarkProps): ReactElement {
   const styles = useStyles()
   return (
-    <View style={[styles.mark, isSelected && styles.selected, { height: size, width: size }]}>
+    <View
+      style={[
+        styles.mark,
+        isOverImage && styles.overImage,
+        isSelected && styles.selected,
+        { height: size, width: size },
+      ]}
+    >
       {isSelected && <Icon color="onPrimary" icon={Check} size={size * 0.6} strokeWidth={2.5} />}
     </View>
   )
@@ -29,5 +42,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1.5,
     justifyContent: 'center',
   },
+  overImage: { backgroundColor: palettes.light.scrim, borderColor: palettes.light.surface },
   selected: { backgroundColor: colors.textPrimary, borderColor: colors.textPrimary },
 }))

@@ -29,13 +29,23 @@ export interface FreeUpProgressViewProps {
 function Progress({ checkedCount, totalCount }: FreeUpProgressViewProps): ReactElement {
   const { t } = useTranslation('backup')
   return (
-    <Card isPadded style={styles.card}>
-      <IconTile color="accentDrive" icon={ShieldCheck} size={44} />
-      <Text variant="title">{t('freeUp.checking')}</Text>
-      <Text color="textSecondary" variant="secondary">
-        {t('freeUp.checkingMessage')}
-      </Text>
-      <JobProgress doneCount={checkedCount} label={t('freeUp.checking')} totalCount={totalCount} />
+    <Card style={styles.card}>
+      <IconTile color="accentDrive" icon={ShieldCheck} size={64} />
+      <View style={styles.texts}>
+        <Text align="center" role="heading" variant="title">
+          {t('freeUp.checking')}
+        </Text>
+        <Text align="center" color="textSecondary" variant="secondary">
+          {t('freeUp.checkingMessage')}
+        </Text>
+      </View>
+      <View style={styles.progress}>
+        <JobProgress
+          doneCount={checkedCount}
+          label={t('freeUp.checking')}
+          totalCount={totalCount}
+        />
+      </View>
     </Card>
   )
 }
@@ -53,13 +63,13 @@ function Outcome({
   const hasRemoved = removedCount > 0
   return (
     <>
-      <Card style={styles.outcome}>
+      <Card style={styles.card}>
         <IconTile
           color={hasRemoved ? 'accentDrive' : 'textSecondary'}
           icon={hasRemoved ? CircleCheck : ShieldCheck}
           size={64}
         />
-        <View style={styles.outcomeTexts}>
+        <View style={styles.texts}>
           <Text align="center" role="heading" variant={hasRemoved ? 'largeTitle' : 'title'}>
             {hasRemoved
               ? t('freeUp.removedTitle', { size: formatSize(freedBytes) })
@@ -99,8 +109,7 @@ export function FreeUpProgressView(props: FreeUpProgressViewProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  outcome: {
+  card: {
     alignItems: 'center',
     flexGrow: 1,
     gap: spacing.lg,
@@ -108,5 +117,6 @@ const styles = StyleSheet.create({
     minHeight: 260,
     padding: spacing.xxl,
   },
-  outcomeTexts: { gap: spacing.xs },
+  texts: { gap: spacing.xs },
+  progress: { maxWidth: 360, width: '100%' },
 })

@@ -29,14 +29,14 @@ export interface FreeUpViewProps {
   onBack: () => void
 }
 
-/** Explains the backed-up items that are not offered for removal. It is empty without any. */
-function useRemainingItemsNote({ partialCount, cloudOnlyCount }: FreeUpViewProps): string {
+/** Explains the backed-up items that are not offered for removal. */
+function useRemainingItemNotes({ partialCount, cloudOnlyCount }: FreeUpViewProps): string[] {
   const { t } = useTranslation('backup')
   const sentences = [
     partialCount > 0 && t('freeUp.partialCount', { count: partialCount }),
     cloudOnlyCount > 0 && t('freeUp.cloudOnlyCount', { count: cloudOnlyCount }),
   ]
-  return sentences.filter(Boolean).join('\n')
+  return sentences.filter((sentence) => sentence !== false)
 }
 
 function Summary(props: FreeUpViewProps): ReactElement {
@@ -44,16 +44,22 @@ function Summary(props: FreeUpViewProps): ReactElement {
   const { t } = useTranslation('backup')
   const { formatSize } = useFormatters()
   const styles = useStyles()
-  const remainingItemsNote = useRemainingItemsNote(props)
-  const notes = [t('freeUp.check'), isApplePhotos && t('freeUp.livePhotos'), remainingItemsNote]
+  const remainingItemNotes = useRemainingItemNotes(props)
+  const notes = [
+    t('freeUp.check'),
+    ...(isApplePhotos ? [t('freeUp.livePhotos')] : []),
+    ...remainingItemNotes,
+  ]
   return (
     <View style={styles.summary}>
       <Text variant="largeTitle">{formatSize(sumSizes(assets))}</Text>
       <Text>{t('freeUp.summary', { count: assets.length })}</Text>
       {isApplePhotos && <Banner message={t('freeUp.iCloud')} />}
-      <Text color="textTertiary" variant="caption">
-        {notes.filter(Boolean).join('\n')}
-      </Text>
+      {notes.map((note) => (
+        <Text color="textTertiary" key={note} variant="caption">
+          {note}
+        </Text>
+      ))}
     </View>
   )
 }
@@ -64,7 +70,7 @@ export function FreeUpView(props: FreeUpViewProps): ReactElement {
   const { t } = useTranslation(['backup', 'common'])
   const { formatSize } = useFormatters()
   const styles = useStyles()
-  const remainingItemsNote = useRemainingItemsNote(props)
+  const remainingItemNotes = useRemainingItemNotes(props)
   const label = t('freeUp.action', { size: formatSize(sumSizes(assets)) })
   return (
     <Screen
@@ -79,7 +85,7 @@ export function FreeUpView(props: FreeUpViewProps): ReactElement {
           <EmptyState
             action={{ label: t('common:done'), onPress: props.onBack }}
             icon={Smartphone}
-            message={remainingItemsNote || t('freeUp.emptyMessage')}
+            message={remainingItemNotes.join('\n') || t('freeUp.emptyMessage')}
             title={t('freeUp.emptyTitle')}
           />
         }

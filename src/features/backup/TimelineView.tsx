@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images'
 import Trash from 'lucide-react-native/icons/trash'
 import { type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 
 import type { DriveFile } from '@/api/generated'
 import { Button } from '@/components/ui/button'
@@ -14,8 +14,6 @@ import { EmptyState } from '@/components/ui/states'
 import type { ContentSource } from '@/device/file-storage'
 import { FileThumbnail } from '@/features/drive/FileThumbnail'
 import type { ListState } from '@/lib/list-state'
-import { radius } from '@/theme/tokens'
-import { createThemedStyles } from '@/theme/use-theme'
 
 import { PhotoGrid } from './PhotoGrid'
 
@@ -40,7 +38,6 @@ function Tile({
   isSelecting,
   ...props
 }: TimelineViewProps & { file: DriveFile }): ReactElement {
-  const styles = useStyles()
   const isSelected = props.selectedIds.has(file.id)
   return (
     <Pressable
@@ -54,7 +51,7 @@ function Tile({
       <FileThumbnail file={file} source={props.getThumbnail(file)} variant="tile" />
       {isSelecting && (
         <View style={styles.mark}>
-          {isSelected ? <SelectionMark isSelected /> : <View style={styles.ring} />}
+          <SelectionMark isOverImage isSelected={isSelected} />
         </View>
       )}
     </Pressable>
@@ -100,16 +97,7 @@ export function TimelineView(props: TimelineViewProps): ReactElement {
   )
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
   mark: { position: 'absolute', right: 6, top: 6 },
-  // It lies on a photo, so it is white in both themes.
-  ring: {
-    backgroundColor: colors.scrim,
-    borderColor: 'white',
-    borderRadius: radius.full,
-    borderWidth: 1.5,
-    height: 24,
-    width: 24,
-  },
-}))
+})

@@ -1,5 +1,5 @@
 import type { Composition } from '@/api/generated'
-import { outbox } from '@/i18n/en/outbox'
+import { i18n } from '@/i18n/i18n'
 import { defineFixtures, noop } from '@/lib/fixtures'
 
 import type { AttachmentItem } from './AttachmentRow'
@@ -60,7 +60,7 @@ const attachmentItems = [
   createAttachment('Launch plan.pdf', 2_516_582),
   createAttachment('预算表.xlsx', 88_064, { uploadedBytes: 50_000 }),
   createAttachment('Product film, final cut.mp4', 412_000_000, { isLink: true }),
-  createAttachment('IMG_2041.heic', 3_200_000, { uploadError: 'Storage full' }),
+  createAttachment('IMG_2041.heic', 3_200_000, { uploadError: i18n.t('drive:errors.storageFull') }),
 ]
 
 const replyHeader = 'On 8 Jan 2027, 09:24, Lin Wei <lin.wei@harbour.example> wrote:'
@@ -86,7 +86,7 @@ export const fixtures = defineFixtures(ComposerView, {
   ),
   invalid: createProps(
     { to: [linWei, { name: '', address: 'maya@harbour' }] },
-    { errorMessage: outbox.refusals.invalidRecipient },
+    { errorMessage: i18n.t('outbox:refusals.invalidRecipient') },
   ),
   copies: createProps({ cc: [mayaChen] }, { saveState: 'savedLocally' }),
   attachments: createProps(

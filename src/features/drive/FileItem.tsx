@@ -126,7 +126,7 @@ export function FileTile(props: FileItemProps): ReactElement {
         </Text>
         {isSelected !== undefined && (
           <View style={styles.tileMark}>
-            <SelectionMark isSelected={isSelected} />
+            <SelectionMark isOverImage isSelected={isSelected} />
           </View>
         )}
       </Pressable>
@@ -151,12 +151,6 @@ const useStyles = createThemedStyles((colors) => ({
   tile: { borderRadius: radius.card, padding: spacing.sm },
   tileName: { marginTop: 6 },
   tileSize: { marginRight: 20 },
-  tileMark: {
-    backgroundColor: colors.surface,
-    borderRadius: radius.full,
-    position: 'absolute',
-    right: 6,
-    top: 6,
-  },
+  tileMark: { position: 'absolute', right: 6, top: 6 },
   tileMenu: { bottom: -5, position: 'absolute', right: -spacing.xs },
 }))

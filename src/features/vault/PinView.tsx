@@ -77,6 +77,12 @@ export function PinView(props: PinViewProps): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   texts: { gap: spacing.xs },
   dots: { flexDirection: 'row', gap: spacing.lg, marginBottom: spacing.md, marginTop: spacing.xs },
-  dot: { backgroundColor: colors.fill, borderRadius: radius.full, height: 12, width: 12 },
-  filledDot: { backgroundColor: colors.textPrimary },
+  dot: {
+    borderColor: colors.textTertiary,
+    borderRadius: radius.full,
+    borderWidth: 1.5,
+    height: 12,
+    width: 12,
+  },
+  filledDot: { backgroundColor: colors.textPrimary, borderColor: colors.textPrimary },
 }))

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
+import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -80,7 +80,7 @@ export function ImportProgressRow({
             {status.stage === 'failed' && status.canRetry && (
               <IconButton
                 {...iconProps}
-                icon={RotateCcw}
+                icon={RotateCw}
                 label={t('uploads:retryFile', { name })}
                 onPress={() => onRetryImport(id)}
               />

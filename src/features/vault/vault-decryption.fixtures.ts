@@ -1,4 +1,4 @@
-import { vault as strings } from '@/i18n/en/vault'
+import { i18n } from '@/i18n/i18n'
 import { defineFixtures, noop } from '@/lib/fixtures'
 
 import { DecryptionView, type DecryptionViewProps } from './DecryptionView'
@@ -12,6 +12,6 @@ const props: DecryptionViewProps = {
 
 export const fixtures = defineFixtures(
   DecryptionView,
-  { progress: props, damaged: { ...props, errorMessage: strings.errors.fileDamaged } },
+  { progress: props, damaged: { ...props, errorMessage: i18n.t('vault:errors.fileDamaged') } },
   { tab: 'drive' },
 )

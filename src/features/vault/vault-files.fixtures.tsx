@@ -1,5 +1,5 @@
 import { SampleSegments } from '@/features/drive/drive.fixtures'
-import { vault as strings } from '@/i18n/en/vault'
+import { i18n } from '@/i18n/i18n'
 import { defineFixtures, getPastTime, noop } from '@/lib/fixtures'
 
 import type { ImportRow, ImportStatus, ReadableEntry } from './vault-model'
@@ -46,7 +46,9 @@ export const fixtures = defineFixtures(
     list: props,
     importing: {
       ...props,
-      entries: [{ kind: 'unreadable', file: passport.file, message: strings.errors.fileDamaged }],
+      entries: [
+        { kind: 'unreadable', file: passport.file, message: i18n.t('vault:errors.fileDamaged') },
+      ],
       imports: [
         createImport('Will.pdf', 'application/pdf', { stage: 'verifying' }),
         createImport('ID card.jpg', 'image/jpeg', { stage: 'uploading', fraction: 0.7 }),
@@ -55,12 +57,12 @@ export const fixtures = defineFixtures(
         createImport('Wedding.mov', 'video/quicktime', {
           stage: 'failed',
           canRetry: true,
-          message: 'Storage full',
+          message: i18n.t('drive:errors.storageFull'),
         }),
         createImport('Scan.pdf', 'application/pdf', {
           stage: 'failed',
           canRetry: false,
-          message: strings.errors.sourceDeleted,
+          message: i18n.t('vault:errors.sourceDeleted'),
         }),
       ],
     },

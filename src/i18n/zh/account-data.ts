@@ -3,7 +3,7 @@ import type { Translation } from '../translation'
 export const accountData: Translation<'accountData'> = {
   export: {
     title: '导出数据',
-    introduction: '每项数据导出为一个 ZIP 文件，下载完成后由你选择保存位置。',
+    introduction: '每项导出为一个 ZIP 文件，下载后可选择保存位置。',
     mail: { title: '邮件', contents: '所有邮箱账户，每个文件夹一个 mbox 文件' },
     files: { title: '文件', contents: '云盘文件，保留文件夹结构' },
     notes: { title: '笔记', contents: '文本文件，含转写和会议纪要' },
@@ -26,7 +26,7 @@ export const accountData: Translation<'accountData'> = {
       sharing: '已分享的链接，以及你上传到共享群的文件',
       accounts: '已添加的其他邮箱账户，其邮件仍保留在原服务商',
     },
-    groups: '你创建的共享群将转交给最早加入的成员。手机套餐不受影响。',
+    groups: '你的共享群将转交给最早加入的成员。手机套餐不变。',
     exportFirst: '先导出数据',
     phone: '你的手机号',
     phoneHint: '输入手机号，确认要注销的是这个账号。',

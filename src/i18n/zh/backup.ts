@@ -84,7 +84,7 @@ export const backup: Translation<'backup'> = {
     title: '照片时间线',
     select: '选择',
     emptyTitle: '还没有备份照片',
-    emptyMessage: '开启“照片和视频”后，它们会按日期显示在这里。',
+    emptyMessage: '开启“照片和视频”后，即可按日期浏览。',
     emptyAction: '备份设置',
     save: '保存到手机',
     saving: '正在保存第 {{number}} 项，共 {{total}} 项',

@@ -36,7 +36,7 @@ export const common: Translation<'common'> = {
     offlineMessage: '恢复联网后会自动加载。',
     refreshFailed: '刷新失败，内容可能不是最新的。',
     noResultsTitle: '没有找到结果',
-    noResultsMessage: '没有与“{{query}}”相关的内容，换个关键词试试。',
+    noResultsMessage: '未找到“{{query}}”，换个词试试。',
   },
   tabs: { mail: '邮件', drive: '云盘', notes: '笔记', bills: '账单', me: '我的' },
 }

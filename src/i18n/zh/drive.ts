@@ -35,7 +35,7 @@ export const drive: Translation<'drive'> = {
   },
   empty: {
     driveTitle: '云盘还是空的',
-    driveMessage: '把照片和文档存在这里，在任何设备上都能打开。',
+    driveMessage: '存入照片和文档，在任何设备上都能打开。',
     driveAction: '上传第一个文件',
     folderTitle: '此文件夹为空',
     folderAction: '上传文件',
@@ -78,7 +78,7 @@ export const drive: Translation<'drive'> = {
     emptyConfirmTitle: '清空回收站？',
     emptyConfirmMessage: '回收站中的所有内容将被永久删除。',
     emptyTitle: '回收站是空的',
-    emptyMessage: '删除的文件会在这里保留 30 天，期间可以恢复。',
+    emptyMessage: '删除的文件会保留 30 天，期间可恢复。',
   },
   attachments: {
     save: '保存到云盘',

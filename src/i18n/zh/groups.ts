@@ -9,7 +9,7 @@ export const groups: Translation<'groups'> = {
   you: '{{phone}}（我）',
   empty: {
     title: '还没有共享群',
-    message: '和家人或同事共享文件，群里的每个人都可以上传。',
+    message: '和家人或同事共享文件，人人都可上传。',
     action: '创建共享群',
   },
   missing: {

@@ -17,7 +17,7 @@ export const notes: Translation<'notes'> = {
   offlineSearch: '无法连接 Dialpost，只搜索本机已保存的笔记。',
   empty: {
     title: '还没有笔记',
-    message: '录一场会议、扫描一页文字，或者随手写点什么。',
+    message: '录下会议、扫描文字，或随手记几笔。',
     action: '写笔记',
   },
   statuses: {

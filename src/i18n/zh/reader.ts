@@ -24,7 +24,7 @@ export const reader: Translation<'reader'> = {
   inTrash: '这封邮件已删除。',
   attachmentCount_other: '{{count}} 个附件',
   conversationCount_other: '此会话中还有 {{count}} 封邮件',
-  offline: '这封邮件还没有保存到本机，恢复联网后即可查看。',
+  offline: '这封邮件未保存到本机，联网后即可查看。',
   missingTitle: '邮件不存在',
   missingMessage: '邮件已被删除，或所属账户已移除。',
   linkFailed: '本机没有可以打开此链接的应用。',
