@@ -93,8 +93,9 @@ func TestReencryptionSkipsTheRowOfAFailedWrite(t *testing.T) {
 
 func TestKeyCheckFailsWhenAnObjectInUseIsMissing(t *testing.T) {
 	f := newFixture(t)
-	f.deleteObject(f.putReferenced([]byte("old")))
+	id := f.putReferenced([]byte("old"))
 	f.collectAll()
+	f.deleteObject(id)
 
 	_, err := f.store.CountOutdatedObjects(t.Context())
 
