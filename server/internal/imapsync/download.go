@@ -96,6 +96,9 @@ func (s *session) downloadSlice(ctx context.Context, target *folder) error {
 		target.queuedUIDs = target.queuedUIDs[:start]
 		err = cmp.Or(current.fetchBatch(ctx, uids), storeContext.Err())
 		current.storeBatch(ctx)
+		if !s.hasCompletedCycle {
+			break // The newest mail shows sooner when no later batch competes with it.
+		}
 	}
 	return cmp.Or(stores.Wait(), err)
 }
