@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 
 import { getVaultStatus, resetVault, unlockVault as requestUnlock } from '@/api/generated'
+import { setUpVault } from '@/features/vault/vault-access'
+import { useVaultSession } from '@/features/vault/vault-session'
+import { endSession } from '@/session/session-lifecycle'
 
 import type { TestUser } from '../support/test-server'
 import { closeApp, launchSignedIn, restartApp, server, services, setNetwork } from './support/app'
@@ -46,6 +49,21 @@ it('sets up the vault with a PIN that is entered twice', async () => {
   await enterPin('Enter the PIN again', PIN)
 
   await waitUntilShown('Your vault is empty')
+})
+
+it('keeps no keys when the user signs out during the set-up', async () => {
+  await launchSignedIn({ location: VAULT_LOCATION })
+  const sendRequest = services.network.fetch
+  jest.spyOn(services.network, 'fetch').mockImplementation(async (input, init) => {
+    const response = await sendRequest(input, init)
+    const { method, url } = input as Request
+    if (method === 'POST' && url.endsWith('/vault')) await endSession(services)
+    return response
+  })
+
+  await act(() => setUpVault(services, PIN))
+
+  expect(useVaultSession.getState().session).toBeNull()
 })
 
 it('warns at set-up that a lost PIN means lost files', async () => {

@@ -14,7 +14,12 @@ import {
   type PinKeys,
   unwrapVaultKey,
 } from './vault-keys'
-import { lockVault, requireVaultSession, startVaultSession } from './vault-session'
+import {
+  lockVault,
+  requireVaultSession,
+  startVaultSession,
+  type VaultSession,
+} from './vault-session'
 
 /** The salt of the PIN whose keys are in biometric storage. A change of the PIN changes the salt. */
 export const useBiometricEnrollment = createUserStore<{ salt: string | null }>('vaultBiometrics', {
@@ -37,24 +42,27 @@ async function handleRefusal(error: unknown): Promise<never> {
   throw error
 }
 
-async function unlockWithKeys({ appLifecycle }: DeviceServices, pinKeys: PinKeys): Promise<void> {
+/** Keeps no keys if the user signed out while the request that led here was under way. */
+function openVault({ appLifecycle }: DeviceServices, session: VaultSession): void {
+  if (useSessionStore.getState().session) startVaultSession(appLifecycle, session)
+}
+
+async function unlockWithKeys(services: DeviceServices, pinKeys: PinKeys): Promise<void> {
   const body = { authenticationKey: pinKeys.authenticationKey }
   const { data: secrets } = await unlockVault({ body }).catch(handleRefusal)
-  // The user may have signed out while the request was under way.
-  if (!useSessionStore.getState().session) return
   const vaultKey = unwrapVaultKey(pinKeys, secrets)
-  startVaultSession(appLifecycle, { vaultId: secrets.vaultId, vaultKey, pinKeys })
+  openVault(services, { vaultId: secrets.vaultId, vaultKey, pinKeys })
 }
 
 export async function unlockWithPin(services: DeviceServices, pin: string): Promise<void> {
   await unlockWithKeys(services, await derivePinKeys(pin, await fetchSalt()))
 }
 
-export async function setUpVault({ appLifecycle }: DeviceServices, pin: string): Promise<void> {
+export async function setUpVault(services: DeviceServices, pin: string): Promise<void> {
   const pinKeys = await derivePinKeys(pin, generateKey())
   const vaultKey = generateKey()
   const { data: vault } = await createVault({ body: createCredentials(pinKeys, vaultKey) })
-  startVaultSession(appLifecycle, { vaultId: vault.id, vaultKey, pinKeys })
+  openVault(services, { vaultId: vault.id, vaultKey, pinKeys })
   await invalidateTopic('vault')
 }
 
@@ -108,7 +116,7 @@ export async function changePin(services: DeviceServices, newPin: string): Promi
     credentials: createCredentials(pinKeys, session.vaultKey),
   }
   await changeVaultPin({ body }).catch((error: unknown) => confirmPinChange(error, pinKeys.salt))
-  startVaultSession(services.appLifecycle, { ...session, pinKeys })
+  openVault(services, { ...session, pinKeys })
   // A cancelled prompt leaves biometrics off, and the new PIN stands.
   if (useBiometricEnrollment.getState().salt) await Promise.allSettled([enableBiometrics(services)])
   await invalidateTopic('vault')
