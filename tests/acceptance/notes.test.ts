@@ -274,3 +274,15 @@ it('makes a note of an imported audio file', async () => {
   await screen.findByDisplayValue('Interview')
   await waitForServerNotes(user, [{ title: 'Interview', recording: {} }])
 })
+
+it('lists an imported note although the refetch of the list fails', async () => {
+  await launchWithNote()
+  refuseListRequests()
+  setNextPickedFiles([{ name: 'Interview.m4a', mime: 'audio/mp4', content: 'content' }])
+  await pressButton('Import audio')
+  await screen.findByDisplayValue('Interview')
+
+  await pressButton('Back')
+
+  await waitUntilShown('Interview')
+})

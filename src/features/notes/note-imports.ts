@@ -3,7 +3,13 @@ import { randomUUID } from 'expo-crypto'
 import { ApiError, isTransientError } from '@/api/api-error'
 import { createFetch } from '@/api/client'
 import { getErrorMessage } from '@/api/error-message'
-import { importRecording, type NoteSourceFile, type Problem, scanNoteImage } from '@/api/generated'
+import {
+  importRecording,
+  type Note,
+  type NoteSourceFile,
+  type Problem,
+  scanNoteImage,
+} from '@/api/generated'
 import { invalidateTopic } from '@/api/query-client'
 import { showToast } from '@/components/ui/toast-store'
 import type { PickedFile } from '@/device/file-pickers'
@@ -20,7 +26,7 @@ import { i18n } from '@/i18n/i18n'
 import { createRecordStore } from '@/storage/record-store'
 
 import { createBlankNote, MAX_TITLE_LENGTH } from './note-model'
-import { setCachedNote } from './note-queries'
+import { setCachedListItem, setCachedNote } from './note-queries'
 
 export type ImportKind = 'audio' | 'image'
 
@@ -105,14 +111,13 @@ async function createNoteFromFile(
   kind: ImportKind,
   body: NoteSourceFile,
   signal: AbortSignal,
-): Promise<void> {
+): Promise<Note> {
   const options = { path: { id }, body, signal }
   if (kind === 'image') {
-    setCachedNote((await scanNoteImage({ ...options, fetch: fetchWithScanTimeout })).data)
-    return
+    return (await scanNoteImage({ ...options, fetch: fetchWithScanTimeout })).data
   }
   const { data: recording } = await importRecording(options)
-  setCachedNote({ ...createBlankNote(id, body.title), recording })
+  return { ...createBlankNote(id, body.title), recording }
 }
 
 export async function syncImport(
@@ -124,7 +129,9 @@ export async function syncImport(
   const fileId = getUpload(id)?.fileId
   if (!fileId || refusal) return
   try {
-    await createNoteFromFile(id, kind, { fileId, title }, signal)
+    const note = await createNoteFromFile(id, kind, { fileId, title }, signal)
+    setCachedNote(note)
+    setCachedListItem(note)
   } catch (error) {
     if (!(error instanceof ApiError)) throw error
     if (isTransientError(error) && !temporaryRefusalCodes.includes(error.code)) throw error
