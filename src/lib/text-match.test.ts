@@ -17,6 +17,7 @@ it.each([
 
 it.each([
   ['Signed copy attached. Thanks for the quick review.', '…the quick review.'],
+  ['Hi both, I moved review day.', '…I moved review day.'],
   ['The review moved.', 'The review moved.'],
   ['Signed copy attached, with thanks.', 'Signed copy attached, with thanks.'],
 ])('trims "%s" to its first match', (text, expected) => {

@@ -55,6 +55,6 @@ export function trimToFirstMatch(text: string, query: string): string {
   const leadingText = characters
     .slice(-LEADING_CHARACTER_COUNT)
     .join('')
-    .replace(/^[a-z]* /i, '')
+    .replace(/^[a-z\d\p{P}]* /iu, '')
   return `…${leadingText}${text.slice(first.text.length)}`
 }
